@@ -1,0 +1,18 @@
+import { DAY_MS } from '@eightcount/domain/durations';
+import type { DevServer } from '../devServer.ts';
+import { seedBookings } from './seedBookings.ts';
+import { seedCatalog } from './seedCatalog.ts';
+
+const MARKETPLACE_AGE_MS = 150 * DAY_MS;
+
+/** Fills an empty database through the server's own use cases. */
+export async function seedDemoData(server: DevServer): Promise<void> {
+  const existingUser = await server.database.selectFrom('users').select('id').limit(1).executeTakeFirst();
+  if (existingUser) return;
+
+  server.clock.advance(-MARKETPLACE_AGE_MS);
+  const classes = await seedCatalog(server);
+  server.clock.resume();
+  await seedBookings(server, classes);
+  await server.runJobs();
+}

@@ -1,0 +1,34 @@
+import { PaymentDeclinedError, type PaymentGateway } from '../../src/ports/PaymentGateway.ts';
+
+export const GATEWAY_OPERATIONS = ['authorize', 'capture', 'void', 'refund'] as const;
+export const FAULT_MODES = ['decline', 'timeout_before_commit', 'timeout_after_commit'] as const;
+
+type GatewayOperation = (typeof GATEWAY_OPERATIONS)[number];
+type FaultMode = (typeof FAULT_MODES)[number];
+
+export interface FaultInjectingGateway extends PaymentGateway {
+  failNextCall(operation: GatewayOperation, mode: FaultMode): void;
+}
+
+export function createFaultInjectingGateway(gateway: PaymentGateway): FaultInjectingGateway {
+  const faults = new Map<GatewayOperation, FaultMode>();
+
+  async function callWithFault(operation: GatewayOperation, call: () => Promise<void>): Promise<void> {
+    const mode = faults.get(operation);
+    faults.delete(operation);
+    if (mode === 'decline') throw new PaymentDeclinedError(`Injected decline of ${operation}`);
+    if (mode !== 'timeout_before_commit') await call();
+    if (mode) throw new Error(`Injected ${mode} of ${operation}`);
+  }
+
+  return {
+    authorize: (call) => callWithFault('authorize', () => gateway.authorize(call)),
+    capture: (call) => callWithFault('capture', () => gateway.capture(call)),
+    void: (call) => callWithFault('void', () => gateway.void(call)),
+    refund: (call) => callWithFault('refund', () => gateway.refund(call)),
+    getPayment: (paymentId) => gateway.getPayment(paymentId),
+    failNextCall(operation, mode) {
+      faults.set(operation, mode);
+    },
+  };
+}

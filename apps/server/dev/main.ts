@@ -1,0 +1,34 @@
+import { pino } from 'pino';
+import type { Mail } from '../src/ports/MailSender.ts';
+import { runEntryPoint } from '../src/StartupError.ts';
+import { createDatabaseIfMissing, getDevDatabaseUrl } from './databases.ts';
+import { DEMO_DANCER_EMAIL, DEMO_INSTRUCTOR_EMAIL, DEMO_PASSWORD } from './demo/accounts.ts';
+import { seedDemoData } from './demo/seedDemoData.ts';
+import { createDevServer } from './devServer.ts';
+
+function printMail({ to, subject, text }: Mail): void {
+  console.log(`\nE-mail to ${to}: ${subject}\n${text}\n`);
+}
+
+await runEntryPoint(async () => {
+  const databaseUrl = getDevDatabaseUrl();
+  const host = process.env.HOST || '127.0.0.1';
+  const port = Number(process.env.PORT || 3000);
+  await createDatabaseIfMissing(databaseUrl);
+
+  const server = await createDevServer(databaseUrl, {
+    logger: pino({ level: 'warn' }),
+    settings: { publicUrl: process.env.PUBLIC_URL || `http://${host}:${port}` },
+    // The e-mails that seeding causes would bury the start-up message.
+    onMail: (mail) => server.app.server.listening && printMail(mail),
+  });
+  await seedDemoData(server);
+  const address = await server.app.listen({ host, port });
+  server.scheduler.start();
+
+  console.log(`Dev server:      ${address} (API description: ${address}/openapi.json)`);
+  console.log(`Demo dancer:     ${DEMO_DANCER_EMAIL}`);
+  console.log(`Demo instructor: ${DEMO_INSTRUCTOR_EMAIL}`);
+  console.log(`Password:        ${DEMO_PASSWORD}`);
+  console.log('E-mails, sign-up codes included, are printed here.');
+});

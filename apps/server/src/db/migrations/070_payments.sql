@@ -1,0 +1,21 @@
+create type payment_operation_kind as enum ('capture', 'void', 'refund');
+
+-- Gateway calls whose outcome is not yet recorded on a booking. The id is the call's idempotency key.
+create table payment_operations (
+  id entity_id primary key default gen_random_uuid(),
+  kind payment_operation_kind not null,
+  payment_id entity_id not null,
+  booking_id entity_id not null unique references bookings,
+  transition booking_transition not null,
+  actor_role user_role,
+  created_at timestamptz not null
+);
+
+-- Authorizations that no booking references. Reconciliation voids each one from its void_after.
+create table unattached_authorizations (
+  payment_id entity_id primary key,
+  -- The booking that it was made for, which may never have been inserted.
+  booking_id entity_id not null,
+  void_after timestamptz not null,
+  is_void_started boolean not null default false
+);

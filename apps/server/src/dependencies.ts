@@ -1,0 +1,33 @@
+import type { Logger } from 'pino';
+import type { Database } from './db/database.ts';
+import type { JobQueue } from './jobs/jobQueue.ts';
+import type { Clock } from './ports/Clock.ts';
+import type { ErrorReporter } from './ports/ErrorReporter.ts';
+import type { MailSender } from './ports/MailSender.ts';
+import type { PaymentGateway } from './ports/PaymentGateway.ts';
+import type { PushSender } from './ports/PushSender.ts';
+import type { PubSub } from './realtime/pubSub.ts';
+
+export interface Settings {
+  /** Signs tokens and hashes sign-in codes. */
+  tokenSecret: string;
+  /** The origin at which phones and browsers reach the server, without a trailing slash. */
+  publicUrl: string;
+  operator: { termsUrl: string; privacyUrl: string; supportEmail: string };
+  turn?: { urls: string[]; secret: string };
+  /** Identifies the apps that may open links to `publicUrl`. */
+  appLinks: { appleTeamId?: string; androidCertificateFingerprints: string[] };
+}
+
+export interface Dependencies {
+  settings: Settings;
+  logger: Logger;
+  database: Database;
+  jobQueue: JobQueue;
+  pubSub: PubSub;
+  clock: Clock;
+  paymentGateway: PaymentGateway;
+  mailSender: MailSender;
+  pushSender: PushSender;
+  errorReporter: ErrorReporter;
+}

@@ -1,0 +1,64 @@
+import { fromKysely, PgBoss, type Job, type JobResult } from 'pg-boss';
+import type { Logger } from 'pino';
+import type { Transaction } from '../db/database.ts';
+import { JOB_NAMES, type JobName, type JobPayloads } from './jobPayloads.ts';
+
+export interface JobQueue {
+  /** The job exists only if `transaction` commits. */
+  enqueue<Name extends JobName>(
+    transaction: Transaction,
+    name: Name,
+    payload: JobPayloads[Name],
+  ): Promise<void>;
+  startWorker<Name extends JobName>(
+    name: Name,
+    handleJob: (payload: JobPayloads[Name]) => Promise<void>,
+  ): Promise<void>;
+  /** Resolves when this instance's workers have run every job that is ready. */
+  drain(): Promise<void>;
+  stop(): Promise<void>;
+}
+
+const POOL_SIZE = 3;
+const QUEUE_OPTIONS = { retryLimit: 5, retryDelay: 5, retryBackoff: true, expireInSeconds: 120 };
+const WORKER_OPTIONS = {
+  batchSize: 20,
+  burstWhenBatchFull: true,
+  pollingIntervalSeconds: 0.5,
+  perJobResults: true,
+} as const;
+
+export async function startJobQueue(databaseUrl: string, logger: Logger): Promise<JobQueue> {
+  const boss = new PgBoss({ connectionString: databaseUrl, max: POOL_SIZE, schedule: false });
+  boss.on('error', (error) => logger.error({ err: error }, 'Job queue failed'));
+  await boss.start();
+  for (const name of JOB_NAMES) await boss.createQueue(name, QUEUE_OPTIONS);
+
+  async function runJob<Payload>(
+    job: Job<Payload>,
+    handleJob: (payload: Payload) => Promise<void>,
+  ): Promise<JobResult> {
+    try {
+      await handleJob(job.data);
+      return { id: job.id, status: 'completed' };
+    } catch (error) {
+      logger.error({ err: error, jobName: job.name, jobId: job.id }, 'Job failed');
+      return { id: job.id, status: 'failed' };
+    }
+  }
+
+  return {
+    async enqueue(transaction, name, payload) {
+      await boss.send(name, payload, { db: fromKysely(transaction) });
+    },
+    async startWorker(name, handleJob) {
+      await boss.work(name, WORKER_OPTIONS, (jobs: Job<JobPayloads[typeof name]>[]) =>
+        Promise.all(jobs.map((job) => runJob(job, handleJob))),
+      );
+    },
+    async drain() {
+      await boss.drain();
+    },
+    stop: () => boss.stop(),
+  };
+}

@@ -1,0 +1,82 @@
+import type { Booking } from '@eightcount/contracts/bookings';
+import { MINUTE_MS } from '@eightcount/domain/durations';
+import type { SelectQueryBuilder } from 'kysely';
+import type { DB } from '../../db/schema.ts';
+import { getPhotoUrl } from '../users/photos.ts';
+
+export type BookingQuery = SelectQueryBuilder<DB, 'bookings', object>;
+
+/** Runs `query` with the joins that the API's form of a booking needs. */
+export async function loadBookings(query: BookingQuery): Promise<Booking[]> {
+  const rows = await query
+    .innerJoin('classes', 'classes.id', 'bookings.classId')
+    .innerJoin('users as dancer', 'dancer.id', 'bookings.dancerId')
+    .innerJoin('users as instructor', 'instructor.id', 'bookings.instructorId')
+    .leftJoin('reschedules', (join) =>
+      join.onRef('reschedules.bookingId', '=', 'bookings.id').on('reschedules.status', '=', 'pending'),
+    )
+    .selectAll('bookings')
+    .select([
+      'classes.styleId',
+      'classes.coverPhotoId',
+      'dancer.displayName as dancerName',
+      'dancer.photoId as dancerPhotoId',
+      'dancer.timeZone as dancerTimeZone',
+      'instructor.displayName as instructorName',
+      'instructor.photoId as instructorPhotoId',
+      'reschedules.id as rescheduleId',
+      'reschedules.proposedBy',
+      'reschedules.newStartUtc',
+    ])
+    .execute();
+
+  return rows.map((row) => ({
+    id: row.id,
+    classId: row.classId,
+    classTitle: row.classTitle,
+    styleId: row.styleId,
+    coverUrl: getPhotoUrl(row.coverPhotoId),
+    dancerId: row.dancerId,
+    instructorId: row.instructorId,
+    dancer: {
+      id: row.dancerId,
+      displayName: row.dancerName,
+      photoUrl: getPhotoUrl(row.dancerPhotoId),
+      timeZone: row.dancerTimeZone,
+    },
+    instructor: {
+      id: row.instructorId,
+      displayName: row.instructorName,
+      photoUrl: getPhotoUrl(row.instructorPhotoId),
+      timeZone: row.instructorTimeZone,
+    },
+    startUtc: row.startUtc.toISOString(),
+    endUtc: row.endUtc.toISOString(),
+    durationMin: (row.endUtc.getTime() - row.startUtc.getTime()) / MINUTE_MS,
+    instructorTimeZone: row.instructorTimeZone,
+    priceMinor: row.priceMinor,
+    feeMinor: row.feeMinor,
+    currency: row.currency,
+    status: row.status,
+    requestedAt: row.requestedAt.toISOString(),
+    expiresAt: row.expiresAt.toISOString(),
+    paymentAuthId: row.paymentAuthId,
+    paymentStatus: row.paymentStatus,
+    paymentRenewalRequired: row.paymentRenewalRequired,
+    videoSessionName: row.videoSessionName,
+    rescheduleCount: row.rescheduleCount,
+    pendingReschedule:
+      row.rescheduleId && row.proposedBy && row.newStartUtc
+        ? {
+            id: row.rescheduleId,
+            bookingId: row.id,
+            proposedBy: row.proposedBy,
+            newStartUtc: row.newStartUtc.toISOString(),
+            status: 'pending',
+          }
+        : null,
+    hasReview: row.hasReview,
+    dancerNote: row.dancerNote,
+    instructorNote: row.instructorNote,
+  }));
+}

@@ -1,0 +1,76 @@
+import type { DanceClass } from '@eightcount/contracts/classes';
+import { addMs, DAY_MS } from '@eightcount/domain/durations';
+import type { AvailabilityRule, Blackout, Schedule, TimeRange } from '@eightcount/domain/slots';
+import { sql, type RawBuilder } from 'kysely';
+import { throwNotFound } from '../../ApiError.ts';
+import type { Database } from '../../db/database.ts';
+import { isClassListed } from '../classes/queries.ts';
+
+export interface ScheduleScope {
+  from: Date;
+  to: Date;
+  /** The booking that is being rescheduled, which does not conflict with itself. */
+  ignoredBookingId?: string;
+}
+
+export type ClassSchedule = Schedule &
+  Pick<DanceClass, 'id' | 'instructorId' | 'title' | 'priceMinor' | 'currency'> & { isListed: boolean };
+
+/** Covers any UTC offset, plus the longest lesson and buffer. */
+const SCOPE_MARGIN_MS = 2 * DAY_MS;
+
+/** Selects a user's requested and confirmed bookings, in either role, around `scope`. */
+export function selectBookedRanges(
+  userId: RawBuilder<unknown> | string,
+  scope: ScheduleScope,
+): RawBuilder<TimeRange[]> {
+  return sql`(
+    select coalesce(json_agg(json_build_object(
+      'startMs', date_part('epoch', start_utc) * 1000, 'endMs', date_part('epoch', end_utc) * 1000
+    )), '[]')
+    from bookings
+    where (bookings.instructor_id = ${userId} or bookings.dancer_id = ${userId})
+      and bookings.status in ('requested', 'confirmed')
+      and start_utc between ${addMs(scope.from, -SCOPE_MARGIN_MS)} and ${addMs(scope.to, SCOPE_MARGIN_MS)}
+      and bookings.id is distinct from ${scope.ignoredBookingId ?? null}
+  )`;
+}
+
+/** Loads, in one query, a class's terms and what determines its open slots within `scope`. */
+export async function getClassSchedule(
+  database: Database,
+  classId: string,
+  scope: ScheduleScope,
+): Promise<ClassSchedule> {
+  const rules = sql<AvailabilityRule[]>`(
+    select coalesce(json_agg(json_build_object('weekday', weekday, 'startLocal', start_local, 'endLocal', end_local)), '[]')
+    from availability where class_id = classes.id
+  )`;
+  const blackouts = sql<Blackout[]>`(
+    select coalesce(json_agg(json_build_object('date', date, 'startLocal', start_local, 'endLocal', end_local)), '[]')
+    from blackouts
+    where blackouts.instructor_id = classes.instructor_id
+      and date between ${addMs(scope.from, -SCOPE_MARGIN_MS)} and ${addMs(scope.to, SCOPE_MARGIN_MS)}
+  )`;
+
+  const schedule = await database
+    .selectFrom('classes')
+    .innerJoin('instructors', 'instructors.userId', 'classes.instructorId')
+    .select([
+      'classes.id',
+      'classes.instructorId',
+      'classes.title',
+      'classes.priceMinor',
+      'classes.currency',
+      'classes.durationMin',
+      'instructors.timeZone',
+      'instructors.bufferMin',
+      isClassListed.as('isListed'),
+      rules.as('rules'),
+      blackouts.as('blackouts'),
+      selectBookedRanges(sql.ref('classes.instructorId'), scope).as('bookedRanges'),
+    ])
+    .where('classes.id', '=', classId)
+    .executeTakeFirst();
+  return schedule ?? throwNotFound('Class', classId);
+}

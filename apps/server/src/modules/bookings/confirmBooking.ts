@@ -1,0 +1,11 @@
+import type { Booking } from '@eightcount/contracts/bookings';
+import type { Dependencies } from '../../dependencies.ts';
+import { assertActionAllowed, type BookingInput } from './access.ts';
+import { transitionAsParticipant } from './transitionBooking.ts';
+
+export function confirmBooking(dependencies: Dependencies, input: BookingInput): Promise<Booking> {
+  return transitionAsParticipant(dependencies, input, (booking, role) => {
+    assertActionAllowed(booking, 'confirm', role, dependencies.clock.now());
+    return { transition: 'confirm', kind: 'capture' };
+  });
+}

@@ -1,0 +1,34 @@
+import type { ClassInput, DanceClass } from '@eightcount/contracts/classes';
+import { ApiError } from '../../ApiError.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { getInstructorProfile } from '../instructors/queries.ts';
+import { assertPhotoOwner } from '../users/photos.ts';
+import { lockUsers } from '../users/queries.ts';
+import { listOwnedClasses, toDanceClass } from './queries.ts';
+import { assertStylesExist } from './styleQueries.ts';
+
+const MAX_CLASS_COUNT = 100;
+
+export function createClass(
+  { database, clock, jobQueue }: Dependencies,
+  { actorId, ...fields }: ClassInput & { actorId: string },
+): Promise<DanceClass> {
+  return database.transaction().execute(async (transaction) => {
+    // The lock keeps the profile's currency from changing before the class exists.
+    await lockUsers(transaction, [actorId]);
+    const { currency } = await getInstructorProfile(transaction, actorId);
+    await assertStylesExist(transaction, [fields.styleId]);
+    if (fields.coverPhotoId) await assertPhotoOwner(transaction, fields.coverPhotoId, actorId);
+    if ((await listOwnedClasses(transaction, actorId)).length >= MAX_CLASS_COUNT) {
+      throw new ApiError('limit_reached', `An instructor has at most ${MAX_CLASS_COUNT} classes`);
+    }
+
+    const row = await transaction
+      .insertInto('classes')
+      .values({ ...fields, instructorId: actorId, currency, createdAt: clock.now() })
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    await jobQueue.enqueue(transaction, 'refreshCatalog', { instructorId: actorId });
+    return toDanceClass(row);
+  });
+}

@@ -1,0 +1,53 @@
+import type { DanceClass } from '@eightcount/contracts/classes';
+import { sql, type Selectable } from 'kysely';
+import { throwNotFound } from '../../ApiError.ts';
+import type { Database } from '../../db/database.ts';
+import type { Classes } from '../../db/schema.ts';
+import { getPhotoUrl } from '../users/photos.ts';
+
+/** Whether dancers can find and request a class. The query must join `classes` and `instructors`. */
+export const isClassListed = sql<boolean>`(classes.active and classes.hidden_at is null and classes.deleted_at is null and instructors.published)`;
+
+export function toDanceClass(row: Selectable<Classes>): DanceClass {
+  return {
+    id: row.id,
+    instructorId: row.instructorId,
+    title: row.title,
+    styleId: row.styleId,
+    description: row.description,
+    durationMin: row.durationMin,
+    priceMinor: row.priceMinor,
+    currency: row.currency,
+    level: row.level,
+    active: row.active,
+    coverUrl: getPhotoUrl(row.coverPhotoId),
+    createdAt: row.createdAt.toISOString(),
+  };
+}
+
+export async function listOwnedClasses(database: Database, instructorId: string): Promise<DanceClass[]> {
+  const rows = await database
+    .selectFrom('classes')
+    .selectAll()
+    .where('instructorId', '=', instructorId)
+    .where('deletedAt', 'is', null)
+    .orderBy('createdAt')
+    .orderBy('id')
+    .execute();
+  return rows.map(toDanceClass);
+}
+
+export async function getOwnedClass(
+  database: Database,
+  classId: string,
+  instructorId: string,
+): Promise<DanceClass> {
+  const row = await database
+    .selectFrom('classes')
+    .selectAll()
+    .where('id', '=', classId)
+    .where('instructorId', '=', instructorId)
+    .where('deletedAt', 'is', null)
+    .executeTakeFirst();
+  return toDanceClass(row ?? throwNotFound('Class', classId));
+}

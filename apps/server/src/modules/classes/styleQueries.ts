@@ -1,0 +1,52 @@
+import type { DanceStyle } from '@eightcount/contracts/classes';
+import { sql, type Expression, type SqlBool } from 'kysely';
+import { ApiError } from '../../ApiError.ts';
+import type { Database } from '../../db/database.ts';
+import { isClassListed } from './queries.ts';
+
+/** Returns the seeded styles, followed by the custom styles that meet `customStyleCondition`. */
+function listStyles(database: Database, customStyleCondition: Expression<SqlBool>): Promise<DanceStyle[]> {
+  return database
+    .selectFrom('styles')
+    .select(['id', 'name'])
+    .where((eb) => eb.or([eb('sortIndex', 'is not', null), customStyleCondition]))
+    .orderBy('sortIndex')
+    .orderBy('normalizedName')
+    .execute();
+}
+
+export function listBrowsableStyles(database: Database): Promise<DanceStyle[]> {
+  return listStyles(
+    database,
+    sql`exists (
+      select from classes join instructors on instructors.user_id = classes.instructor_id
+      where classes.style_id = styles.id and ${isClassListed}
+    )`,
+  );
+}
+
+export function listSelectableStyles(database: Database, instructorId: string): Promise<DanceStyle[]> {
+  return listStyles(
+    database,
+    sql`styles.id in (
+      select style_id from classes where instructor_id = ${instructorId}
+      union select unnest(style_ids) from instructors where user_id = ${instructorId}
+    )`,
+  );
+}
+
+/** Returns the existing styles among `styleIds`, in that order. */
+export function listStylesById(database: Database, styleIds: string[]): Promise<DanceStyle[]> {
+  return database
+    .selectFrom('styles')
+    .select(['id', 'name'])
+    .where('id', '=', sql<string>`any(${styleIds})`)
+    .orderBy(sql`array_position(${styleIds}::text[], id::text)`)
+    .execute();
+}
+
+export async function assertStylesExist(database: Database, styleIds: string[]): Promise<void> {
+  const styles = await listStylesById(database, styleIds);
+  const unknownId = styleIds.find((styleId) => !styles.some((style) => style.id === styleId));
+  if (unknownId) throw new ApiError('validation_failed', `styleId ${unknownId} does not exist`);
+}

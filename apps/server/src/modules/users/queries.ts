@@ -1,0 +1,60 @@
+import type { User } from '@eightcount/contracts/users';
+import type { Selectable } from 'kysely';
+import { throwNotFound } from '../../ApiError.ts';
+import type { Database, Transaction } from '../../db/database.ts';
+import type { Users } from '../../db/schema.ts';
+import { getPhotoUrl } from './photos.ts';
+
+function toUser(row: Selectable<Users>): User {
+  return {
+    id: row.id,
+    email: row.email ?? '',
+    displayName: row.displayName,
+    photoUrl: getPhotoUrl(row.photoId),
+    roles: row.roles,
+    timeZone: row.timeZone,
+    createdAt: row.createdAt.toISOString(),
+  };
+}
+
+export async function getUser(database: Database, userId: string): Promise<User> {
+  const row = await database.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirst();
+  return toUser(row ?? throwNotFound('User', userId));
+}
+
+export async function findUserIdByEmail(database: Database, email: string): Promise<string | undefined> {
+  const row = await database.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst();
+  return row?.id;
+}
+
+export async function insertUser(transaction: Transaction, email: string, now: Date): Promise<string> {
+  const row = await transaction
+    .insertInto('users')
+    .values({ email, createdAt: now })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return row.id;
+}
+
+export async function lockUsers(transaction: Transaction, userIds: string[]): Promise<void> {
+  // Lock in id order: two transactions with swapped users would deadlock.
+  await transaction
+    .selectFrom('users')
+    .select('id')
+    .where('id', 'in', userIds)
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+}
+
+/** Returns whether the user is neither suspended nor deleted. */
+export async function isUserActive(database: Database, userId: string): Promise<boolean> {
+  const row = await database
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', userId)
+    .where('suspendedAt', 'is', null)
+    .where('deletedAt', 'is', null)
+    .executeTakeFirst();
+  return row !== undefined;
+}

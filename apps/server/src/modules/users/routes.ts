@@ -1,0 +1,31 @@
+import { idParamsSchema } from '@eightcount/contracts/primitives';
+import { routes } from '@eightcount/contracts/routes';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+import type { Dependencies } from '../../dependencies.ts';
+import type { Router } from '../../http/router.ts';
+import { getPhotoImage } from './photos.ts';
+import { getUser } from './queries.ts';
+import { updateUser } from './updateUser.ts';
+
+const photoQuerySchema = z.object({ size: z.enum(['list', 'page']).default('page') });
+
+export function registerUserRoutes(router: Router, dependencies: Dependencies): void {
+  router.add(routes.getMe, ({ actorId }) => getUser(dependencies.database, actorId));
+  router.add(routes.updateMe, ({ actorId, body }) => updateUser(dependencies, { ...body, actorId }));
+
+  router.app
+    .withTypeProvider<ZodTypeProvider>()
+    .get(
+      '/photos/:id',
+      { schema: { summary: 'Get a photo as WebP', params: idParamsSchema, querystring: photoQuerySchema } },
+      async ({ params, query }, reply) => {
+        const image = await getPhotoImage(dependencies.database, params.id, query.size);
+        return reply
+          .type('image/webp')
+          .header('Cache-Control', 'public, max-age=31536000, immutable')
+          .header('Cross-Origin-Resource-Policy', 'cross-origin')
+          .send(image);
+      },
+    );
+}

@@ -1,0 +1,11 @@
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+  html?: string;
+  attachments?: { filename: string; contentType: string; content: string }[];
+}
+
+export interface MailSender {
+  send(mail: Mail): Promise<void>;
+}

@@ -1,0 +1,47 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import { createHttpClient, createUserClient, getSuccessBody } from './httpClient.ts';
+
+/** Runs dev/temporaryServer.ts, at `entryPath`, as a child process. The factories accept the result as `server`. */
+export async function startServerProcess(entryPath, args = []) {
+  const child = fork(entryPath, args, { execArgv: [], env: { ...process.env, NODE_OPTIONS: '' } });
+  const exited = once(child, 'exit');
+  const [url] = await Promise.race([once(child, 'message'), exited]);
+  if (child.exitCode !== null) throw new Error(`The dev server exited with code ${child.exitCode}`);
+
+  async function sendRequest({ method, url: path, payload, headers }) {
+    const response = await fetch(`${url}${path}`, {
+      method,
+      headers: payload ? { ...headers, 'content-type': 'application/json' } : headers,
+      body: payload && JSON.stringify(payload),
+    });
+    return {
+      statusCode: response.status,
+      headers: Object.fromEntries(response.headers),
+      body: await response.text(),
+    };
+  }
+  const anonymous = createHttpClient(sendRequest);
+  const createSession = (email) => getSuccessBody(anonymous.post('/dev/sessions', { email }));
+
+  return {
+    url,
+    anonymous,
+    // Each request gets a new access token, so that tests can move the clock.
+    signIn: async (email) =>
+      createUserClient(
+        sendRequest,
+        await createSession(email),
+        async () => (await createSession(email)).accessToken,
+      ),
+    createClient: (session) => createUserClient(sendRequest, session, () => session.accessToken),
+    freezeClock: (now) => getSuccessBody(anonymous.put('/dev/clock', { now })),
+    runJobs: () => getSuccessBody(anonymous.post('/dev/jobs/run')),
+    failNextPaymentCall: (operation, mode) =>
+      getSuccessBody(anonymous.put('/dev/payment-fault', { operation, mode })),
+    async stop() {
+      child.disconnect();
+      await exited;
+    },
+  };
+}

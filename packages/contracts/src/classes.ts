@@ -1,0 +1,94 @@
+import { z } from 'zod';
+import {
+  createLineSchema,
+  createPageSchema,
+  createTextSchema,
+  currencySchema,
+  idParamsSchema,
+  idSchema,
+  instantSchema,
+} from './primitives.ts';
+import type { RouteTable } from './route.ts';
+
+export const CLASS_LEVELS = ['beginner', 'intermediate', 'advanced', 'all'] as const;
+export type ClassLevel = (typeof CLASS_LEVELS)[number];
+
+export const CLASS_DURATIONS_MIN = [30, 45, 60, 90] as const;
+
+const MAX_PRICE_MINOR = 1_000_000_000;
+
+export const classInputSchema = z.object({
+  title: createLineSchema(80).min(3, 'Use at least 3 characters'),
+  styleId: idSchema,
+  description: createTextSchema(2000),
+  durationMin: z.literal(CLASS_DURATIONS_MIN),
+  priceMinor: z.int().min(1, 'Enter a price above zero').max(MAX_PRICE_MINOR, 'Enter a lower price'),
+  level: z.enum(CLASS_LEVELS),
+  active: z.boolean(),
+  coverPhotoId: idSchema.nullable().optional(),
+});
+export type ClassInput = z.infer<typeof classInputSchema>;
+
+export const classSchema = z.object({
+  id: idSchema,
+  instructorId: idSchema,
+  title: z.string(),
+  styleId: idSchema,
+  description: z.string(),
+  durationMin: z.int(),
+  priceMinor: z.int(),
+  currency: currencySchema,
+  level: z.enum(CLASS_LEVELS),
+  active: z.boolean(),
+  coverUrl: z.string().nullable(),
+  createdAt: instantSchema,
+});
+export type DanceClass = z.infer<typeof classSchema>;
+
+export const styleSchema = z.object({ id: idSchema, name: z.string() });
+export type DanceStyle = z.infer<typeof styleSchema>;
+
+export const styleNameSchema = createLineSchema(40).regex(/[\p{L}\p{N}]/u, 'Enter the name of the style');
+
+export const classRoutes = {
+  listStyles: {
+    method: 'GET',
+    path: '/v1/styles',
+    summary: 'List the seeded styles and the custom styles that have a listed class',
+    response: createPageSchema(styleSchema),
+  },
+  listMyStyles: {
+    method: 'GET',
+    path: '/v1/me/styles',
+    summary: 'List the seeded styles and the custom styles that the signed-in instructor uses',
+    response: createPageSchema(styleSchema),
+  },
+  createStyle: {
+    method: 'POST',
+    path: '/v1/styles',
+    summary: 'Add a custom style, or get the existing style of that name',
+    body: z.object({ name: styleNameSchema }),
+    response: styleSchema,
+  },
+  listMyClasses: {
+    method: 'GET',
+    path: '/v1/me/classes',
+    summary: 'List the signed-in instructor’s classes',
+    response: createPageSchema(classSchema),
+  },
+  updateClass: {
+    method: 'PATCH',
+    path: '/v1/classes/:id',
+    summary: 'Update a class',
+    params: idParamsSchema,
+    body: classInputSchema.partial(),
+    response: classSchema,
+  },
+  createClass: {
+    method: 'POST',
+    path: '/v1/classes',
+    summary: 'Create a class',
+    body: classInputSchema,
+    response: classSchema,
+  },
+} satisfies RouteTable;

@@ -1,0 +1,24 @@
+import { z } from 'zod';
+import { idParamsSchema, instantSchema, localDateSchema } from './primitives.ts';
+import type { RouteTable } from './route.ts';
+
+const slotSchema = z.object({ startUtc: instantSchema, endUtc: instantSchema });
+export type Slot = z.infer<typeof slotSchema>;
+
+const slotListSchema = z.object({ timeZone: z.string(), items: z.array(slotSchema) });
+export type SlotList = z.infer<typeof slotListSchema>;
+
+const dateRangeSchema = z
+  .object({ from: localDateSchema, to: localDateSchema })
+  .refine(({ from, to }) => from <= to, { path: ['to'], error: 'to must not be before from' });
+
+export const slotRoutes = {
+  listClassSlots: {
+    method: 'GET',
+    path: '/v1/classes/:id/slots',
+    summary: 'List the open slots of a class between two dates of the teaching zone, inclusive',
+    params: idParamsSchema,
+    query: dateRangeSchema,
+    response: slotListSchema,
+  },
+} satisfies RouteTable;

@@ -1,0 +1,32 @@
+import { addMs, HOUR_MS, MINUTE_MS } from './durations.ts';
+
+export const REQUEST_LIFETIME_MS = 72 * HOUR_MS;
+export const MIN_CONFIRMATION_NOTICE_MS = 2 * HOUR_MS;
+export const FREE_CANCELLATION_NOTICE_MS = 24 * HOUR_MS;
+export const RESCHEDULE_NOTICE_MS = 24 * HOUR_MS;
+export const JOIN_LEAD_TIME_MS = 10 * MINUTE_MS;
+export const COMPLETION_DELAY_MS = HOUR_MS;
+
+export function getExpiresAt(requestedAt: Date, startUtc: Date): Date {
+  return new Date(
+    Math.min(requestedAt.getTime() + REQUEST_LIFETIME_MS, startUtc.getTime() - MIN_CONFIRMATION_NOTICE_MS),
+  );
+}
+
+/** Returns the first instant at which a dancer's cancellation is no longer refunded. */
+export function getFreeCancellationEndsAt(startUtc: Date): Date {
+  return addMs(startUtc, -FREE_CANCELLATION_NOTICE_MS);
+}
+
+/** Returns the last instant at which a booking can be rescheduled. */
+export function getRescheduleDeadline(startUtc: Date): Date {
+  return addMs(startUtc, -RESCHEDULE_NOTICE_MS);
+}
+
+export function getJoinOpensAt(startUtc: Date): Date {
+  return addMs(startUtc, -JOIN_LEAD_TIME_MS);
+}
+
+export function getCompletesAt(endUtc: Date): Date {
+  return addMs(endUtc, COMPLETION_DELAY_MS);
+}

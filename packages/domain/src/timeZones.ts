@@ -1,0 +1,54 @@
+import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-range.js';
+import { DAY_MS, MINUTE_MS } from './durations.ts';
+import { fromEpochDay, getWeekday, type LocalDate } from './localDates.ts';
+
+export interface LocalDateTime {
+  date: LocalDate;
+  weekday: number;
+  minuteOfDay: number;
+}
+
+export const TIME_ZONE_NAMES: readonly string[] = moment.tz.names();
+
+const timeZoneNameSet = new Set(TIME_ZONE_NAMES);
+
+export function isTimeZone(name: string): boolean {
+  return timeZoneNameSet.has(name);
+}
+
+/** Returns the offset of `timeZone` from UTC at `instantMs`: positive east of Greenwich. */
+export function getUtcOffsetMin(instantMs: number, timeZone: string): number {
+  const zone = moment.tz.zone(timeZone);
+  if (!zone) throw new RangeError(`timeZone ${timeZone} is not an IANA time zone`);
+  // moment's offsets are positive west of Greenwich. Subtraction avoids the -0 that negation gives for UTC.
+  return 0 - zone.utcOffset(instantMs);
+}
+
+function toWallClockMs(instantMs: number, timeZone: string): number {
+  return instantMs + getUtcOffsetMin(instantMs, timeZone) * MINUTE_MS;
+}
+
+export function getLocalEpochDay(instantMs: number, timeZone: string): number {
+  return Math.floor(toWallClockMs(instantMs, timeZone) / DAY_MS);
+}
+
+export function toLocalDateTime(instant: Date, timeZone: string): LocalDateTime {
+  const wallClockMs = toWallClockMs(instant.getTime(), timeZone);
+  const epochDay = Math.floor(wallClockMs / DAY_MS);
+  return {
+    date: fromEpochDay(epochDay),
+    weekday: getWeekday(epochDay),
+    minuteOfDay: Math.floor((wallClockMs - epochDay * DAY_MS) / MINUTE_MS),
+  };
+}
+
+/** Converts a wall-clock time to an instant. A skipped time moves forward; a repeated time takes the first. */
+export function toInstantMs(epochDay: number, minuteOfDay: number, timeZone: string): number {
+  const wallClockMs = epochDay * DAY_MS + minuteOfDay * MINUTE_MS;
+  const withEarlierOffsetMs = wallClockMs - getUtcOffsetMin(wallClockMs - DAY_MS, timeZone) * MINUTE_MS;
+  if (toWallClockMs(withEarlierOffsetMs, timeZone) === wallClockMs) return withEarlierOffsetMs;
+
+  const withLaterOffsetMs = wallClockMs - getUtcOffsetMin(wallClockMs + DAY_MS, timeZone) * MINUTE_MS;
+  const isSkipped = toWallClockMs(withLaterOffsetMs, timeZone) !== wallClockMs;
+  return isSkipped ? withEarlierOffsetMs : withLaterOffsetMs;
+}

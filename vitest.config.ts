@@ -1,0 +1,22 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    // Each server test file opens up to 18 connections, and PostgreSQL allows 100 by default.
+    maxWorkers: 4,
+    projects: [
+      { test: { name: 'packages', include: ['packages/*/src/**/*.test.ts'] } },
+      {
+        test: {
+          name: 'server',
+          include: ['apps/server/**/*.test.ts'],
+          globalSetup: 'apps/server/test/support/globalSetup.ts',
+          // A zone other than UTC exposes code that depends on the process's zone.
+          env: { TZ: 'Europe/Berlin' },
+          testTimeout: 60_000,
+          hookTimeout: 60_000,
+        },
+      },
+    ],
+  },
+});
