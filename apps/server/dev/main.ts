@@ -2,8 +2,9 @@ import { pino } from 'pino';
 import type { Mail } from '../src/ports/MailSender.ts';
 import { runEntryPoint } from '../src/StartupError.ts';
 import { createDatabaseIfMissing, getDevDatabaseUrl } from './databases.ts';
-import { DEMO_DANCER_EMAIL, DEMO_INSTRUCTOR_EMAIL, DEMO_PASSWORD } from './demo/accounts.ts';
+import { DEMO_DANCER_EMAIL, DEMO_INSTRUCTOR_EMAIL, DEMO_PASSWORD } from './demo/credentials.ts';
 import { seedDemoData } from './demo/seedDemoData.ts';
+import { seedJoinableLesson } from './demo/seedJoinableLesson.ts';
 import { createDevServer } from './devServer.ts';
 
 function printMail({ to, subject, text }: Mail): void {
@@ -23,6 +24,9 @@ await runEntryPoint(async () => {
     onMail: (mail) => server.app.server.listening && printMail(mail),
   });
   await seedDemoData(server);
+  server.clock.resume();
+  await seedJoinableLesson(server);
+  server.clock.resume();
   const address = await server.app.listen({ host, port });
   server.scheduler.start();
 

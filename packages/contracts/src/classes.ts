@@ -13,6 +13,13 @@ import type { RouteTable } from './route.ts';
 export const CLASS_LEVELS = ['beginner', 'intermediate', 'advanced', 'all'] as const;
 export type ClassLevel = (typeof CLASS_LEVELS)[number];
 
+export const CLASS_LEVEL_LABELS: Record<ClassLevel, string> = {
+  beginner: 'Beginner',
+  intermediate: 'Intermediate',
+  advanced: 'Advanced',
+  all: 'All levels',
+};
+
 export const CLASS_DURATIONS_MIN = [30, 45, 60, 90] as const;
 
 const MAX_PRICE_MINOR = 1_000_000_000;

@@ -8,10 +8,7 @@ import { savePasswordHash } from '../../src/modules/auth/queries.ts';
 import { insertUser } from '../../src/modules/users/queries.ts';
 import { storePhoto } from '../../src/modules/users/storePhoto.ts';
 import { updateUser } from '../../src/modules/users/updateUser.ts';
-
-export const DEMO_DANCER_EMAIL = 'hanna@eightcount.test';
-export const DEMO_INSTRUCTOR_EMAIL = 'lucia@eightcount.test';
-export const DEMO_PASSWORD = 'five-six-seven-eight';
+import { DEMO_PASSWORD } from './credentials.ts';
 
 export interface DemoUser {
   email: string;

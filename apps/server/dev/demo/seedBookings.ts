@@ -8,7 +8,8 @@ import { confirmBooking } from '../../src/modules/bookings/confirmBooking.ts';
 import { listClassSlots } from '../../src/modules/bookings/listClassSlots.ts';
 import { requestBooking } from '../../src/modules/bookings/requestBooking.ts';
 import type { DevDependencies } from '../devDependencies.ts';
-import { createDemoUser, DEMO_DANCER_EMAIL } from './accounts.ts';
+import { createDemoUser } from './accounts.ts';
+import { DEMO_DANCER_EMAIL } from './credentials.ts';
 
 /** Requests the first slot, at least `minDayCount` days ahead, for which the dancer is free. */
 async function requestFirstSlot(

@@ -1,4 +1,5 @@
 import helmet from '@fastify/helmet';
+import websocket from '@fastify/websocket';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { sql } from 'kysely';
@@ -6,6 +7,8 @@ import { randomUUID } from 'node:crypto';
 import type { Dependencies } from '../dependencies.ts';
 import { registerErrorHandler } from './errorHandler.ts';
 import { registerOpenApi } from './openApi.ts';
+
+const MAX_SOCKET_FRAME_BYTES = 64 * 1024;
 
 /** Creates the Fastify instance with everything that is common to all routes. */
 export async function createHttpServer({
@@ -25,6 +28,7 @@ export async function createHttpServer({
     done();
   });
   await app.register(helmet);
+  await app.register(websocket, { options: { maxPayload: MAX_SOCKET_FRAME_BYTES } });
   await registerOpenApi(app);
 
   app.get('/health', async () => {

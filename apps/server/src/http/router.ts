@@ -13,6 +13,7 @@ type HandlerInput<R extends Route> = RouteRequest<R> & (R extends { isPublic: tr
 export interface Router {
   /** For routes outside the route table: HTML, images and sockets. */
   app: FastifyInstance;
+  authenticateToken: (accessToken: string) => Promise<Caller>;
   add<R extends Route>(route: R, handleRequest: (input: HandlerInput<R>) => Promise<RouteResponse<R>>): void;
 }
 
@@ -24,6 +25,7 @@ export function createRouter(
 
   return {
     app,
+    authenticateToken,
     add(route, handleRequest) {
       app.route({
         method: route.method,

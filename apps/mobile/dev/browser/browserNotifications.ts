@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { Notifications } from '../../src/ports/Notifications';
+
+export function createBrowserNotifications(): Notifications {
+  return {};
+}

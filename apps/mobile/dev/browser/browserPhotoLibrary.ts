@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { PhotoLibrary } from '../../src/ports/PhotoLibrary';
+
+export function createBrowserPhotoLibrary(): PhotoLibrary {
+  return {};
+}

@@ -1,0 +1,68 @@
+import type { Connectivity } from '../../src/ports/Connectivity';
+import type { Network } from '../../src/ports/Network';
+import { createListenerSet } from './listenerSet';
+
+/** `stall` holds a request until its fault is cleared. `lose_response` fails it after the server has handled it. */
+type FaultMode = 'fail' | 'stall' | 'lose_response';
+
+/** A real network that can go offline and fail chosen requests. */
+export interface FakeNetwork extends Network, Connectivity {
+  /** Each request so far, as `METHOD /path?query`. */
+  requestLines: string[];
+  setOnline: (isOnline: boolean) => void;
+  /** Applies `mode` to the requests whose line matches `pattern`. Returns the function that clears the fault. */
+  injectFault: (pattern: RegExp, mode: FaultMode) => () => void;
+  closeSockets: () => void;
+}
+
+export function createFakeNetwork(serverUrl: string): FakeNetwork {
+  const connectivityListeners = createListenerSet<boolean>();
+  const faults = new Set<{ pattern: RegExp; mode: FaultMode; cleared: Promise<void> }>();
+  const sockets: WebSocket[] = [];
+  const requestLines: string[] = [];
+  let isOnline = true;
+
+  function closeSockets(): void {
+    for (const socket of sockets.splice(0)) socket.close();
+  }
+
+  return {
+    serverUrl,
+    requestLines,
+    closeSockets,
+    isOnline: () => isOnline,
+    subscribe: connectivityListeners.subscribe,
+    refresh: () => Promise.resolve(),
+    setOnline(value) {
+      isOnline = value;
+      if (!isOnline) closeSockets();
+      connectivityListeners.emit(isOnline);
+    },
+    injectFault(pattern, mode) {
+      const { promise: cleared, resolve } = Promise.withResolvers<void>();
+      const fault = { pattern, mode, cleared };
+      faults.add(fault);
+      return () => {
+        faults.delete(fault);
+        resolve();
+      };
+    },
+    async fetch(url, init) {
+      const requestLine = `${init.method} ${url.slice(serverUrl.length)}`;
+      const fault = [...faults].find(({ pattern }) => pattern.test(requestLine));
+      requestLines.push(requestLine);
+      if (!isOnline || fault?.mode === 'fail') throw new TypeError('Network request failed');
+      if (fault?.mode === 'stall') await fault.cleared;
+
+      const response = await fetch(url, init);
+      if (fault?.mode === 'lose_response') throw new TypeError('Network request failed');
+      return response;
+    },
+    createWebSocket(url) {
+      const socket = new WebSocket(url);
+      sockets.push(socket);
+      if (!isOnline) closeSockets();
+      return socket;
+    },
+  };
+}

@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { VideoCall } from '../../src/ports/VideoCall';
+
+export function createFakeVideoCall(): VideoCall {
+  return {};
+}

@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { Notifications } from '../ports/Notifications';
+
+export function createNativeNotifications(): Notifications {
+  return {};
+}

@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { PhotoLibrary } from '../ports/PhotoLibrary';
+
+export function createNativePhotoLibrary(): PhotoLibrary {
+  return {};
+}

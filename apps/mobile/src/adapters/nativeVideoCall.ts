@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { VideoCall } from '../ports/VideoCall';
+
+export function createNativeVideoCall(): VideoCall {
+  return {};
+}

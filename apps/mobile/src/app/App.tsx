@@ -1,0 +1,42 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { loadServices, ServicesContext, type Services } from '../data/services';
+import { PortsContext, type Ports } from '../ports/Ports';
+import { AccountProvider } from './AccountProvider';
+import { AppearanceProvider } from './AppearanceProvider';
+import { DeepLinkProvider } from './DeepLinkProvider';
+import { DeviceSync } from './DeviceSync';
+import { ErrorBoundary } from './ErrorBoundary';
+import { RootNavigator } from './RootNavigator';
+
+export function App({ ports }: { ports: Ports }): ReactNode {
+  const [services, setServices] = useState<Services>();
+  useEffect(() => void loadServices(ports).then(setServices), [ports]);
+
+  // The splash screen is visible until the navigator is ready.
+  if (!services) return null;
+  return (
+    <PortsContext value={ports}>
+      <ServicesContext value={services}>
+        <DeviceSync />
+        <GestureHandlerRootView>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            <KeyboardProvider>
+              <AppearanceProvider>
+                <ErrorBoundary>
+                  <DeepLinkProvider>
+                    <AccountProvider>
+                      <RootNavigator />
+                    </AccountProvider>
+                  </DeepLinkProvider>
+                </ErrorBoundary>
+              </AppearanceProvider>
+            </KeyboardProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </ServicesContext>
+    </PortsContext>
+  );
+}

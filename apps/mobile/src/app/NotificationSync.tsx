@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function NotificationSync(): null {
+  return null;
+}

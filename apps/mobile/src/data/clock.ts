@@ -1,0 +1,25 @@
+import { MINUTE_MS, SECOND_MS } from '@eightcount/domain/durations';
+import { useCallback, useMemo, useSyncExternalStore } from 'react';
+import { useServices } from './services';
+
+/** Returns the server's time, rounded down to a multiple of `resolutionMs`, and re-renders when that changes. */
+export function useNow(resolutionMs: number = MINUTE_MS): Date {
+  const { clockStore } = useServices();
+
+  const subscribe = useCallback(
+    (onChange: () => void) => {
+      const timer = setInterval(onChange, SECOND_MS);
+      const unsubscribe = clockStore.subscribe(onChange);
+      return () => {
+        clearInterval(timer);
+        unsubscribe();
+      };
+    },
+    [clockStore],
+  );
+  const nowMs = useSyncExternalStore(
+    subscribe,
+    () => Math.floor((Date.now() + clockStore.getState().offsetMs) / resolutionMs) * resolutionMs,
+  );
+  return useMemo(() => new Date(nowMs), [nowMs]);
+}

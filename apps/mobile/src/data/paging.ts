@@ -1,0 +1,40 @@
+import type { Page } from '@eightcount/contracts/primitives';
+import {
+  useInfiniteQuery,
+  type InfiniteData,
+  type QueryClient,
+  type QueryKey,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+
+/** A paged list. `data` holds the items of all loaded pages. */
+export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
+
+export function flattenPages<Item>(data: InfiniteData<Page<Item>> | undefined): Item[] {
+  return data?.pages.flatMap((page) => page.items) ?? [];
+}
+
+export function usePagedQuery<Item>(
+  queryKey: QueryKey,
+  fetchPage: (cursor: string | undefined) => Promise<Page<Item>>,
+): PagedQuery<Item> {
+  return useInfiniteQuery({
+    queryKey,
+    queryFn: ({ pageParam }) => fetchPage(pageParam),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+    select: flattenPages<Item>,
+  });
+}
+
+/** Returns the item with `id` from the cached lists under `queryKey`, so that its screen opens without a request. */
+export function findCachedItem<Item extends { id: string }>(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  id: string,
+): Item | undefined {
+  return queryClient
+    .getQueriesData<InfiniteData<Page<Item>>>({ queryKey })
+    .flatMap(([, data]) => flattenPages(data))
+    .find((item) => item.id === id);
+}

@@ -1,0 +1,66 @@
+import { routes } from '@eightcount/contracts/routes';
+import type { User, UserUpdate } from '@eightcount/contracts/users';
+import type { Role } from '@eightcount/domain/roles';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useStore } from 'zustand';
+import { useApi } from './api';
+import { useServices, type Services } from './services';
+
+export function useOptionalUser(): User | undefined {
+  return useStore(useServices().sessionStore, (state) => state.session?.user);
+}
+
+export function useUser(): User {
+  const user = useOptionalUser();
+  if (!user) throw new Error('useUser requires a signed-in user');
+  return user;
+}
+
+/** Returns the role whose tabs are shown. */
+export function useActiveRole(): Role {
+  const { roles } = useUser();
+  const selectedRole = useStore(useServices().sessionStore, (state) => state.selectedRole);
+  return selectedRole ?? roles[0] ?? 'dancer';
+}
+
+export function useSelectRole(): (role: Role) => void {
+  const { sessionStore } = useServices();
+  return (selectedRole) => sessionStore.setState({ selectedRole });
+}
+
+export function useUpdateUser(): UseMutationResult<User, Error, UserUpdate> {
+  const api = useApi();
+  const { sessionStore } = useServices();
+  return useMutation({
+    mutationFn: (body) => api.request(routes.updateMe, { body }),
+    onSuccess: (user) =>
+      sessionStore.setState(({ session }) => ({
+        session: session?.user.id === user.id ? { ...session, user } : session,
+      })),
+  });
+}
+
+/** Ends the signed-out sessions on the server. A token that could not be sent stays stored for the next call. */
+export async function revokeSignedOutSessions({ httpClient, sessionStore }: Services): Promise<void> {
+  await Promise.allSettled(
+    sessionStore.getState().unrevokedTokens.map(async (refreshToken) => {
+      await httpClient.request(routes.signOut, { body: { refreshToken } });
+      sessionStore.setState(({ unrevokedTokens }) => ({
+        unrevokedTokens: unrevokedTokens.filter((token) => token !== refreshToken),
+      }));
+    }),
+  );
+}
+
+/** Returns a function that signs out at once, online or not. */
+export function useSignOut(): () => void {
+  const services = useServices();
+  return () => {
+    services.sessionStore.setState(({ session, unrevokedTokens }) => ({
+      session: null,
+      selectedRole: null,
+      unrevokedTokens: session ? [...unrevokedTokens, session.refreshToken] : unrevokedTokens,
+    }));
+    void revokeSignedOutSessions(services);
+  };
+}

@@ -1,0 +1,29 @@
+import type { Session } from '@eightcount/contracts/auth';
+import type { Role } from '@eightcount/domain/roles';
+import { createStore, type StoreApi } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import type { SecureStorage } from '../ports/SecureStorage';
+
+interface SessionState {
+  session: Session | null;
+  /** The role that the user last switched to. */
+  selectedRole: Role | null;
+  /** The refresh tokens of signed-out sessions that the server has not ended yet. */
+  unrevokedTokens: string[];
+}
+
+export type SessionStore = StoreApi<SessionState>;
+
+/** Resolves once the stored session is loaded. */
+export async function loadSessionStore(secureStorage: SecureStorage): Promise<SessionStore> {
+  const store = createStore(
+    persist((): SessionState => ({ session: null, selectedRole: null, unrevokedTokens: [] }), {
+      name: 'session',
+      version: 1,
+      storage: createJSONStorage(() => secureStorage),
+      skipHydration: true,
+    }),
+  );
+  await store.persist.rehydrate();
+  return store;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function AvailabilityScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function RescheduleScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function InstructorScreen(): null {
+  return null;
+}

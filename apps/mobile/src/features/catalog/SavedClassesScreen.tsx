@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function SavedClassesScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function ClassEditorScreen(): null {
+  return null;
+}

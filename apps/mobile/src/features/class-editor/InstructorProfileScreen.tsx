@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function InstructorProfileScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function MyClassesScreen(): null {
+  return null;
+}

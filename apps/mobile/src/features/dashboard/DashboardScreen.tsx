@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function DashboardScreen(): null {
+  return null;
+}

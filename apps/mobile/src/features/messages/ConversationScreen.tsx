@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function ConversationScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function MessagesScreen(): null {
+  return null;
+}

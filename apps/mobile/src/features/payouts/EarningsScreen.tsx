@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function EarningsScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function PayoutSetupScreen(): null {
+  return null;
+}

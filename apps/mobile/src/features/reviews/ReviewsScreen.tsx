@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function ReviewsScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function WriteReviewScreen(): null {
+  return null;
+}

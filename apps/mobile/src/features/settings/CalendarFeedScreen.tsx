@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function CalendarFeedScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function NotificationSettingsScreen(): null {
+  return null;
+}

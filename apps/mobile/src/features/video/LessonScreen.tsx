@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function LessonScreen(): null {
+  return null;
+}

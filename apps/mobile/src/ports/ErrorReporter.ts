@@ -1,0 +1,3 @@
+export interface ErrorReporter {
+  report: (error: unknown, tags?: Record<string, string>) => void;
+}

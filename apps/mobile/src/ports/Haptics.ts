@@ -1,0 +1,6 @@
+export type HapticEffect =
+  'selection' | 'impactLight' | 'notificationSuccess' | 'notificationWarning' | 'notificationError';
+
+export interface Haptics {
+  trigger: (effect: HapticEffect) => void;
+}

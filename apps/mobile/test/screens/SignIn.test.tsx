@@ -1,0 +1,61 @@
+import { screen } from '@testing-library/react-native';
+import { getLatestCode, PASSWORD, signUpUser } from '../../../server/test/support/userFactories';
+import { fillField, pressButton } from '../support/actions';
+import { renderApp } from '../support/renderApp';
+import { setUpTestServer } from '../support/testServer';
+
+const server = setUpTestServer();
+
+async function openSignIn(email) {
+  const device = await renderApp(server);
+  await pressButton('Sign in');
+  await fillField('E-mail', email);
+  return device;
+}
+
+test('accepts an address typed with capitals and a trailing space', async () => {
+  await signUpUser(server, 'ines@example.test');
+  await openSignIn('Ines@Example.test ');
+  await fillField('Password', PASSWORD);
+
+  await pressButton('Sign in');
+
+  expect(await screen.findByText('What brings you here?')).toBeOnTheScreen();
+});
+
+test('says that a wrong password does not match', async () => {
+  const { email } = await signUpUser(server);
+  await openSignIn(email);
+  await fillField('Password', 'wrong password');
+
+  await pressButton('Sign in');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/That e-mail and password don’t match/);
+});
+
+test('signs in from the retry banner once the server is reachable', async () => {
+  const { email } = await signUpUser(server);
+  const device = await openSignIn(email);
+  await fillField('Password', PASSWORD);
+  const clearFault = device.network.injectFault(/sign-in/, 'fail');
+  await pressButton('Sign in');
+  await screen.findByText(/Can’t reach Eightcount/);
+  clearFault();
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('What brings you here?')).toBeOnTheScreen();
+});
+
+test('signs in with an e-mailed code', async () => {
+  await server.signIn('code@example.test');
+  await openSignIn('code@example.test');
+  await pressButton('Sign in with a code');
+  await pressButton('Send code');
+  await screen.findByText('Check your e-mail');
+  await fillField('Code', await getLatestCode(server, 'code@example.test'));
+
+  await pressButton('Verify');
+
+  expect(await screen.findByText('What brings you here?')).toBeOnTheScreen();
+});

@@ -1,0 +1,4 @@
+// SCAFFOLD
+import type { DevServer } from '../devServer.ts';
+
+export async function seedConversations(_server: DevServer): Promise<void> {}

@@ -1,0 +1,5 @@
+// SCAFFOLD
+import type { Dependencies } from '../../dependencies.ts';
+import type { Router } from '../../http/router.ts';
+
+export function registerModerationRoutes(_router: Router, _dependencies: Dependencies): void {}

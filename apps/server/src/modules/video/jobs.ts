@@ -1,0 +1,4 @@
+// SCAFFOLD
+import type { PeriodicJob } from '../../jobs/scheduler.ts';
+
+export const videoJobs: PeriodicJob[] = [];

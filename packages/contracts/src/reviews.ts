@@ -1,0 +1,4 @@
+// SCAFFOLD
+import type { RouteTable } from './route.ts';
+
+export const reviewRoutes = {} satisfies RouteTable;
