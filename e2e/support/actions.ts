@@ -1,0 +1,16 @@
+export function pressButton(page, name) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+export function openTab(page, name) {
+  return page.getByRole('tab', { name }).click();
+}
+
+export function fillField(page, label, text) {
+  return page.getByLabel(label, { exact: true }).filter({ visible: true }).fill(text);
+}
+
+/** Screens lower in the navigation stack stay in the DOM, so this matches visible text only. */
+export function findText(page, text) {
+  return page.getByText(text, { exact: true }).filter({ visible: true });
+}
