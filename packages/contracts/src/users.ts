@@ -34,6 +34,13 @@ const userUpdateSchema = z.object({
 });
 export type UserUpdate = z.infer<typeof userUpdateSchema>;
 
+const photoSchema = z.object({
+  id: idSchema,
+  /** A path on the server's origin. */
+  url: z.string(),
+});
+export type Photo = z.infer<typeof photoSchema>;
+
 export const userRoutes = {
   getMe: { method: 'GET', path: '/v1/me', summary: 'Get the signed-in user', response: userSchema },
   updateMe: {
@@ -42,5 +49,11 @@ export const userRoutes = {
     summary: 'Update the signed-in user',
     body: userUpdateSchema,
     response: userSchema,
+  },
+  uploadPhoto: {
+    method: 'POST',
+    path: '/v1/photos',
+    summary: 'Upload a JPEG, PNG or WebP image, sent as the request body',
+    response: photoSchema,
   },
 } satisfies RouteTable;

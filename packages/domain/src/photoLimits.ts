@@ -1,0 +1,8 @@
+import { DAY_MS } from './durations.ts';
+
+export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
+export const MAX_PHOTO_PIXEL_COUNT = 50_000_000;
+
+/** How long a photo that no profile or class shows is kept. */
+export const UNUSED_PHOTO_LIFETIME_MS = DAY_MS;
+export const MAX_PHOTO_COUNT_PER_DAY = 100;
