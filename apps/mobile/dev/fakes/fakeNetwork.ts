@@ -26,7 +26,7 @@ export function createFakeNetwork(serverUrl: string): FakeNetwork {
     for (const socket of sockets.splice(0)) socket.close();
   }
 
-  return {
+  const network: FakeNetwork = {
     serverUrl,
     requestLines,
     closeSockets,
@@ -58,6 +58,7 @@ export function createFakeNetwork(serverUrl: string): FakeNetwork {
       if (fault?.mode === 'lose_response') throw new TypeError('Network request failed');
       return response;
     },
+    uploadFile: ({ url, headers, file }) => network.fetch(url, { method: 'POST', headers, body: file }),
     createWebSocket(url) {
       const socket = new WebSocket(url);
       sockets.push(socket);
@@ -65,4 +66,5 @@ export function createFakeNetwork(serverUrl: string): FakeNetwork {
       return socket;
     },
   };
+  return network;
 }

@@ -1,6 +1,12 @@
-// SCAFFOLD
 import type { PhotoLibrary } from '../../src/ports/PhotoLibrary';
 
-export function createFakePhotoLibrary(): PhotoLibrary {
-  return {};
+/** The picker is cancelled until `setPhoto` is called. */
+export function createFakePhotoLibrary(): PhotoLibrary & { setPhoto: (photo: Blob) => void } {
+  let photo: Blob | null = null;
+  return {
+    pickPhoto: async () => photo,
+    setPhoto(value) {
+      photo = value;
+    },
+  };
 }

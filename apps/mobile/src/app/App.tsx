@@ -25,7 +25,7 @@ export function App({ ports }: { ports: Ports }): ReactNode {
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <KeyboardProvider>
               <AppearanceProvider>
-                <ErrorBoundary>
+                <ErrorBoundary ports={ports}>
                   <DeepLinkProvider>
                     <AccountProvider>
                       <RootNavigator />

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StatusBar, useColorScheme } from 'react-native';
+import { useColorScheme } from 'react-native';
 import { useStore } from 'zustand';
 import { useServices } from '../data/services';
 import { ThemeProvider } from '../ui/theme/ThemeProvider';
@@ -8,10 +8,5 @@ export function AppearanceProvider({ children }: { children: ReactNode }): React
   const systemScheme = useColorScheme();
   const appearance = useStore(useServices().preferenceStore, (preferences) => preferences.appearance);
   const isDark = (appearance === 'system' ? systemScheme : appearance) === 'dark';
-  return (
-    <ThemeProvider isDark={isDark}>
-      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-      {children}
-    </ThemeProvider>
-  );
+  return <ThemeProvider isDark={isDark}>{children}</ThemeProvider>;
 }

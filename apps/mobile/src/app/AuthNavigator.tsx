@@ -9,6 +9,7 @@ import { RoleAndNameScreen } from '../features/auth/RoleAndNameScreen';
 import { SignInScreen } from '../features/auth/SignInScreen';
 import { WelcomeScreen } from '../features/auth/WelcomeScreen';
 import type { StackParams } from '../navigation/params';
+import { useStackOptions } from './useStackOptions';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
@@ -16,7 +17,7 @@ const Stack = createNativeStackNavigator<StackParams>();
 export function AuthNavigator({ isSignedIn }: { isSignedIn: boolean }): ReactNode {
   return (
     <ChallengeProvider>
-      <Stack.Navigator screenOptions={{ headerShown: false, orientation: 'portrait' }}>
+      <Stack.Navigator screenOptions={useStackOptions()}>
         {isSignedIn ? (
           <Stack.Screen name="RoleAndName" component={RoleAndNameScreen} />
         ) : (

@@ -29,6 +29,7 @@ import { NotificationSync } from './NotificationSync';
 import { RealtimeProvider } from './RealtimeProvider';
 import { TabNavigator } from './TabNavigator';
 import { TimeZoneSync } from './TimeZoneSync';
+import { useStackOptions } from './useStackOptions';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
@@ -36,7 +37,7 @@ export function MainNavigator(): ReactNode {
   return (
     <RealtimeProvider>
       <TimeZoneSync />
-      <Stack.Navigator screenOptions={{ headerShown: false, orientation: 'portrait' }}>
+      <Stack.Navigator screenOptions={useStackOptions()}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Class" component={ClassScreen} />
         <Stack.Screen name="Instructor" component={InstructorScreen} />
@@ -65,6 +66,7 @@ export function MainNavigator(): ReactNode {
           component={LessonScreen}
           options={{
             orientation: 'all',
+            statusBarStyle: 'light',
             gestureEnabled: false,
             animation: 'fade',
             contentStyle: { backgroundColor: DARK_COLORS.background },

@@ -1,0 +1,23 @@
+import { getCountry, getCurrencies, getTimeZone, uses24HourClock } from 'react-native-localize';
+import type { Localization } from '../ports/Localization';
+
+// From the Unicode CLDR week data. Neither Hermes nor react-native-localize reports the first weekday.
+const SUNDAY_REGIONS =
+  'AG AS BD BR BS BT BW BZ CA CO DM DO ET GT GU HK HN ID IL IN IS JM JP KE KH KR LA MH MM MO MT MX MZ NI NP PA PE PH PK PR PT PY SA SG SV TH TT TW UM US VE VI WS YE ZA ZW'.split(
+    ' ',
+  );
+const SATURDAY_REGIONS = 'AF BH DJ DZ EG IQ IR JO KW LY OM QA SD SY'.split(' ');
+
+function getFirstWeekday(region: string): number {
+  if (SUNDAY_REGIONS.includes(region)) return 0;
+  return SATURDAY_REGIONS.includes(region) ? 6 : 1;
+}
+
+export const nativeLocalization: Localization = {
+  getSettings: () => ({
+    timeZone: getTimeZone(),
+    uses24HourClock: uses24HourClock(),
+    firstWeekday: getFirstWeekday(getCountry()),
+    currencies: getCurrencies(),
+  }),
+};
