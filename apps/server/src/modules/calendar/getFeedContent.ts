@@ -1,0 +1,27 @@
+import { addMs, DAY_MS } from '@eightcount/domain/durations';
+import { ApiError } from '../../ApiError.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { isUserActive } from '../users/queries.ts';
+import { loadLessons, selectUserBookings } from './lessons.ts';
+import { renderFeed } from './renderCalendar.ts';
+
+const FEED_HISTORY_MS = 90 * DAY_MS;
+
+/** Returns the iCalendar text of the feed with `token`. */
+export async function getFeedContent(
+  dependencies: Dependencies,
+  { token }: { token: string },
+): Promise<string> {
+  const { database, clock } = dependencies;
+  const feed = await database
+    .selectFrom('calendarFeeds')
+    .select('userId')
+    .where('token', '=', token)
+    .executeTakeFirst();
+  if (!feed || !(await isUserActive(database, feed.userId))) {
+    throw new ApiError('not_found', 'No calendar feed has this token');
+  }
+
+  const query = selectUserBookings(database, feed.userId, addMs(clock.now(), -FEED_HISTORY_MS));
+  return renderFeed(dependencies, await loadLessons(query, feed.userId));
+}

@@ -1,0 +1,78 @@
+import type { Lesson } from '@eightcount/contracts/calendar';
+import { getOtherRole } from '@eightcount/domain/roles';
+import type { Database } from '../../db/database.ts';
+import type { BookingEventType } from '../../db/schema.ts';
+import type { BookingQuery } from '../bookings/bookingResponses.ts';
+
+export interface CalendarLesson extends Lesson {
+  endUtc: string;
+  dancerNote: string | null;
+}
+
+/** The events that increment a lesson's sequence. */
+const REVISION_EVENT_TYPES: BookingEventType[] = ['acceptReschedule', 'cancel', 'claimNoShow'];
+
+/** Selects the user's bookings in both roles that start after `startsAfter`, earliest first. */
+export function selectUserBookings(database: Database, userId: string, startsAfter: Date): BookingQuery {
+  return database
+    .selectFrom('bookings')
+    .where((eb) => eb.or({ 'bookings.dancerId': userId, 'bookings.instructorId': userId }))
+    .where('bookings.startUtc', '>', startsAfter)
+    .orderBy('bookings.startUtc');
+}
+
+/** Returns the bookings of `query` that are or were confirmed, as their party `userId` sees them. */
+export async function loadLessons(query: BookingQuery, userId: string): Promise<CalendarLesson[]> {
+  const rows = await query
+    // Confirmation sets the video session name, and nothing clears it.
+    .where('bookings.videoSessionName', 'is not', null)
+    .innerJoin('users as dancer', 'dancer.id', 'bookings.dancerId')
+    .innerJoin('users as instructor', 'instructor.id', 'bookings.instructorId')
+    .select((eb) => [
+      'bookings.id',
+      'bookings.classTitle',
+      'bookings.dancerId',
+      'bookings.dancerNote',
+      'bookings.startUtc',
+      'bookings.endUtc',
+      'bookings.status',
+      'dancer.displayName as dancerName',
+      'instructor.displayName as instructorName',
+      eb
+        .selectFrom('bookingEvents')
+        .select(eb.fn.countAll<number>().as('count'))
+        .whereRef('bookingEvents.bookingId', '=', 'bookings.id')
+        .where('bookingEvents.type', 'in', REVISION_EVENT_TYPES)
+        .$asScalar()
+        .$notNull()
+        .as('sequence'),
+    ])
+    .execute();
+
+  return rows.map((row) => {
+    const role = row.dancerId === userId ? 'dancer' : 'instructor';
+    return {
+      bookingId: row.id,
+      role,
+      classTitle: row.classTitle,
+      otherPartyName: row[`${getOtherRole(role)}Name`],
+      startUtc: row.startUtc.toISOString(),
+      endUtc: row.endUtc.toISOString(),
+      isCancelled: row.status === 'cancelled',
+      sequence: row.sequence,
+      dancerNote: row.dancerNote,
+    };
+  });
+}
+
+export async function findLesson(
+  database: Database,
+  bookingId: string,
+  userId: string,
+): Promise<CalendarLesson | undefined> {
+  const [lesson] = await loadLessons(
+    database.selectFrom('bookings').where('bookings.id', '=', bookingId),
+    userId,
+  );
+  return lesson;
+}

@@ -1,0 +1,14 @@
+import type { Lesson } from '@eightcount/contracts/calendar';
+import { MAX_REMINDED_LESSON_COUNT } from '@eightcount/domain/reminders';
+import type { Dependencies } from '../../dependencies.ts';
+import { loadLessons, selectUserBookings } from './lessons.ts';
+
+export async function listUpcomingLessons(
+  { database, clock }: Dependencies,
+  { actorId }: { actorId: string },
+): Promise<{ items: Lesson[] }> {
+  const query = selectUserBookings(database, actorId, clock.now())
+    .where('bookings.status', '=', 'confirmed')
+    .limit(MAX_REMINDED_LESSON_COUNT);
+  return { items: await loadLessons(query, actorId) };
+}
