@@ -1,3 +1,4 @@
+import { MAX_DANCER_NOTE_LENGTH, MAX_INSTRUCTOR_NOTE_LENGTH } from '@eightcount/domain/bookingLimits';
 import { BOOKING_STATUSES, PAYMENT_STATUSES, type BookingState } from '@eightcount/domain/bookingTransitions';
 import { z } from 'zod';
 import {
@@ -74,9 +75,52 @@ export const bookingRequestSchema = z.object({
   expectedPriceMinor: z.int(),
   expectedDurationMin: z.int(),
   idempotencyKey: createTextSchema(200).min(1),
-  dancerNote: createTextSchema(500).optional(),
+  dancerNote: createTextSchema(MAX_DANCER_NOTE_LENGTH).optional(),
 });
 export type BookingRequest = z.infer<typeof bookingRequestSchema>;
+
+const cancellationSchema = z.object({
+  expectedRefundMinor: z.int().min(0),
+  /** Tells a request, which is free to cancel, from a confirmed lesson whose refund is also 0. */
+  expectedStatus: z.enum(BOOKING_STATUSES).optional(),
+});
+export type Cancellation = z.infer<typeof cancellationSchema>;
+
+/** An empty `text` removes the note. */
+export const instructorNoteSchema = z.object({ text: createTextSchema(MAX_INSTRUCTOR_NOTE_LENGTH) });
+
+const bookingEventSchema = z.object({
+  id: idSchema,
+  type: z.enum([
+    'request',
+    'confirm',
+    'decline',
+    'expire',
+    'cancel',
+    'claimNoShow',
+    'complete',
+    'refund',
+    'requirePaymentRenewal',
+    'renewPayment',
+    'proposeReschedule',
+    'acceptReschedule',
+    'rejectReschedule',
+    'withdrawReschedule',
+    'expireReschedule',
+  ]),
+  /** Null for an event that a job, the payment gateway or the operator caused. */
+  actorRole: roleSchema.nullable(),
+  occurredAt: instantSchema,
+  /** The proposed start, for the five reschedule events. */
+  newStartUtc: instantSchema.nullable(),
+});
+export type BookingEvent = z.infer<typeof bookingEventSchema>;
+
+const pendingCountsSchema = z.object({ dancer: z.int(), instructor: z.int() });
+export type PendingCounts = z.infer<typeof pendingCountsSchema>;
+
+const lessonSummarySchema = z.object({ lessonCount: z.int(), styleCount: z.int() });
+export type LessonSummary = z.infer<typeof lessonSummarySchema>;
 
 const bookingListQuerySchema = pageQuerySchema.extend({
   role: roleSchema,
@@ -127,7 +171,48 @@ export const bookingRoutes = {
     path: '/v1/bookings/:id/cancel',
     summary: 'Cancel a booking',
     params: idParamsSchema,
-    body: z.object({ expectedRefundMinor: z.int().min(0) }),
+    body: cancellationSchema,
     response: bookingSchema,
+  },
+  renewPayment: {
+    method: 'POST',
+    path: '/v1/bookings/:id/renew-payment',
+    summary: 'Replace the authorization of a request whose capture was declined',
+    params: idParamsSchema,
+    response: bookingSchema,
+  },
+  saveInstructorNote: {
+    method: 'PUT',
+    path: '/v1/bookings/:id/instructor-note',
+    summary: 'Save the instructor’s note on a lesson that has started',
+    params: idParamsSchema,
+    body: instructorNoteSchema,
+    response: bookingSchema,
+  },
+  listBookingEvents: {
+    method: 'GET',
+    path: '/v1/bookings/:id/events',
+    summary: 'List the events of a booking, oldest first',
+    params: idParamsSchema,
+    response: createPageSchema(bookingEventSchema),
+  },
+  listConflictingBookings: {
+    method: 'GET',
+    path: '/v1/me/conflicting-bookings',
+    summary: 'List the instructor’s upcoming bookings that lie outside their weekly rules or in a blackout',
+    response: createPageSchema(bookingSchema),
+  },
+  getPendingCounts: {
+    method: 'GET',
+    path: '/v1/me/pending-counts',
+    summary: 'Count the requests that await an answer, in each role',
+    response: pendingCountsSchema,
+  },
+  getLessonSummary: {
+    method: 'GET',
+    path: '/v1/me/lesson-summary',
+    summary: 'Count the completed lessons and their styles in one role',
+    query: z.object({ role: roleSchema }),
+    response: lessonSummarySchema,
   },
 } satisfies RouteTable;

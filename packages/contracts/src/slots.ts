@@ -21,4 +21,12 @@ export const slotRoutes = {
     query: dateRangeSchema,
     response: slotListSchema,
   },
+  listRescheduleSlots: {
+    method: 'GET',
+    path: '/v1/bookings/:id/slots',
+    summary: 'List the slots to which a booking can be rescheduled, between two dates of the teaching zone',
+    params: idParamsSchema,
+    query: dateRangeSchema,
+    response: slotListSchema,
+  },
 } satisfies RouteTable;

@@ -4,7 +4,7 @@ import { isTransitionLegal, type BookingState } from './bookingTransitions.ts';
 import type { Role } from './roles.ts';
 
 export type BookingAction =
-  'confirm' | 'decline' | 'renewPayment' | 'cancel' | 'reschedule' | 'join' | 'review';
+  'confirm' | 'decline' | 'renewPayment' | 'cancel' | 'reschedule' | 'join' | 'review' | 'writeNote';
 
 export type DisabledReason =
   | 'wrong_role'
@@ -12,6 +12,7 @@ export type DisabledReason =
   | 'request_expired'
   | 'payment_renewal_required'
   | 'lesson_started'
+  | 'lesson_not_started'
   | 'reschedule_limit_reached'
   | 'reschedule_window_closed'
   | 'reschedule_pending'
@@ -66,6 +67,12 @@ function getReviewState(booking: BookingState, role: Role): ActionState {
   return booking.hasReview ? 'review_exists' : 'enabled';
 }
 
+function getWriteNoteState(booking: BookingState, role: Role, now: Date): ActionState {
+  if (role !== 'instructor') return 'wrong_role';
+  if (booking.status !== 'confirmed' && booking.status !== 'completed') return 'wrong_status';
+  return now < booking.startUtc ? 'lesson_not_started' : 'enabled';
+}
+
 /** Returns, for each action, `enabled` or the reason why the party in `role` cannot take it at `now`. */
 export function getBookingActions(
   booking: BookingState,
@@ -80,5 +87,6 @@ export function getBookingActions(
     reschedule: getRescheduleState(booking, now),
     join: getJoinState(booking, now),
     review: getReviewState(booking, role),
+    writeNote: getWriteNoteState(booking, role, now),
   };
 }

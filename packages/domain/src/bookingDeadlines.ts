@@ -1,4 +1,5 @@
 import { addMs, HOUR_MS, MINUTE_MS } from './durations.ts';
+import { MIN_BOOKING_NOTICE_MS } from './slots.ts';
 
 export const REQUEST_LIFETIME_MS = 72 * HOUR_MS;
 export const MIN_CONFIRMATION_NOTICE_MS = 2 * HOUR_MS;
@@ -21,6 +22,13 @@ export function getFreeCancellationEndsAt(startUtc: Date): Date {
 /** Returns the last instant at which a booking can be rescheduled. */
 export function getRescheduleDeadline(startUtc: Date): Date {
   return addMs(startUtc, -RESCHEDULE_NOTICE_MS);
+}
+
+/** Returns the last instant at which a proposal to reschedule from `startUtc` to `newStartUtc` can be accepted. */
+export function getProposalDeadline(startUtc: Date, newStartUtc: Date): Date {
+  return new Date(
+    Math.min(getRescheduleDeadline(startUtc).getTime(), newStartUtc.getTime() - MIN_BOOKING_NOTICE_MS),
+  );
 }
 
 export function getJoinOpensAt(startUtc: Date): Date {

@@ -11,7 +11,7 @@ export type BookingStatus = (typeof BOOKING_STATUSES)[number];
 export const PAYMENT_STATUSES = ['authorized', 'captured', 'voided', 'refunded'] as const;
 export type PaymentStatus = (typeof PAYMENT_STATUSES)[number];
 
-/** Every legal change of a booking's status. */
+/** Every legal change of a booking's status. `refund`, the operator's, changes only the payment. */
 export const BOOKING_TRANSITIONS = {
   confirm: { from: ['requested'], to: 'confirmed' },
   decline: { from: ['requested'], to: 'declined' },
@@ -19,7 +19,8 @@ export const BOOKING_TRANSITIONS = {
   cancel: { from: ['requested', 'confirmed'], to: 'cancelled' },
   claimNoShow: { from: ['confirmed'], to: 'cancelled' },
   complete: { from: ['confirmed'], to: 'completed' },
-} as const satisfies Record<string, { from: BookingStatus[]; to: BookingStatus }>;
+  refund: { from: ['cancelled', 'completed'], to: null },
+} as const satisfies Record<string, { from: BookingStatus[]; to: BookingStatus | null }>;
 
 export type BookingTransition = keyof typeof BOOKING_TRANSITIONS;
 

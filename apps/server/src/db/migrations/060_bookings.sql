@@ -1,7 +1,9 @@
 create extension if not exists btree_gist;
 
 create type booking_status as enum ('requested', 'confirmed', 'declined', 'expired', 'cancelled', 'completed');
-create type booking_transition as enum ('confirm', 'decline', 'expire', 'cancel', 'claimNoShow', 'complete');
+create type booking_transition as enum (
+  'confirm', 'decline', 'expire', 'cancel', 'claimNoShow', 'complete', 'refund'
+);
 create type payment_status as enum ('authorized', 'captured', 'voided', 'refunded');
 
 create table bookings (
@@ -37,9 +39,15 @@ create index on bookings (dancer_id, start_utc, id);
 create index on bookings (instructor_id, start_utc, id);
 create index on bookings (dancer_id, expires_at, id) where status = 'requested';
 create index on bookings (instructor_id, expires_at, id) where status = 'requested';
+-- For the expiry and completion jobs.
+create index on bookings (expires_at, id) where status = 'requested';
+create index on bookings (end_utc, id) where status = 'confirmed';
+-- Lets an instructor's earnings be summed without reading the table.
+create index on bookings (instructor_id, start_utc) include (status, price_minor, fee_minor)
+  where payment_status = 'captured';
 
 create type booking_event_type as enum (
-  'request', 'confirm', 'decline', 'expire', 'cancel', 'claimNoShow', 'complete',
+  'request', 'confirm', 'decline', 'expire', 'cancel', 'claimNoShow', 'complete', 'refund',
   'requirePaymentRenewal', 'renewPayment',
   'proposeReschedule', 'acceptReschedule', 'rejectReschedule', 'withdrawReschedule', 'expireReschedule'
 );
@@ -48,9 +56,11 @@ create table booking_events (
   id bigint generated always as identity primary key,
   booking_id entity_id not null references bookings,
   type booking_event_type not null,
-  -- Null for an event that a job caused.
+  -- Null for an event that a job, the payment gateway or the operator caused.
   actor_role user_role,
-  occurred_at timestamptz not null
+  occurred_at timestamptz not null,
+  -- The proposed start, for a reschedule event.
+  new_start_utc timestamptz
 );
 create index on booking_events (booking_id, id);
 
@@ -61,6 +71,9 @@ create table reschedules (
   booking_id entity_id not null references bookings,
   proposed_by entity_id not null references users,
   new_start_utc timestamptz not null,
+  -- The last instant at which the proposal can be accepted.
+  deadline timestamptz not null,
   status reschedule_status not null
 );
 create unique index on reschedules (booking_id) where status = 'pending';
+create index on reschedules (deadline, id) where status = 'pending';

@@ -22,6 +22,7 @@ const ERROR_CODE_BY_REASON: Record<DisabledReason, ErrorCode> = {
   request_expired: 'invalid_transition',
   payment_renewal_required: 'invalid_transition',
   lesson_started: 'invalid_transition',
+  lesson_not_started: 'invalid_transition',
   reschedule_pending: 'invalid_transition',
   reschedule_limit_reached: 'reschedule_limit_reached',
   reschedule_window_closed: 'reschedule_window_closed',
