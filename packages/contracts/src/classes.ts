@@ -1,3 +1,4 @@
+import { MAX_PRICE_MINOR } from '@eightcount/domain/classLimits';
 import { z } from 'zod';
 import {
   createLineSchema,
@@ -21,8 +22,6 @@ export const CLASS_LEVEL_LABELS: Record<ClassLevel, string> = {
 };
 
 export const CLASS_DURATIONS_MIN = [30, 45, 60, 90] as const;
-
-const MAX_PRICE_MINOR = 1_000_000_000;
 
 export const classInputSchema = z.object({
   title: createLineSchema(80).min(3, 'Use at least 3 characters'),
@@ -52,6 +51,10 @@ export const classSchema = z.object({
 });
 export type DanceClass = z.infer<typeof classSchema>;
 
+/** `isDeleted` is false if the class was only deactivated, because it has upcoming bookings. */
+const classDeletionSchema = classSchema.extend({ isDeleted: z.boolean() });
+export type ClassDeletion = z.infer<typeof classDeletionSchema>;
+
 export const styleSchema = z.object({ id: idSchema, name: z.string() });
 export type DanceStyle = z.infer<typeof styleSchema>;
 
@@ -77,12 +80,6 @@ export const classRoutes = {
     body: z.object({ name: styleNameSchema }),
     response: styleSchema,
   },
-  listMyClasses: {
-    method: 'GET',
-    path: '/v1/me/classes',
-    summary: 'List the signed-in instructor’s classes',
-    response: createPageSchema(classSchema),
-  },
   updateClass: {
     method: 'PATCH',
     path: '/v1/classes/:id',
@@ -97,5 +94,12 @@ export const classRoutes = {
     summary: 'Create a class',
     body: classInputSchema,
     response: classSchema,
+  },
+  deleteClass: {
+    method: 'DELETE',
+    path: '/v1/classes/:id',
+    summary: 'Delete a class, or deactivate it if it has upcoming bookings',
+    params: idParamsSchema,
+    response: classDeletionSchema,
   },
 } satisfies RouteTable;

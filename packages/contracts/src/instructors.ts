@@ -1,3 +1,5 @@
+import { MAX_BUFFER_MIN, MAX_LANGUAGE_COUNT, MAX_PROFILE_STYLE_COUNT } from '@eightcount/domain/classLimits';
+import { LANGUAGES } from '@eightcount/domain/languages';
 import { z } from 'zod';
 import { currentPasswordSchema } from './auth.ts';
 import {
@@ -9,19 +11,33 @@ import {
 } from './primitives.ts';
 import type { RouteTable } from './route.ts';
 
+function removeDuplicates(values: string[]): string[] {
+  return [...new Set(values)];
+}
+
 export const instructorInputSchema = z.object({
   bio: createTextSchema(2000),
-  styleIds: z.array(idSchema).max(12, 'Choose at most 12 styles'),
+  styleIds: z
+    .array(idSchema)
+    .max(MAX_PROFILE_STYLE_COUNT, `Choose at most ${MAX_PROFILE_STYLE_COUNT} styles`)
+    .overwrite(removeDuplicates),
   studioName: createLineSchema(80).nullable().default(null),
   timeZone: timeZoneSchema,
   currency: currencySchema,
   /** ISO 639-1 codes. */
   languages: z
-    .array(z.string().regex(/^[a-z]{2}$/))
-    .max(10)
+    .array(z.enum(Object.keys(LANGUAGES)))
+    .max(MAX_LANGUAGE_COUNT, `Choose at most ${MAX_LANGUAGE_COUNT} languages`)
+    .overwrite(removeDuplicates)
     .optional(),
 });
 export type InstructorInput = z.infer<typeof instructorInputSchema>;
+
+const scheduleSettingsSchema = z.object({
+  timeZone: timeZoneSchema.optional(),
+  bufferMin: z.int().min(0).max(MAX_BUFFER_MIN).optional(),
+});
+export type ScheduleSettings = z.infer<typeof scheduleSettingsSchema>;
 
 /** The instructor's own view of their profile. */
 const instructorProfileSchema = z.object({
@@ -31,6 +47,7 @@ const instructorProfileSchema = z.object({
   studioName: z.string().nullable(),
   timeZone: z.string(),
   currency: currencySchema,
+  isCurrencyLocked: z.boolean(),
   languages: z.array(z.string()),
   bufferMin: z.int(),
   payoutAccountId: idSchema.nullable(),
@@ -70,10 +87,17 @@ export const instructorRoutes = {
     body: instructorInputSchema,
     response: instructorProfileSchema,
   },
+  updateScheduleSettings: {
+    method: 'PATCH',
+    path: '/v1/me/instructor',
+    summary: 'Change the teaching zone or the buffer between lessons',
+    body: scheduleSettingsSchema,
+    response: instructorProfileSchema,
+  },
   savePayoutAccount: {
     method: 'PUT',
     path: '/v1/me/payout-account',
-    summary: 'Link a payout account',
+    summary: 'Link a payout account, or replace it with the password',
     body: payoutAccountInputSchema,
   },
 } satisfies RouteTable;

@@ -21,6 +21,11 @@ export function addDays(date: LocalDate, dayCount: number): LocalDate {
   return fromEpochDay(toEpochDay(date) + dayCount);
 }
 
+/** Returns the number of dates from `firstDate` to `lastDate`, inclusive. */
+export function countDates(firstDate: LocalDate, lastDate: LocalDate): number {
+  return toEpochDay(lastDate) - toEpochDay(firstDate) + 1;
+}
+
 /** Returns 0 for Sunday through 6 for Saturday. */
 export function getWeekday(epochDay: number): number {
   return (epochDay + EPOCH_WEEKDAY) % 7;

@@ -11,7 +11,7 @@ export interface TimeRange {
   endMs: number;
 }
 
-interface LocalTimeRange {
+export interface LocalTimeRange {
   startLocal: LocalTime;
   endLocal: LocalTime;
 }
@@ -79,22 +79,35 @@ function listDaySlots(schedule: Schedule, epochDay: number): TimeRange[] {
   return slots;
 }
 
-/** Returns the open slots on the dates `from` to `to` (inclusive, in the teaching zone), in order. */
-export function listOpenSlots(schedule: Schedule, from: LocalDate, to: LocalDate, now: Date): TimeRange[] {
+/** Yields the open slots on the epoch days `fromDay` to `toDay` (inclusive, in the teaching zone), in order. */
+function* generateOpenSlots(
+  schedule: Schedule,
+  fromDay: number,
+  toDay: number,
+  now: Date,
+): Generator<TimeRange> {
   const earliestStartMs = now.getTime() + MIN_BOOKING_NOTICE_MS;
   const latestStartMs = now.getTime() + BOOKING_HORIZON_MS;
-  const firstDay = Math.max(toEpochDay(from), getLocalEpochDay(earliestStartMs, schedule.timeZone));
-  const lastDay = Math.min(toEpochDay(to), getLocalEpochDay(latestStartMs, schedule.timeZone));
+  const firstDay = Math.max(fromDay, getLocalEpochDay(earliestStartMs, schedule.timeZone));
+  const lastDay = Math.min(toDay, getLocalEpochDay(latestStartMs, schedule.timeZone));
   const excludedRanges = listExcludedRanges(schedule);
 
-  const openSlots: TimeRange[] = [];
   for (let epochDay = firstDay; epochDay <= lastDay; epochDay++) {
     for (const slot of listDaySlots(schedule, epochDay)) {
       const isBookable = slot.startMs >= earliestStartMs && slot.startMs <= latestStartMs;
-      if (isBookable && !excludedRanges.some((range) => isOverlapping(range, slot))) openSlots.push(slot);
+      if (isBookable && !excludedRanges.some((range) => isOverlapping(range, slot))) yield slot;
     }
   }
-  return openSlots;
+}
+
+/** Returns the open slots on the dates `from` to `to` (inclusive, in the teaching zone), in order. */
+export function listOpenSlots(schedule: Schedule, from: LocalDate, to: LocalDate, now: Date): TimeRange[] {
+  return [...generateOpenSlots(schedule, toEpochDay(from), toEpochDay(to), now)];
+}
+
+export function findNextOpenSlot(schedule: Schedule, now: Date): TimeRange | undefined {
+  const [nextSlot] = generateOpenSlots(schedule, -Infinity, Infinity, now);
+  return nextSlot;
 }
 
 /** Returns `taken` if only a booking keeps `startUtc` from being open, `unavailable` for any other cause. */

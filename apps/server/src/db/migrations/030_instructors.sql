@@ -5,6 +5,8 @@ create table instructors (
   studio_name text,
   time_zone text not null,
   currency text not null,
+  -- Set with the first class. It outlives that class, whose bookings may have earnings in the currency.
+  is_currency_locked boolean not null default false,
   languages text[] not null default '{en}',
   buffer_min integer not null default 0,
   published boolean not null default false,

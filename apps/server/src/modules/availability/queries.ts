@@ -1,13 +1,30 @@
-import type { AvailabilityRule } from '@eightcount/domain/slots';
+import type { LocalDate } from '@eightcount/domain/localDates';
+import type { AvailabilityRule, Blackout } from '@eightcount/domain/slots';
+import { sql } from 'kysely';
 import type { Database, Transaction } from '../../db/database.ts';
 
-export function listRules(database: Database, classId: string): Promise<AvailabilityRule[]> {
+/** The weekly rules of a class, in order. The query must select from `classes`. */
+export const classRules = sql<AvailabilityRule[]>`(
+  select coalesce(json_agg(
+    json_build_object('weekday', weekday, 'startLocal', start_local, 'endLocal', end_local)
+    order by weekday, start_local
+  ), '[]')
+  from availability where availability.class_id = classes.id
+)`;
+
+export function listBlackoutsFrom(
+  database: Database,
+  instructorId: string,
+  firstDate: LocalDate,
+): Promise<Blackout[]> {
   return database
-    .selectFrom('availability')
-    .select(['weekday', 'startLocal', 'endLocal'])
-    .where('classId', '=', classId)
-    .orderBy('weekday')
+    .selectFrom('blackouts')
+    .select(['date', 'startLocal', 'endLocal'])
+    .where('instructorId', '=', instructorId)
+    .where('date', '>=', firstDate)
+    .orderBy('date')
     .orderBy('startLocal')
+    .orderBy('endLocal')
     .execute();
 }
 

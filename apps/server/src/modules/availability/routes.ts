@@ -2,13 +2,15 @@ import { routes } from '@eightcount/contracts/routes';
 import { createSinglePage } from '../../db/pagination.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../http/router.ts';
-import { deleteBlackout, listBlackouts, saveBlackout } from './blackouts.ts';
-import { getAvailability } from './getAvailability.ts';
+import { deleteBlackouts } from './deleteBlackouts.ts';
+import { listBlackouts } from './listBlackouts.ts';
+import { listMyClasses } from './listMyClasses.ts';
 import { saveAvailability } from './saveAvailability.ts';
+import { saveBlackouts } from './saveBlackouts.ts';
 
 export function registerAvailabilityRoutes(router: Router, dependencies: Dependencies): void {
-  router.add(routes.getAvailability, ({ actorId, params }) =>
-    getAvailability(dependencies, { actorId, classId: params.id }),
+  router.add(routes.listMyClasses, async ({ actorId }) =>
+    createSinglePage(await listMyClasses(dependencies, { actorId })),
   );
   router.add(routes.saveAvailability, ({ actorId, params, body }) =>
     saveAvailability(dependencies, { ...body, actorId, classId: params.id }),
@@ -16,10 +18,10 @@ export function registerAvailabilityRoutes(router: Router, dependencies: Depende
   router.add(routes.listBlackouts, async ({ actorId }) =>
     createSinglePage(await listBlackouts(dependencies, { actorId })),
   );
-  router.add(routes.saveBlackout, ({ actorId, params }) =>
-    saveBlackout(dependencies, { actorId, date: params.date }),
+  router.add(routes.saveBlackouts, ({ actorId, params, body }) =>
+    saveBlackouts(dependencies, { ...body, actorId, date: params.date }),
   );
-  router.add(routes.deleteBlackout, ({ actorId, params }) =>
-    deleteBlackout(dependencies, { actorId, date: params.date }),
+  router.add(routes.deleteBlackouts, ({ actorId, params, query }) =>
+    deleteBlackouts(dependencies, { ...query, actorId, date: params.date }),
   );
 }

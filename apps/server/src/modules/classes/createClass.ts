@@ -1,13 +1,12 @@
 import type { ClassInput, DanceClass } from '@eightcount/contracts/classes';
+import { MAX_CLASS_COUNT } from '@eightcount/domain/classLimits';
 import { ApiError } from '../../ApiError.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { getInstructorProfile } from '../instructors/queries.ts';
+import { getInstructorProfile, setCurrencyLocked } from '../instructors/queries.ts';
 import { assertPhotoOwner } from '../users/photos.ts';
 import { lockUsers } from '../users/queries.ts';
 import { listOwnedClasses, toDanceClass } from './queries.ts';
 import { assertStylesExist } from './styleQueries.ts';
-
-const MAX_CLASS_COUNT = 100;
 
 export function createClass(
   { database, clock, jobQueue }: Dependencies,
@@ -28,6 +27,7 @@ export function createClass(
       .values({ ...fields, instructorId: actorId, currency, createdAt: clock.now() })
       .returningAll()
       .executeTakeFirstOrThrow();
+    await setCurrencyLocked(transaction, actorId);
     await jobQueue.enqueue(transaction, 'refreshCatalog', { instructorId: actorId });
     return toDanceClass(row);
   });

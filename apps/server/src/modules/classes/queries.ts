@@ -1,8 +1,8 @@
 import type { DanceClass } from '@eightcount/contracts/classes';
-import { sql, type Selectable } from 'kysely';
+import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
 import { throwNotFound } from '../../ApiError.ts';
 import type { Database } from '../../db/database.ts';
-import type { Classes } from '../../db/schema.ts';
+import type { Classes, DB } from '../../db/schema.ts';
 import { getPhotoUrl } from '../users/photos.ts';
 
 /** Whether dancers can find and request a class. The query must join `classes` and `instructors`. */
@@ -25,15 +25,22 @@ export function toDanceClass(row: Selectable<Classes>): DanceClass {
   };
 }
 
-export async function listOwnedClasses(database: Database, instructorId: string): Promise<DanceClass[]> {
-  const rows = await database
+/** Selects an instructor's classes that are not deleted, oldest first. */
+export function selectOwnedClasses(
+  database: Database,
+  instructorId: string,
+): SelectQueryBuilder<DB, 'classes', Selectable<Classes>> {
+  return database
     .selectFrom('classes')
-    .selectAll()
-    .where('instructorId', '=', instructorId)
-    .where('deletedAt', 'is', null)
-    .orderBy('createdAt')
-    .orderBy('id')
-    .execute();
+    .selectAll('classes')
+    .where('classes.instructorId', '=', instructorId)
+    .where('classes.deletedAt', 'is', null)
+    .orderBy('classes.createdAt')
+    .orderBy('classes.id');
+}
+
+export async function listOwnedClasses(database: Database, instructorId: string): Promise<DanceClass[]> {
+  const rows = await selectOwnedClasses(database, instructorId).execute();
   return rows.map(toDanceClass);
 }
 
@@ -42,12 +49,6 @@ export async function getOwnedClass(
   classId: string,
   instructorId: string,
 ): Promise<DanceClass> {
-  const row = await database
-    .selectFrom('classes')
-    .selectAll()
-    .where('id', '=', classId)
-    .where('instructorId', '=', instructorId)
-    .where('deletedAt', 'is', null)
-    .executeTakeFirst();
+  const row = await selectOwnedClasses(database, instructorId).where('id', '=', classId).executeTakeFirst();
   return toDanceClass(row ?? throwNotFound('Class', classId));
 }

@@ -4,7 +4,6 @@ import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../http/router.ts';
 import { createClass } from './createClass.ts';
 import { createStyle } from './createStyle.ts';
-import { listOwnedClasses } from './queries.ts';
 import { saveInstructorProfile } from './saveInstructorProfile.ts';
 import { listBrowsableStyles, listSelectableStyles } from './styleQueries.ts';
 import { updateClass } from './updateClass.ts';
@@ -19,9 +18,6 @@ export function registerClassRoutes(router: Router, dependencies: Dependencies):
     createSinglePage(await listSelectableStyles(database, actorId)),
   );
   router.add(routes.createStyle, ({ body }) => createStyle(dependencies, body));
-  router.add(routes.listMyClasses, async ({ actorId }) =>
-    createSinglePage(await listOwnedClasses(database, actorId)),
-  );
   router.add(routes.createClass, ({ actorId, body }) => createClass(dependencies, { ...body, actorId }));
   router.add(routes.updateClass, ({ actorId, params, body }) =>
     updateClass(dependencies, { ...body, actorId, classId: params.id }),

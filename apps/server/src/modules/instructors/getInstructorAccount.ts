@@ -6,8 +6,9 @@ export async function getInstructorAccount(
   { database }: Dependencies,
   { actorId }: { actorId: string },
 ): Promise<InstructorAccount> {
-  return {
-    profile: (await findInstructorProfile(database, actorId)) ?? null,
-    payoutAccount: (await findPayoutAccount(database, actorId)) ?? null,
-  };
+  const [profile = null, payoutAccount = null] = await Promise.all([
+    findInstructorProfile(database, actorId),
+    findPayoutAccount(database, actorId),
+  ]);
+  return { profile, payoutAccount };
 }

@@ -28,6 +28,7 @@ export async function findInstructorProfile(
       studioName: row.studioName,
       timeZone: row.timeZone,
       currency: row.currency,
+      isCurrencyLocked: row.isCurrencyLocked,
       languages: row.languages,
       bufferMin: row.bufferMin,
       payoutAccountId: row.payoutAccountId,
@@ -59,6 +60,14 @@ export async function findPayoutAccount(
       accountReferenceSuffix: row.accountReference.replaceAll(' ', '').slice(-VISIBLE_REFERENCE_LENGTH),
     }
   );
+}
+
+export async function setCurrencyLocked(transaction: Transaction, userId: string): Promise<void> {
+  await transaction
+    .updateTable('instructors')
+    .set({ isCurrencyLocked: true })
+    .where('userId', '=', userId)
+    .execute();
 }
 
 /** Recomputes `published`. The caller holds the user's row lock. */

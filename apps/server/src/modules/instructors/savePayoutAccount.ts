@@ -1,4 +1,5 @@
 import type { PayoutAccountInput } from '@eightcount/contracts/instructors';
+import { ApiError } from '../../ApiError.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { assertPassword } from '../auth/verifyPassword.ts';
 import { enqueueNotification } from '../notifications/enqueueNotification.ts';
@@ -15,6 +16,11 @@ export async function savePayoutAccount(
 
   await database.transaction().execute(async (transaction) => {
     await lockUsers(transaction, [actorId]);
+    // A concurrent request may have linked an account since the check above.
+    if (!isReplacement && (await findPayoutAccount(transaction, actorId))) {
+      throw new ApiError('wrong_password', 'password is required to replace a payout account');
+    }
+
     await transaction
       .insertInto('payoutAccounts')
       .values({ ...account, userId: actorId })

@@ -1,0 +1,30 @@
+import { useMutation, useQueryClient, type QueryKey, type UseMutationResult } from '@tanstack/react-query';
+import { catalogKeys } from './catalog';
+import { slotKeys } from './slots';
+
+export const teachingKeys = {
+  account: ['teaching', 'account'],
+  classes: ['teaching', 'classes'],
+  styles: ['teaching', 'styles'],
+  blackouts: ['teaching', 'blackouts'],
+};
+
+/** A change to what an instructor offers. It resolves once the queries under `changedKeys` hold the change. */
+export function useTeachingMutation<Result, Input>(
+  changedKeys: QueryKey[],
+  sendRequest: (input: Input) => Promise<Result>,
+): UseMutationResult<Result, Error, Input> {
+  const queryClient = useQueryClient();
+  const invalidateQueries = (queryKeys: QueryKey[]): Promise<unknown> =>
+    Promise.all(queryKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+
+  return useMutation({
+    mutationFn: sendRequest,
+    onSuccess() {
+      void invalidateQueries([catalogKeys.all, slotKeys.all]);
+      return invalidateQueries(changedKeys);
+    },
+    // A request whose response was lost may have been applied.
+    onError: () => void invalidateQueries(changedKeys),
+  });
+}

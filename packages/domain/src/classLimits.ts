@@ -1,0 +1,8 @@
+export const MAX_CLASS_COUNT = 100;
+export const MAX_PRICE_MINOR = 1_000_000_000;
+export const MAX_RULE_COUNT = 70;
+export const MAX_BUFFER_MIN = 60;
+export const MAX_BLACKOUT_DAY_COUNT = 366;
+export const MAX_PROFILE_STYLE_COUNT = 12;
+export const MAX_LANGUAGE_COUNT = 10;
+export const MAX_UPCOMING_BLACKOUT_COUNT = 1000;
