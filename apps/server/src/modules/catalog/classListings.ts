@@ -46,6 +46,7 @@ export async function loadClassListings(
   return rows.map((row) => ({
     ...toDanceClass(row),
     styleName: row.styleName,
+    nextStartUtc: null,
     instructor: toInstructorSummary(row),
   }));
 }

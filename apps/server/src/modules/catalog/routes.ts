@@ -4,8 +4,10 @@ import type { Router } from '../../http/router.ts';
 import { getClass } from './getClass.ts';
 import { getInstructor } from './getInstructor.ts';
 import { listClasses } from './listClasses.ts';
+import { registerStaticFiles } from './pages/staticFiles.ts';
 
 export function registerCatalogRoutes(router: Router, dependencies: Dependencies): void {
+  registerStaticFiles(router.app);
   router.add(routes.listClasses, ({ query }) => listClasses(dependencies, query));
   router.add(routes.getClass, ({ actorId, params }) =>
     getClass(dependencies, { actorId, classId: params.id }),
