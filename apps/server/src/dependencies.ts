@@ -1,3 +1,4 @@
+import type { Operator } from '@eightcount/contracts/account';
 import type { Logger } from 'pino';
 import type { Database } from './db/database.ts';
 import type { JobQueue } from './jobs/jobQueue.ts';
@@ -8,15 +9,29 @@ import type { PaymentGateway } from './ports/PaymentGateway.ts';
 import type { PushSender } from './ports/PushSender.ts';
 import type { PubSub } from './realtime/pubSub.ts';
 
+/** Each instance applies these limits on its own. */
+export interface RequestLimits {
+  userRequestsPerMinute: number;
+  /** Per IP address, for requests that need no access token. */
+  ipRequestsPerMinute: number;
+  /** Per IP address and route, for requests that send a code, or check a code or a password. */
+  credentialRequestsPerMinute: number;
+  maxActiveRequestCount: number;
+}
+
 export interface Settings {
   /** Signs tokens and hashes sign-in codes. */
   tokenSecret: string;
   /** The origin at which phones and browsers reach the server, without a trailing slash. */
   publicUrl: string;
-  operator: { termsUrl: string; privacyUrl: string; supportEmail: string };
+  operator: Operator;
   turn?: { urls: string[]; secret: string };
   /** Identifies the apps that may open links to `publicUrl`. */
   appLinks: { appleTeamId?: string; androidCertificateFingerprints: string[] };
+  /** The addresses and CIDR ranges of the proxies whose `X-Forwarded-For` is believed. */
+  trustedProxies?: string[];
+  /** The dev server has none. */
+  limits?: RequestLimits;
 }
 
 export interface Dependencies {

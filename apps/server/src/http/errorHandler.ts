@@ -1,17 +1,31 @@
 import { STATUS_BY_ERROR_CODE } from '@eightcount/contracts/errors';
-import type { FastifyError, FastifyInstance } from 'fastify';
+import type { FastifyError, FastifyInstance, FastifyReply } from 'fastify';
 import { ApiError } from '../ApiError.ts';
+import { isConnectionError } from '../db/isConnectionError.ts';
 import type { ErrorReporter } from '../ports/ErrorReporter.ts';
 
-function toApiError(error: FastifyError | ApiError): ApiError {
+const RETRY_AFTER_SECONDS = 2;
+
+function toApiError(error: FastifyError | ApiError, reply: FastifyReply): ApiError {
   if (error instanceof ApiError) return error;
 
   const { statusCode = 500, message } = error;
-  if (statusCode === 413) return new ApiError('payload_too_large', message);
+  if (statusCode === 413) {
+    return new ApiError('payload_too_large', `The body exceeds ${reply.routeOptions.bodyLimit} bytes`);
+  }
   if (statusCode === 429) return new ApiError('rate_limited', message);
   if (statusCode === 503) return new ApiError('service_unavailable', message);
   if (statusCode < 500) return new ApiError('validation_failed', message);
+  if (isConnectionError(error)) {
+    reply.log.warn({ err: error }, 'Database unavailable');
+    return new ApiError('service_unavailable', 'The database is unavailable');
+  }
   return new ApiError('internal_error', 'Internal server error');
+}
+
+export function sendApiError(reply: FastifyReply, { code, message }: ApiError): FastifyReply {
+  if (code === 'service_unavailable') reply.header('Retry-After', RETRY_AFTER_SECONDS);
+  return reply.status(STATUS_BY_ERROR_CODE[code]).send({ error: { code, message } });
 }
 
 export function registerErrorHandler(app: FastifyInstance, errorReporter: ErrorReporter): void {
@@ -20,8 +34,8 @@ export function registerErrorHandler(app: FastifyInstance, errorReporter: ErrorR
   });
 
   app.setErrorHandler<FastifyError | ApiError>((error, request, reply) => {
-    const { code, message } = toApiError(error);
-    if (code === 'internal_error') errorReporter.report(error, { requestId: request.id });
-    return reply.status(STATUS_BY_ERROR_CODE[code]).send({ error: { code, message } });
+    const apiError = toApiError(error, reply);
+    if (apiError.code === 'internal_error') errorReporter.report(error, { requestId: request.id });
+    return sendApiError(reply, apiError);
   });
 }

@@ -1,6 +1,6 @@
 import { errorResponseSchema } from '@eightcount/contracts/errors';
 import type { Route, RouteRequest, RouteResponse } from '@eightcount/contracts/route';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest, RouteShorthandOptions } from 'fastify';
 import { z } from 'zod';
 
 export interface Caller {
@@ -8,13 +8,28 @@ export interface Caller {
   sessionId: string;
 }
 
-type HandlerInput<R extends Route> = RouteRequest<R> & (R extends { isPublic: true } ? unknown : Caller);
+/** Overrides the default body size limit or rate limit. */
+export type RouteLimits = Pick<RouteShorthandOptions, 'bodyLimit' | 'config'>;
+
+type HandlerInput<R extends Route> = RouteRequest<R> & { body: unknown } & (R extends { isPublic: true }
+    ? unknown
+    : Caller);
 
 export interface Router {
   /** For routes outside the route table: HTML, images and sockets. */
   app: FastifyInstance;
   authenticateToken: (accessToken: string) => Promise<Caller>;
-  add<R extends Route>(route: R, handleRequest: (input: HandlerInput<R>) => Promise<RouteResponse<R>>): void;
+  add<R extends Route>(
+    route: R,
+    handleRequest: (input: HandlerInput<R>) => Promise<RouteResponse<R>>,
+    limits?: RouteLimits,
+  ): void;
+}
+
+const JSON_HEADERS = { 'Cache-Control': 'no-store', 'X-Content-Type-Options': 'nosniff' };
+
+export function findCaller(request: FastifyRequest): Caller | null {
+  return request.getDecorator<Caller | null>('caller');
 }
 
 export function createRouter(
@@ -26,10 +41,13 @@ export function createRouter(
   return {
     app,
     authenticateToken,
-    add(route, handleRequest) {
+    add(route, handleRequest, limits) {
       app.route({
+        ...limits,
         method: route.method,
         url: route.path,
+        // Helmet's headers protect HTML, and it rebuilds them for each request.
+        helmet: false,
         schema: {
           summary: route.summary,
           security: route.isPublic ? [] : [{ accessToken: [] }],
@@ -49,9 +67,12 @@ export function createRouter(
         },
         async handler(request, reply) {
           const { params, query, body } = request;
-          const input = { ...request.getDecorator<Caller | null>('caller'), params, query, body };
+          const input = { ...findCaller(request), params, query, body };
           const response = await handleRequest(input as HandlerInput<typeof route>);
-          return reply.status(route.response ? 200 : 204).send(response);
+          return reply
+            .status(route.response ? 200 : 204)
+            .headers(JSON_HEADERS)
+            .send(response);
         },
       });
     },

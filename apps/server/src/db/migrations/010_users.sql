@@ -13,6 +13,7 @@ create table users (
   suspended_at timestamptz,
   deleted_at timestamptz
 );
+create index on users (deleted_at) where deleted_at is not null;
 
 create table photos (
   id entity_id primary key,

@@ -1,7 +1,7 @@
 import type { Session } from '@eightcount/contracts/auth';
 import { hash } from '@node-rs/argon2';
 import type { Dependencies } from '../../dependencies.ts';
-import { findUserIdByEmail } from '../users/queries.ts';
+import { findUserIdByEmail, lockUsers } from '../users/queries.ts';
 import { consumeChallenge, throwInvalidCode, type CodeInput } from './challenges.ts';
 import { savePasswordHash } from './queries.ts';
 import { createSession, deleteUserSessions, publishSessionsEnded } from './sessions.ts';
@@ -16,6 +16,7 @@ export async function resetPassword(
   const passwordHash = await hash(input.password);
 
   const { session, endedSessionIds } = await database.transaction().execute(async (transaction) => {
+    await lockUsers(transaction, [userId]);
     await savePasswordHash(transaction, userId, passwordHash);
     await transaction.deleteFrom('passwordAttempts').where('email', '=', email).execute();
     return {

@@ -49,10 +49,15 @@ export async function createSession(
 }
 
 /** Returns the ids of the deleted sessions, to pass to `publishSessionsEnded` after the commit. */
-export async function deleteUserSessions(transaction: Transaction, userId: string): Promise<string[]> {
+export async function deleteUserSessions(
+  transaction: Transaction,
+  userId: string,
+  keptSessionId: string | null = null,
+): Promise<string[]> {
   const sessions = await transaction
     .deleteFrom('sessions')
     .where('userId', '=', userId)
+    .where('id', 'is distinct from', keptSessionId)
     .returning('id')
     .execute();
   return sessions.map((session) => session.id);

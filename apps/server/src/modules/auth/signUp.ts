@@ -9,10 +9,11 @@ export async function signUp(
   { email, password }: { email: string; password: string },
 ): Promise<{ challengeId: string }> {
   const userId = await findUserIdByEmail(dependencies.database, email);
+  // Hash for an existing account too, so that the response time does not reveal it.
   const passwordHash = await hash(password);
   return sendChallenge(
     dependencies,
-    { email, passwordHash },
+    { email, passwordHash: userId ? null : passwordHash },
     userId ? createExistingAccountMail : createSignUpMail,
   );
 }

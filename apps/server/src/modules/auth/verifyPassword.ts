@@ -4,7 +4,7 @@ import { hash, verify } from '@node-rs/argon2';
 import { ApiError } from '../../ApiError.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { getUser } from '../users/queries.ts';
-import { lockEmail } from './queries.ts';
+import { findCredential, lockEmail, type Credential } from './queries.ts';
 
 // The attempt is recorded before the password is checked, so that concurrent attempts cannot exceed the limit.
 function recordAttempt({ database, clock }: Dependencies, email: string): Promise<{ id: string }> {
@@ -31,20 +31,15 @@ function recordAttempt({ database, clock }: Dependencies, email: string): Promis
   });
 }
 
-/** Returns the id of the user whom `email` and `password` identify, if any. */
+/** Returns the credential that `email` and `password` match, if any. */
 export async function verifyPassword(
   dependencies: Dependencies,
   email: string,
   password: string,
-): Promise<string | undefined> {
+): Promise<Credential | undefined> {
   const { database } = dependencies;
   const attempt = await recordAttempt(dependencies, email);
-  const credential = await database
-    .selectFrom('credentials')
-    .innerJoin('users', 'users.id', 'credentials.userId')
-    .select(['userId', 'passwordHash'])
-    .where('email', '=', email)
-    .executeTakeFirst();
+  const credential = await findCredential(database, email);
 
   if (!credential) {
     // Take as long as a verification, so that the response time does not reveal who has an account.
@@ -54,7 +49,7 @@ export async function verifyPassword(
   if (!(await verify(credential.passwordHash, password))) return undefined;
 
   await database.deleteFrom('passwordAttempts').where('id', '=', attempt.id).execute();
-  return credential.userId;
+  return credential;
 }
 
 /** Guards a sensitive change by a user who is already signed in. */

@@ -1,6 +1,8 @@
 import { throwNotFound } from '../../ApiError.ts';
 import type { Database } from '../../db/database.ts';
 
+export function getPhotoUrl(photoId: string): string;
+export function getPhotoUrl(photoId: string | null): string | null;
 export function getPhotoUrl(photoId: string | null): string | null {
   return photoId && `/photos/${photoId}`;
 }

@@ -5,6 +5,8 @@ import type { Database, Transaction } from '../../db/database.ts';
 import type { Users } from '../../db/schema.ts';
 import { getPhotoUrl } from './photos.ts';
 
+type UserStatus = Pick<Selectable<Users>, 'id' | 'suspendedAt' | 'deletedAt'>;
+
 function toUser(row: Selectable<Users>): User {
   return {
     id: row.id,
@@ -36,15 +38,22 @@ export async function insertUser(transaction: Transaction, email: string, now: D
   return row.id;
 }
 
-export async function lockUsers(transaction: Transaction, userIds: string[]): Promise<void> {
+export function lockUsers(transaction: Transaction, userIds: string[]): Promise<UserStatus[]> {
   // Lock in id order: two transactions with swapped users would deadlock.
-  await transaction
+  return transaction
     .selectFrom('users')
-    .select('id')
+    .select(['id', 'suspendedAt', 'deletedAt'])
     .where('id', 'in', userIds)
     .orderBy('id')
     .forNoKeyUpdate()
     .execute();
+}
+
+/** Like `lockUsers`. Throws `not_found` if one of the users is suspended or deleted once the lock is held. */
+export async function lockActiveUsers(transaction: Transaction, userIds: string[]): Promise<void> {
+  const users = await lockUsers(transaction, userIds);
+  const inactiveUser = users.find((user) => user.suspendedAt ?? user.deletedAt);
+  if (inactiveUser) throwNotFound('User', inactiveUser.id);
 }
 
 /** Returns whether the user is neither suspended nor deleted. */

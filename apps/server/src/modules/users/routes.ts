@@ -1,5 +1,6 @@
 import { idParamsSchema } from '@eightcount/contracts/primitives';
 import { routes } from '@eightcount/contracts/routes';
+import { MAX_PHOTO_BYTES } from '@eightcount/domain/photoLimits';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import type { Dependencies } from '../../dependencies.ts';
@@ -7,12 +8,14 @@ import type { Router } from '../../http/router.ts';
 import { getPhotoImage } from './photos.ts';
 import { getUser } from './queries.ts';
 import { updateUser } from './updateUser.ts';
+import { uploadPhoto } from './uploadPhoto.ts';
 
 const photoQuerySchema = z.object({ size: z.enum(['list', 'page']).default('page') });
 
-export function registerUserRoutes(router: Router, dependencies: Dependencies): void {
-  router.add(routes.getMe, ({ actorId }) => getUser(dependencies.database, actorId));
-  router.add(routes.updateMe, ({ actorId, body }) => updateUser(dependencies, { ...body, actorId }));
+function registerPhotoRoutes(router: Router, dependencies: Dependencies): void {
+  router.add(routes.uploadPhoto, ({ actorId, body }) => uploadPhoto(dependencies, { actorId, image: body }), {
+    bodyLimit: MAX_PHOTO_BYTES,
+  });
 
   router.app
     .withTypeProvider<ZodTypeProvider>()
@@ -28,4 +31,19 @@ export function registerUserRoutes(router: Router, dependencies: Dependencies): 
           .send(image);
       },
     );
+}
+
+function registerOperatorRoutes(router: Router, { settings: { operator } }: Dependencies): void {
+  const options = { schema: { hide: true } };
+  router.add(routes.getOperator, async () => operator);
+  router.app.get('/terms', options, (_request, reply) => reply.redirect(operator.termsUrl));
+  router.app.get('/privacy', options, (_request, reply) => reply.redirect(operator.privacyUrl));
+  router.app.get('/support', options, (_request, reply) => reply.redirect(`mailto:${operator.supportEmail}`));
+}
+
+export function registerUserRoutes(router: Router, dependencies: Dependencies): void {
+  router.add(routes.getMe, ({ actorId }) => getUser(dependencies.database, actorId));
+  router.add(routes.updateMe, ({ actorId, body }) => updateUser(dependencies, { ...body, actorId }));
+  registerPhotoRoutes(router, dependencies);
+  registerOperatorRoutes(router, dependencies);
 }
