@@ -14,15 +14,19 @@ export interface PostgresServices {
   disconnect: () => Promise<void>;
 }
 
-const POOL_SIZE = 10;
+const DEFAULT_POOL_SIZE = 10;
 const LEDGER_POOL_SIZE = 4;
 
 /** Migrates the database at `databaseUrl` and starts everything that runs on it. */
-export async function connectPostgres(databaseUrl: string, logger: Logger): Promise<PostgresServices> {
+export async function connectPostgres(
+  databaseUrl: string,
+  logger: Logger,
+  poolSize = DEFAULT_POOL_SIZE,
+): Promise<PostgresServices> {
   const client = await connectClient(databaseUrl);
   await client.end();
 
-  const database = createDatabase(databaseUrl, POOL_SIZE, logger);
+  const database = createDatabase(databaseUrl, poolSize, logger);
   const ledgerDatabase = createDatabase(databaseUrl, LEDGER_POOL_SIZE, logger);
   await migrateDatabase(database);
   const jobQueue = await startJobQueue(databaseUrl, logger);
