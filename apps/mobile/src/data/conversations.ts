@@ -1,0 +1,3 @@
+export const conversationKeys = {
+  all: ['conversations'],
+};

@@ -1,0 +1,54 @@
+import { throwNotFound } from '../../ApiError.ts';
+import type { Database, Transaction } from '../../db/database.ts';
+
+export interface ConversationInput {
+  actorId: string;
+  conversationId: string;
+}
+
+export interface LockedConversation {
+  lastSequence: number;
+  lastReadSequence: number;
+  otherUserId: string;
+  otherUserDeletedAt: Date | null;
+}
+
+/** Throws `not_found` unless `actorId` is a member. */
+export async function getMembership(
+  database: Database,
+  { actorId, conversationId }: ConversationInput,
+): Promise<{ otherUserId: string }> {
+  const member = await database
+    .selectFrom('conversationMembers')
+    .select('otherUserId')
+    .where('conversationId', '=', conversationId)
+    .where('userId', '=', actorId)
+    .executeTakeFirst();
+  return member ?? throwNotFound('Conversation', conversationId);
+}
+
+/** Serializes the writes to a conversation. Throws `not_found` unless `actorId` is a member. */
+export async function lockConversation(
+  transaction: Transaction,
+  { actorId, conversationId }: ConversationInput,
+): Promise<LockedConversation> {
+  const conversation = await transaction
+    .selectFrom('conversations')
+    .innerJoin('conversationMembers as member', 'member.conversationId', 'conversations.id')
+    .innerJoin('users as actor', 'actor.id', 'member.userId')
+    .innerJoin('users as otherUser', 'otherUser.id', 'member.otherUserId')
+    .select([
+      'conversations.lastSequence',
+      'member.lastReadSequence',
+      'member.otherUserId',
+      'otherUser.deletedAt as otherUserDeletedAt',
+    ])
+    .where('conversations.id', '=', conversationId)
+    .where('actor.id', '=', actorId)
+    .where('actor.deletedAt', 'is', null)
+    // Wait for a concurrent deletion of the actor's account, which would not erase a message inserted after it.
+    .forShare('actor')
+    .forNoKeyUpdate(['conversations', 'member'])
+    .executeTakeFirst();
+  return conversation ?? throwNotFound('Conversation', conversationId);
+}

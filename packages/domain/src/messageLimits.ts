@@ -1,0 +1,2 @@
+/** In code points. */
+export const MAX_MESSAGE_LENGTH = 2000;
