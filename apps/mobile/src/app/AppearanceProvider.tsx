@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
-import { useStore } from 'zustand';
-import { useServices } from '../data/services';
+import { useAppearance } from '../data/appearance';
 import { ThemeProvider } from '../ui/theme/ThemeProvider';
 
 export function AppearanceProvider({ children }: { children: ReactNode }): ReactNode {
   const systemScheme = useColorScheme();
-  const appearance = useStore(useServices().preferenceStore, (preferences) => preferences.appearance);
+  const { appearance } = useAppearance();
   const isDark = (appearance === 'system' ? systemScheme : appearance) === 'dark';
   return <ThemeProvider isDark={isDark}>{children}</ThemeProvider>;
 }

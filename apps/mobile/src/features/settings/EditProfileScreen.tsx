@@ -1,4 +1,75 @@
-// SCAFFOLD
-export function EditProfileScreen(): null {
-  return null;
+import { displayNameSchema, type Photo } from '@eightcount/contracts/users';
+import { zodResolver } from '@hookform/resolvers/zod';
+import Mail from 'lucide-react-native/icons/mail';
+import { useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { Avatar } from '../../components/Avatar';
+import { DiscardGuard } from '../../components/DiscardGuard';
+import { ErrorNotice } from '../../components/ErrorNotice';
+import { PhotoButton } from '../../components/PhotoButton';
+import { useUpdateUser, useUser } from '../../data/session';
+import type { ScreenProps } from '../../navigation/params';
+import { AppBar } from '../../ui/AppBar';
+import { BottomBar } from '../../ui/BottomBar';
+import { Button } from '../../ui/Button';
+import { Divider } from '../../ui/Divider';
+import { FormTextField } from '../../ui/FormTextField';
+import { PageHeading } from '../../ui/Headings';
+import { InfoRow } from '../../ui/InfoRow';
+import { Link } from '../../ui/Link';
+import { Screen, ScreenBody } from '../../ui/Screen';
+import { Column, Row } from '../../ui/Stack';
+import { useFormSubmit } from '../../ui/useSubmit';
+
+const formSchema = z.object({ displayName: displayNameSchema });
+
+export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): ReactNode {
+  const user = useUser();
+  const updateUser = useUpdateUser();
+  // Undefined keeps the current photo, and null removes it.
+  const [newPhoto, setNewPhoto] = useState<Photo | null>();
+  const photoUrl = newPhoto === undefined ? user.photoUrl : newPhoto && newPhoto.url;
+  const form = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { displayName: user.displayName },
+  });
+  const { submit, isPending, error } = useFormSubmit(form, async ({ displayName }) => {
+    await updateUser.mutateAsync({ displayName, photoId: newPhoto && newPhoto.id });
+    navigation.goBack();
+  });
+
+  return (
+    <Screen header={<AppBar />}>
+      <ScreenBody
+        footer={
+          <BottomBar notice={<ErrorNotice error={error} onRetry={submit} />}>
+            <Button label="Save profile" isLoading={isPending} onPress={submit} />
+          </BottomBar>
+        }
+      >
+        <PageHeading title="Edit your profile">This is how others see you.</PageHeading>
+        <Row gap={20} isWrapping>
+          <Avatar user={{ ...user, photoUrl }} size={96} />
+          <Column gap={12} align="center">
+            <PhotoButton label={photoUrl ? 'Change photo' : 'Add photo'} onUploaded={setNewPhoto} />
+            {photoUrl !== null && <Link label="Remove photo" onPress={() => setNewPhoto(null)} />}
+          </Column>
+        </Row>
+        <FormTextField
+          control={form.control}
+          name="displayName"
+          label="Your name"
+          helper="Shown on your bookings, messages and reviews."
+          autoComplete="name"
+          autoCapitalize="words"
+          returnKeyType="done"
+          onSubmitEditing={submit}
+        />
+        <Divider />
+        <InfoRow icon={Mail} title={user.email} detail="Only you can see your e-mail address." />
+      </ScreenBody>
+      <DiscardGuard hasChanges={form.formState.isDirty || newPhoto !== undefined} isSaving={isPending} />
+    </Screen>
+  );
 }
