@@ -1,10 +1,21 @@
-import type { Booking, BookingListQuery, BookingRequest } from '@eightcount/contracts/bookings';
+import type {
+  Booking,
+  BookingEvent,
+  BookingListQuery,
+  BookingRequest,
+  Cancellation,
+  PendingCounts,
+  Reschedule,
+} from '@eightcount/contracts/bookings';
+import type { Page } from '@eightcount/contracts/primitives';
 import { hasErrorCode } from '@eightcount/contracts/requestError';
 import { routes } from '@eightcount/contracts/routes';
 import {
   useMutation,
   useQuery,
   useQueryClient,
+  type InfiniteData,
+  type QueryClient,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -13,11 +24,14 @@ import { catalogKeys } from './catalog';
 import { findCachedItem, usePagedQuery, type PagedQuery } from './paging';
 import { slotKeys } from './slots';
 
+/** The key of every query that a booking's change affects starts with `all`. */
 export const bookingKeys = {
   all: ['bookings'],
   lists: ['bookings', 'list'],
   list: (query: BookingListQuery) => ['bookings', 'list', query] as const,
   detail: (bookingId: string) => ['bookings', 'detail', bookingId] as const,
+  events: (bookingId: string) => ['bookings', 'events', bookingId] as const,
+  pendingCounts: ['bookings', 'pendingCounts'],
 };
 
 export function useBookings(query: BookingListQuery): PagedQuery<Booking> {
@@ -38,22 +52,69 @@ export function useBooking(bookingId: string): UseQueryResult<Booking> {
   });
 }
 
+export function useBookingEvents(bookingId: string): UseQueryResult<BookingEvent[]> {
+  const api = useApi();
+  return useQuery({
+    queryKey: bookingKeys.events(bookingId),
+    queryFn: async () => (await api.request(routes.listBookingEvents, { params: { id: bookingId } })).items,
+  });
+}
+
+export function usePendingCounts(): UseQueryResult<PendingCounts> {
+  const api = useApi();
+  return useQuery({
+    queryKey: bookingKeys.pendingCounts,
+    queryFn: () => api.request(routes.getPendingCounts, {}),
+  });
+}
+
+/** Returns a function that refetches every query under `bookingKeys.all`. */
+export function useRefetchBookings(): () => Promise<void> {
+  const queryClient = useQueryClient();
+  return () => queryClient.invalidateQueries({ queryKey: bookingKeys.all });
+}
+
+/** Updates the lists too, so that no row offers an action again before its list is refetched. */
+function storeBooking(queryClient: QueryClient, booking: Booking): void {
+  const updatePage = (page: Page<Booking>): Page<Booking> => ({
+    ...page,
+    items: page.items.map((item) => (item.id === booking.id ? booking : item)),
+  });
+  queryClient.setQueryData(bookingKeys.detail(booking.id), booking);
+  queryClient.setQueriesData<InfiniteData<Page<Booking>>>(
+    { queryKey: bookingKeys.lists },
+    (list) => list && { ...list, pages: list.pages.map(updatePage) },
+  );
+}
+
+export function updateCachedBooking(
+  queryClient: QueryClient,
+  bookingId: string,
+  changes: Partial<Booking>,
+): void {
+  queryClient.setQueryData<Booking>(
+    bookingKeys.detail(bookingId),
+    (booking) => booking && { ...booking, ...changes },
+  );
+}
+
+/** Runs after a refusal too, which also means that the cached data is out of date. */
+async function refetchAfterMutation(queryClient: QueryClient, error: Error | null): Promise<void> {
+  const bookingsRefetch = queryClient.invalidateQueries({ queryKey: bookingKeys.all });
+  void queryClient.invalidateQueries({ queryKey: slotKeys.all });
+  // The screen shows the new terms together with this error, so it waits for them.
+  if (hasErrorCode(error, 'terms_changed'))
+    await Promise.all([bookingsRefetch, queryClient.invalidateQueries({ queryKey: catalogKeys.all })]);
+}
+
 function useBookingMutation<Input>(
   sendRequest: (input: Input) => Promise<Booking>,
 ): UseMutationResult<Booking, Error, Input> {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: sendRequest,
-    onSuccess: (booking) => queryClient.setQueryData(bookingKeys.detail(booking.id), booking),
-    async onError(error) {
-      if (hasErrorCode(error, 'terms_changed'))
-        await queryClient.invalidateQueries({ queryKey: catalogKeys.all });
-    },
-    // A refusal also means that the cached data is out of date.
-    onSettled() {
-      void queryClient.invalidateQueries({ queryKey: bookingKeys.all });
-      void queryClient.invalidateQueries({ queryKey: slotKeys.all });
-    },
+    onSuccess: (booking) => storeBooking(queryClient, booking),
+    onSettled: (_booking, error) => refetchAfterMutation(queryClient, error),
   });
 }
 
@@ -70,4 +131,42 @@ export function useConfirmBooking(): UseMutationResult<Booking, Error, string> {
 export function useDeclineBooking(): UseMutationResult<Booking, Error, string> {
   const api = useApi();
   return useBookingMutation((id) => api.request(routes.declineBooking, { params: { id } }));
+}
+
+export function useCancelBooking(id: string): UseMutationResult<Booking, Error, Cancellation> {
+  const api = useApi();
+  return useBookingMutation((body) => api.request(routes.cancelBooking, { params: { id }, body }));
+}
+
+export function useRenewPayment(): UseMutationResult<Booking, Error, string> {
+  const api = useApi();
+  return useBookingMutation((id) => api.request(routes.renewPayment, { params: { id } }));
+}
+
+export function useSaveInstructorNote(id: string): UseMutationResult<Booking, Error, { text: string }> {
+  const api = useApi();
+  return useBookingMutation((body) => api.request(routes.saveInstructorNote, { params: { id }, body }));
+}
+
+export function useProposeReschedule(
+  id: string,
+): UseMutationResult<Reschedule, Error, { newStartUtc: string }> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (body) => api.request(routes.proposeReschedule, { params: { id }, body }),
+    onSuccess: (pendingReschedule) => updateCachedBooking(queryClient, id, { pendingReschedule }),
+    onSettled: (_reschedule, error) => refetchAfterMutation(queryClient, error),
+  });
+}
+
+export function useAcceptReschedule(): UseMutationResult<Booking, Error, string> {
+  const api = useApi();
+  return useBookingMutation((id) => api.request(routes.acceptReschedule, { params: { id } }));
+}
+
+/** Rejects the other party's proposal, or withdraws the user's own. */
+export function useRejectReschedule(): UseMutationResult<Booking, Error, string> {
+  const api = useApi();
+  return useBookingMutation((id) => api.request(routes.rejectReschedule, { params: { id } }));
 }

@@ -1,9 +1,17 @@
 import type { Booking } from '@eightcount/contracts/bookings';
+import { getFirstName } from '@eightcount/domain/names';
 import { getOtherRole, type Role } from '@eightcount/domain/roles';
 import { useUser } from './session';
 
-/** Returns the signed-in user's role in `booking`, and the other party. */
-export function useParticipants(booking: Booking): { role: Role; otherParty: Booking['dancer'] } {
+export interface Participants {
+  /** The signed-in user's role in the booking. */
+  role: Role;
+  otherParty: Booking['dancer'];
+  otherFirstName: string;
+}
+
+export function useParticipants(booking: Booking): Participants {
   const role = useUser().id === booking.dancerId ? 'dancer' : 'instructor';
-  return { role, otherParty: booking[getOtherRole(role)] };
+  const otherParty = booking[getOtherRole(role)];
+  return { role, otherParty, otherFirstName: getFirstName(otherParty.displayName) };
 }

@@ -1,0 +1,58 @@
+import type { Review, ReviewInput } from '@eightcount/contracts/reviews';
+import { routes } from '@eightcount/contracts/routes';
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useApi } from './api';
+import { bookingKeys, updateCachedBooking } from './bookings';
+import { catalogKeys } from './catalog';
+import { usePagedQuery, type PagedQuery } from './paging';
+
+const reviewKeys = {
+  all: [...bookingKeys.all, 'reviews'],
+  list: (instructorId: string, classId?: string) => [...reviewKeys.all, 'list', { instructorId, classId }],
+  booking: (bookingId: string) => [...reviewKeys.all, 'booking', bookingId],
+};
+
+/** Returns the reviews of an instructor, or with `classId` those of one class. */
+export function useReviews(instructorId: string, classId?: string): PagedQuery<Review> {
+  const api = useApi();
+  return usePagedQuery(reviewKeys.list(instructorId, classId), (cursor) =>
+    api.request(routes.listReviews, { params: { id: instructorId }, query: { classId, cursor } }),
+  );
+}
+
+export function useBookingReview(bookingId: string): UseQueryResult<Review | null> {
+  const api = useApi();
+  return useQuery({
+    queryKey: reviewKeys.booking(bookingId),
+    queryFn: async () => (await api.request(routes.getBookingReview, { params: { id: bookingId } })).review,
+  });
+}
+
+export function useCreateReview(bookingId: string): UseMutationResult<Review, Error, ReviewInput> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (body) => api.request(routes.createReview, { params: { id: bookingId }, body }),
+    onSuccess(review) {
+      queryClient.setQueryData(reviewKeys.booking(bookingId), review);
+      updateCachedBooking(queryClient, bookingId, { hasReview: true });
+      void queryClient.invalidateQueries({ queryKey: catalogKeys.all });
+    },
+    onSettled: () => void queryClient.invalidateQueries({ queryKey: bookingKeys.all }),
+  });
+}
+
+export function useReplyToReview(reviewId: string): UseMutationResult<Review, Error, { text: string }> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (body) => api.request(routes.replyToReview, { params: { id: reviewId }, body }),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: reviewKeys.all }),
+  });
+}
