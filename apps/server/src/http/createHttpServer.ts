@@ -34,7 +34,7 @@ function setCommonHeaders(reply: FastifyReply, clock: Clock): void {
 function registerRequestLog(app: FastifyInstance): void {
   app.addHook('onResponse', ({ log, method, routeOptions }, { statusCode, elapsedTime }, done) => {
     // Log the route's pattern: a URL can hold a token or search text.
-    log.info({ method, route: routeOptions.url, statusCode, durationMs: Math.round(elapsedTime) });
+    log.info({ method, route: routeOptions.url, statusCode, durationMs: Math.round(elapsedTime) }, 'Request');
     done();
   });
 }

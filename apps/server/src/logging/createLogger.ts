@@ -11,6 +11,12 @@ export function createLogger(level: LevelWithSilent, destination?: DestinationSt
         err: (error: unknown) => stdSerializers.err(redactError(error)),
         msg: (message: unknown) => redactText(String(message)),
       },
+      hooks: {
+        // Without a message, pino would copy the one of the error before it is redacted.
+        logMethod([fields, message = ''], writeLog) {
+          writeLog.call(this, fields, message);
+        },
+      },
       // Fastify and its WebSocket plugin log the raw URL under these keys.
       redact: { paths: ['req', 'path'], remove: true },
     },

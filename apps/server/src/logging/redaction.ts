@@ -2,14 +2,15 @@ import pg from 'pg';
 
 const MAX_TEXT_LENGTH = 2000;
 const MAX_CAUSE_DEPTH = 3;
+const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 
-/** Removes query strings, e-mail addresses, URL credentials and tokens. A UUID is shorter than a token, and stays. */
+/** Removes query strings, e-mail addresses, URL credentials and tokens. Ids stay. */
 export function redactText(text: string): string {
   return text
     .slice(0, MAX_TEXT_LENGTH)
     .replace(/\?[^\s"]+/g, '?[query]')
     .replace(/[^\s<>"@]+(@|%40)[\w.-]+/g, '[address]')
-    .replace(/[\w-]{43,}/g, '[token]');
+    .replace(/[\w-]{32,}/g, (word) => (UUID_PATTERN.test(word) ? word : '[token]'));
 }
 
 function redactMessage(error: Error): string {

@@ -1,4 +1,6 @@
 import { expect, test } from 'vitest';
+import { listConcurrentStatuses } from '../support/authRequests.ts';
+import { getSuccessBody } from '../support/httpClient.ts';
 import { startTestServer } from '../support/testServer.ts';
 import { signUpUser } from '../support/userFactories.ts';
 
@@ -39,4 +41,57 @@ test.each([
   const response = await refreshSession(session);
 
   expect(response.status).toBe(expectedStatus);
+});
+
+test('rotates the refresh token', async () => {
+  const { session } = await signUpUser(server);
+
+  const successor = await getSuccessBody(refreshSession(session));
+
+  expect(successor.refreshToken).not.toBe(session.refreshToken);
+});
+
+test('accepts the successor that a retry issued', async () => {
+  const { session } = await signUpUser(server);
+  await refreshSession(session);
+  const retry = await refreshSession(session);
+
+  const response = await refreshSession(retry.body);
+
+  expect(response.status).toBe(200);
+});
+
+test('accepts the first successor when its response arrives after the retry', async () => {
+  const { session } = await signUpUser(server);
+  const first = await refreshSession(session);
+  await refreshSession(session);
+
+  const response = await refreshSession(first.body);
+
+  expect(response.status).toBe(200);
+});
+
+test('accepts three concurrent refreshes with one token', async () => {
+  const { session } = await signUpUser(server);
+
+  const statuses = await listConcurrentStatuses(3, () => refreshSession(session));
+
+  expect(statuses).toEqual([200, 200, 200]);
+});
+
+test('counts the 90 days from the latest refresh', async () => {
+  const { session } = await signUpUser(server);
+  server.clock.freeze('2027-04-01T00:00:00Z');
+  const second = await refreshSession(session);
+  server.clock.freeze('2027-06-01T00:00:00Z');
+
+  const response = await refreshSession(second.body);
+
+  expect(response.status).toBe(200);
+});
+
+test('refuses an unknown token', async () => {
+  const response = await refreshSession({ refreshToken: 'unknown' });
+
+  expect(response.body.error.code).toBe('unauthenticated');
 });

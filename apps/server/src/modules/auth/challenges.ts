@@ -10,7 +10,7 @@ import { createHmac, randomInt, randomUUID } from 'node:crypto';
 import { ApiError } from '../../ApiError.ts';
 import type { Transaction } from '../../db/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import type { MailContent } from './codeMails.ts';
+import type { MailContent } from '../notifications/renderMail.ts';
 import { lockEmail } from './queries.ts';
 
 interface Challenge {

@@ -1,0 +1,61 @@
+import { expect, test } from 'vitest';
+import { listConcurrentStatuses, signInWithPassword } from '../support/authRequests.ts';
+import { startTestServer } from '../support/testServer.ts';
+import { PASSWORD, signUpUser } from '../support/userFactories.ts';
+
+const NEW_PASSWORD = 'a new long password';
+
+const server = await startTestServer();
+
+function changePassword(user, fields = {}) {
+  return user.put('/v1/me/password', { currentPassword: PASSWORD, newPassword: NEW_PASSWORD, ...fields });
+}
+
+test.each([
+  [NEW_PASSWORD, 200],
+  [PASSWORD, 401],
+])('makes a sign-in with %j answer %i', async (password, expectedStatus) => {
+  const user = await signUpUser(server);
+
+  await changePassword(user);
+
+  const response = await signInWithPassword(server, user.email, password);
+  expect(response.status).toBe(expectedStatus);
+});
+
+test('keeps the session that made the change', async () => {
+  const user = await signUpUser(server);
+
+  await changePassword(user);
+
+  const response = await user.get('/v1/me');
+  expect(response.status).toBe(200);
+});
+
+test('ends every other session', async () => {
+  const user = await signUpUser(server);
+  const otherDevice = await server.signIn(user.email);
+
+  await changePassword(user);
+
+  const response = await otherDevice.get('/v1/me');
+  expect(response.status).toBe(401);
+});
+
+test.each([
+  [{ currentPassword: 'wrong password' }, 'wrong_password'],
+  [{ newPassword: 'short' }, 'validation_failed'],
+])('refuses %j with %s', async (fields, expectedCode) => {
+  const response = await changePassword(await signUpUser(server), fields);
+
+  expect(response.body.error.code).toBe(expectedCode);
+});
+
+test('counts toward the limit on wrong passwords', async () => {
+  const user = await signUpUser(server);
+  await listConcurrentStatuses(10, () => changePassword(user, { currentPassword: 'wrong password' }));
+
+  const response = await changePassword(user);
+
+  expect(response.body.error.code).toBe('rate_limited');
+});

@@ -1,0 +1,20 @@
+import { sql } from 'kysely';
+import { expect, onTestFinished } from 'vitest';
+import { connectClient } from '../../src/db/connectClient.ts';
+
+/** Runs `statement` in a transaction that holds its locks until the returned function commits it. */
+export async function holdLock(databaseUrl, statement, values = []) {
+  const client = await connectClient(databaseUrl);
+  onTestFinished(() => client.end());
+  await client.query('begin');
+  await client.query(statement, values);
+  return () => client.query('commit');
+}
+
+/** Resolves once `queryCount` queries wait for a lock in `database`. */
+export async function waitForBlockedQueries(database, queryCount = 1) {
+  const query = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+  await expect
+    .poll(async () => (await query.execute(database)).rows.length, { timeout: 20_000 })
+    .toBeGreaterThanOrEqual(queryCount);
+}
