@@ -108,7 +108,7 @@ const bookingEventSchema = z.object({
     'withdrawReschedule',
     'expireReschedule',
   ]),
-  /** Null for an event that a job, the payment gateway or the operator caused. */
+  /** Null for an event that a job or the operator caused. */
   actorRole: roleSchema.nullable(),
   occurredAt: instantSchema,
   /** The proposed start, for the five reschedule events. */

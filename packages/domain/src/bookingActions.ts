@@ -1,4 +1,9 @@
-import { getCompletesAt, getJoinOpensAt, getRescheduleDeadline } from './bookingDeadlines.ts';
+import {
+  getCompletesAt,
+  getJoinOpensAt,
+  getRescheduleDeadline,
+  isRequestOverdue,
+} from './bookingDeadlines.ts';
 import { MAX_RESCHEDULE_COUNT } from './bookingLimits.ts';
 import { isTransitionLegal, type BookingState } from './bookingTransitions.ts';
 import type { Role } from './roles.ts';
@@ -24,7 +29,7 @@ export type ActionState = 'enabled' | DisabledReason;
 
 function getRequestState(booking: BookingState, now: Date): ActionState {
   if (booking.status !== 'requested') return 'wrong_status';
-  return now < booking.expiresAt ? 'enabled' : 'request_expired';
+  return isRequestOverdue(booking, now) ? 'request_expired' : 'enabled';
 }
 
 function getDeclineState(booking: BookingState, role: Role, now: Date): ActionState {

@@ -1,7 +1,9 @@
+import type { BookingState } from './bookingTransitions.ts';
 import { addMs, HOUR_MS, MINUTE_MS } from './durations.ts';
 import { MIN_BOOKING_NOTICE_MS } from './slots.ts';
 
 export const REQUEST_LIFETIME_MS = 72 * HOUR_MS;
+export const EXPIRY_INTERVAL_MS = 15 * MINUTE_MS;
 export const MIN_CONFIRMATION_NOTICE_MS = 2 * HOUR_MS;
 export const FREE_CANCELLATION_NOTICE_MS = 24 * HOUR_MS;
 export const RESCHEDULE_NOTICE_MS = 24 * HOUR_MS;
@@ -12,6 +14,11 @@ export function getExpiresAt(requestedAt: Date, startUtc: Date): Date {
   return new Date(
     Math.min(requestedAt.getTime() + REQUEST_LIFETIME_MS, startUtc.getTime() - MIN_CONFIRMATION_NOTICE_MS),
   );
+}
+
+/** Returns whether a request has reached `expiresAt`, but does not have the status `expired` yet. */
+export function isRequestOverdue({ status, expiresAt }: BookingState, now: Date): boolean {
+  return status === 'requested' && now >= expiresAt;
 }
 
 /** Returns the first instant at which a dancer's cancellation is no longer refunded. */

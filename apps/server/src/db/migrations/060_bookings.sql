@@ -56,7 +56,7 @@ create table booking_events (
   id bigint generated always as identity primary key,
   booking_id entity_id not null references bookings,
   type booking_event_type not null,
-  -- Null for an event that a job, the payment gateway or the operator caused.
+  -- Null for an event that a job or the operator caused.
   actor_role user_role,
   occurred_at timestamptz not null,
   -- The proposed start, for a reschedule event.

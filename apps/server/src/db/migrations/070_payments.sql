@@ -11,11 +11,12 @@ create table payment_operations (
   created_at timestamptz not null
 );
 
--- Authorizations that no booking references. Reconciliation voids each one from its void_after.
+-- Authorizations that no booking references. Reconciliation voids each one that is not attached in time.
 create table unattached_authorizations (
   payment_id entity_id primary key,
   -- The booking that it was made for, which may never have been inserted.
   booking_id entity_id not null,
-  void_after timestamptz not null,
+  created_at timestamptz not null,
+  -- Once set, the authorization can no longer be attached.
   is_void_started boolean not null default false
 );

@@ -6,7 +6,8 @@ import {
 } from '@eightcount/domain/bookingActions';
 import type { Role } from '@eightcount/domain/roles';
 import { ApiError, throwNotFound } from '../../ApiError.ts';
-import type { BookingRow } from './queries.ts';
+import type { Database } from '../../db/database.ts';
+import { getBookingRow, type BookingRow } from './queries.ts';
 
 /** The input of a use case in which one party acts on a booking. */
 export interface BookingInput {
@@ -36,6 +37,15 @@ export function getParticipantRole(booking: BookingParticipants, userId: string)
   if (userId === booking.dancerId) return 'dancer';
   if (userId === booking.instructorId) return 'instructor';
   return throwNotFound('Booking', booking.id);
+}
+
+/** Reads the booking without a lock, with the actor's role in it. */
+export async function getBookingAsParticipant(
+  database: Database,
+  { actorId, bookingId }: BookingInput,
+): Promise<{ booking: BookingRow; role: Role }> {
+  const booking = await getBookingRow(database, bookingId);
+  return { booking, role: getParticipantRole(booking, actorId) };
 }
 
 export function assertActionAllowed(booking: BookingRow, action: BookingAction, role: Role, now: Date): void {

@@ -1,8 +1,8 @@
 import type { Booking } from '@eightcount/contracts/bookings';
-import { MINUTE_MS } from '@eightcount/domain/durations';
 import type { SelectQueryBuilder } from 'kysely';
 import type { DB } from '../../db/schema.ts';
 import { getPhotoUrl } from '../users/photos.ts';
+import { getDurationMin } from './queries.ts';
 
 export type BookingQuery = SelectQueryBuilder<DB, 'bookings', object>;
 
@@ -52,7 +52,7 @@ export async function loadBookings(query: BookingQuery): Promise<Booking[]> {
     },
     startUtc: row.startUtc.toISOString(),
     endUtc: row.endUtc.toISOString(),
-    durationMin: (row.endUtc.getTime() - row.startUtc.getTime()) / MINUTE_MS,
+    durationMin: getDurationMin(row),
     instructorTimeZone: row.instructorTimeZone,
     priceMinor: row.priceMinor,
     feeMinor: row.feeMinor,

@@ -4,8 +4,8 @@ import { assertActionAllowed, type BookingInput } from './access.ts';
 import { transitionAsParticipant } from './transitionBooking.ts';
 
 export function confirmBooking(dependencies: Dependencies, input: BookingInput): Promise<Booking> {
-  return transitionAsParticipant(dependencies, input, (booking, role) => {
+  return transitionAsParticipant(dependencies, input, 'confirm', (booking, role) => {
     assertActionAllowed(booking, 'confirm', role, dependencies.clock.now());
-    return { transition: 'confirm', kind: 'capture' };
+    return 'capture';
   });
 }

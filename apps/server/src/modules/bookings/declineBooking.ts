@@ -4,8 +4,8 @@ import { assertActionAllowed, type BookingInput } from './access.ts';
 import { transitionAsParticipant } from './transitionBooking.ts';
 
 export function declineBooking(dependencies: Dependencies, input: BookingInput): Promise<Booking> {
-  return transitionAsParticipant(dependencies, input, (booking, role) => {
+  return transitionAsParticipant(dependencies, input, 'decline', (booking, role) => {
     assertActionAllowed(booking, 'decline', role, dependencies.clock.now());
-    return { transition: 'decline', kind: 'void' };
+    return 'void';
   });
 }

@@ -1,10 +1,11 @@
 import type { Booking, BookingListQuery, BookingView } from '@eightcount/contracts/bookings';
-import { idSchema, instantSchema, type Page } from '@eightcount/contracts/primitives';
+import type { Page } from '@eightcount/contracts/primitives';
 import { sql, type Expression } from 'kysely';
-import { z } from 'zod';
-import { createPage, PAGE_SIZE, parseCursor } from '../../db/pagination.ts';
+import { pageByInstant } from '../../db/pageByInstant.ts';
+import { createPage } from '../../db/pagination.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { loadBookings } from './bookingResponses.ts';
+import { isEndAfter } from './queries.ts';
 
 const ORDER_BY_VIEW = {
   pending: { column: 'expiresAt', direction: 'asc' },
@@ -12,11 +13,9 @@ const ORDER_BY_VIEW = {
   past: { column: 'startUtc', direction: 'desc' },
 } as const;
 
-const sortKeySchema = z.tuple([instantSchema, idSchema]);
-
 function getViewCondition(view: BookingView, now: Date): Expression<boolean> {
   const isPending = sql<boolean>`bookings.status = 'requested'`;
-  const isUpcoming = sql<boolean>`(bookings.status = 'confirmed' and bookings.end_utc > ${now})`;
+  const isUpcoming = sql<boolean>`(bookings.status = 'confirmed' and ${isEndAfter(now)})`;
   return {
     pending: isPending,
     upcoming: isUpcoming,
@@ -32,20 +31,11 @@ export async function listBookings(
   let query = database
     .selectFrom('bookings')
     .where(`bookings.${role}Id`, '=', actorId)
-    .where(getViewCondition(view, clock.now()))
-    .orderBy(`bookings.${column}`, direction)
-    .orderBy('bookings.id', direction)
-    .limit(PAGE_SIZE + 1);
+    .where(getViewCondition(view, clock.now()));
   if (classId) query = query.where('bookings.classId', '=', classId);
-  if (cursor) {
-    const [instant, id] = parseCursor(cursor, sortKeySchema);
-    query = query.where((eb) =>
-      eb(
-        eb.refTuple(`bookings.${column}`, 'bookings.id'),
-        direction === 'asc' ? '>' : '<',
-        eb.tuple(new Date(instant), id),
-      ),
-    );
-  }
-  return createPage(await loadBookings(query), (booking) => [booking[column], booking.id]);
+
+  const bookings = await loadBookings(
+    pageByInstant(query, [`bookings.${column}`, 'bookings.id'], direction, cursor),
+  );
+  return createPage(bookings, (booking) => [booking[column], booking.id]);
 }

@@ -1,27 +1,29 @@
 import type { SlotList } from '@eightcount/contracts/slots';
 import type { LocalDate } from '@eightcount/domain/localDates';
-import { listOpenSlots } from '@eightcount/domain/slots';
+import { listOpenSlots, type Schedule } from '@eightcount/domain/slots';
 import { throwNotFound } from '../../ApiError.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { getClassSchedule } from './classSchedule.ts';
 
-interface ListClassSlotsInput {
-  actorId: string;
-  classId: string;
+/** Inclusive dates in the teaching zone. */
+export interface DateRange {
   from: LocalDate;
   to: LocalDate;
 }
 
-export async function listClassSlots(
-  { database, clock }: Dependencies,
-  { actorId, classId, from, to }: ListClassSlotsInput,
-): Promise<SlotList> {
-  const schedule = await getClassSchedule(database, classId, { from: new Date(from), to: new Date(to) });
-  if (!schedule.isListed && schedule.instructorId !== actorId) throwNotFound('Class', classId);
-
-  const items = listOpenSlots(schedule, from, to, clock.now()).map(({ startMs, endMs }) => ({
+export function createSlotList(schedule: Schedule, { from, to }: DateRange, now: Date): SlotList {
+  const items = listOpenSlots(schedule, from, to, now).map(({ startMs, endMs }) => ({
     startUtc: new Date(startMs).toISOString(),
     endUtc: new Date(endMs).toISOString(),
   }));
   return { timeZone: schedule.timeZone, items };
+}
+
+export async function listClassSlots(
+  { database, clock }: Dependencies,
+  { actorId, classId, from, to }: DateRange & { actorId: string; classId: string },
+): Promise<SlotList> {
+  const schedule = await getClassSchedule(database, classId, { from: new Date(from), to: new Date(to) });
+  if (!schedule.isListed && schedule.instructorId !== actorId) throwNotFound('Class', classId);
+  return createSlotList(schedule, { from, to }, clock.now());
 }

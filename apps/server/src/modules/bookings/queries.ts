@@ -1,10 +1,21 @@
 import type { BookingState } from '@eightcount/domain/bookingTransitions';
-import type { Insertable, Selectable, Updateable } from 'kysely';
+import { addMs, DAY_MS, MINUTE_MS } from '@eightcount/domain/durations';
+import { sql, type Expression, type Selectable, type Updateable } from 'kysely';
 import { throwNotFound } from '../../ApiError.ts';
 import type { Database, Transaction } from '../../db/database.ts';
-import type { BookingEvents, Bookings } from '../../db/schema.ts';
+import type { Bookings } from '../../db/schema.ts';
 
 export type BookingRow = Selectable<Bookings> & BookingState;
+
+export function getDurationMin({ startUtc, endUtc }: Pick<BookingRow, 'startUtc' | 'endUtc'>): number {
+  return (endUtc.getTime() - startUtc.getTime()) / MINUTE_MS;
+}
+
+/** Whether a booking ends after `instant`. */
+export function isEndAfter(instant: Date): Expression<boolean> {
+  // No lesson lasts a day. The bound on start_utc lets the index scan skip the user's history.
+  return sql`(bookings.end_utc > ${instant} and bookings.start_utc > ${addMs(instant, -DAY_MS)})`;
+}
 
 export async function getBookingRow(database: Database, bookingId: string): Promise<BookingRow> {
   const row = await database
@@ -43,25 +54,4 @@ export async function updateBooking(
   changes: Updateable<Bookings>,
 ): Promise<void> {
   await transaction.updateTable('bookings').set(changes).where('id', '=', bookingId).execute();
-}
-
-export async function insertBookingEvent(
-  transaction: Transaction,
-  event: Insertable<BookingEvents>,
-): Promise<void> {
-  await transaction.insertInto('bookingEvents').values(event).execute();
-}
-
-export async function findBookingIdByKey(
-  database: Database,
-  dancerId: string,
-  idempotencyKey: string,
-): Promise<string | undefined> {
-  const row = await database
-    .selectFrom('bookings')
-    .select('id')
-    .where('dancerId', '=', dancerId)
-    .where('idempotencyKey', '=', idempotencyKey)
-    .executeTakeFirst();
-  return row?.id;
 }

@@ -1,86 +1,116 @@
 import type { Booking } from '@eightcount/contracts/bookings';
-import { BOOKING_TRANSITIONS } from '@eightcount/domain/bookingTransitions';
+import { isRequestOverdue } from '@eightcount/domain/bookingDeadlines';
+import { isTransitionLegal, type BookingTransition } from '@eightcount/domain/bookingTransitions';
 import type { Role } from '@eightcount/domain/roles';
+import { ApiError } from '../../ApiError.ts';
 import type { Transaction } from '../../db/database.ts';
+import type { PaymentOperationKind } from '../../db/schema.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { throwPaymentFailed } from '../payments/callGateway.ts';
-import { findOperation, insertOperation, resumeOperation, sendOperation } from '../payments/operations.ts';
-import { getParticipantRole, type BookingInput } from './access.ts';
-import { applyTransition, type TransitionPlan } from './applyTransition.ts';
+import {
+  findOperation,
+  insertOperation,
+  resumeOperation,
+  sendOperation,
+  type OperationOutcome,
+} from '../payments/operations.ts';
+import { getBookingAsParticipant, type BookingInput } from './access.ts';
+import { applyTransition, type TransitionRequest } from './applyTransition.ts';
+import { changeSettledBooking } from './changeSettledBooking.ts';
 import { getBooking } from './getBooking.ts';
 import { publishBookingChanged } from './publishBookingChanged.ts';
-import { getBookingRow, lockBooking, type BookingRow } from './queries.ts';
+import type { BookingRow } from './queries.ts';
 import { settlePayment } from './settlePayment.ts';
 
-/** Runs `change` in a transaction that holds the booking's lock, after settling any unfinished payment operation. */
-export async function changeSettledBooking<Result>(
-  dependencies: Dependencies,
-  bookingId: string,
-  change: (transaction: Transaction, booking: BookingRow) => Promise<Result>,
-): Promise<Result> {
-  const { database, pubSub } = dependencies;
-  const attempt = await database.transaction().execute(async (transaction) => {
-    const booking = await lockBooking(transaction, bookingId);
-    const unfinishedOperation = await findOperation(transaction, bookingId);
-    return unfinishedOperation
-      ? { unfinishedOperation }
-      : { booking, result: await change(transaction, booking) };
-  });
-  if (attempt.booking) {
-    await publishBookingChanged(pubSub, attempt.booking);
-    return attempt.result;
-  }
+/** The gateway call that must be applied before a transition is written, or null if it needs none. */
+type PlannedCall = PaymentOperationKind | null | Promise<PaymentOperationKind | null>;
 
-  await settlePayment(dependencies, attempt.unfinishedOperation, resumeOperation);
-  const isStillUnfinished = (await findOperation(database, bookingId))?.id === attempt.unfinishedOperation.id;
-  return isStillUnfinished
-    ? throwPaymentFailed(bookingId)
-    : changeSettledBooking(dependencies, bookingId, change);
+/** Checks the transition against the locked booking, and throws to refuse it. */
+type PlanTransition = (booking: BookingRow, transaction: Transaction) => PlannedCall;
+
+async function startTransition(
+  dependencies: Dependencies,
+  request: TransitionRequest,
+  planTransition: PlanTransition,
+): Promise<OperationOutcome> {
+  const plan = await changeSettledBooking(dependencies, request.bookingId, async (transaction, booking) => {
+    const { paymentAuthId: paymentId, paymentStatus } = booking;
+    const kind = await planTransition(booking, transaction);
+    if (!kind) {
+      await applyTransition(dependencies, transaction, booking, { ...request, paymentStatus });
+      return { booking };
+    }
+    // The operation is committed before the call, so that a timeout or a crash can be reconciled.
+    const createdAt = dependencies.clock.now();
+    return {
+      booking,
+      operation: await insertOperation(transaction, { ...request, kind, paymentId, createdAt }),
+    };
+  });
+  if (plan.operation) return settlePayment(dependencies, plan.operation, sendOperation);
+
+  await publishBookingChanged(dependencies.pubSub, plan.booking);
+  return 'applied';
 }
 
 /**
- * Makes the transition that `planTransition` returns for the locked booking; it throws to refuse.
- * The gateway call is committed as an operation first, so that a timeout or a crash can be reconciled.
+ * Makes a transition together with its gateway call, or throws `payment_failed`.
+ * A retry resumes the actor's unfinished attempt, on that attempt's terms.
  */
 export async function transitionBooking(
   dependencies: Dependencies,
-  bookingId: string,
-  planTransition: (booking: BookingRow) => TransitionPlan,
+  request: TransitionRequest,
+  planTransition: PlanTransition,
 ): Promise<void> {
-  const operation = await changeSettledBooking(dependencies, bookingId, async (transaction, booking) => {
-    const { kind, ...plan } = planTransition(booking);
-    if (kind) {
-      return insertOperation(transaction, {
-        ...plan,
-        kind,
-        bookingId,
-        paymentId: booking.paymentAuthId,
-        createdAt: dependencies.clock.now(),
-      });
-    }
-    await applyTransition(dependencies, transaction, booking, { ...plan, kind });
-    return undefined;
-  });
-  if (!operation) return;
+  const operation = await findOperation(dependencies.database, request.bookingId);
+  const isRetry = operation?.transition === request.transition && operation.actorRole === request.actorRole;
+  const outcome = isRetry
+    ? await settlePayment(dependencies, operation, resumeOperation)
+    : await startTransition(dependencies, request, planTransition);
 
-  await settlePayment(dependencies, operation, sendOperation);
-  const { status } = await getBookingRow(dependencies.database, bookingId);
-  if (status !== BOOKING_TRANSITIONS[operation.transition].to) throwPaymentFailed(bookingId);
+  if (outcome === 'dropped') return transitionBooking(dependencies, request, planTransition);
+  if (outcome !== 'applied') throwPaymentFailed(request.bookingId);
 }
 
-/** Like `transitionBooking`, for one of the two parties. Returns the booking after the transition. */
+/** Like `transitionBooking`, for a job or the operator. Does nothing if the booking's status no longer allows `transition`. */
+export async function transitionAsSystem(
+  dependencies: Dependencies,
+  bookingId: string,
+  transition: BookingTransition,
+  planCall: (booking: BookingRow) => PlannedCall,
+): Promise<void> {
+  try {
+    await transitionBooking(dependencies, { bookingId, transition, actorRole: null }, (booking) => {
+      if (isTransitionLegal(booking.status, transition)) return planCall(booking);
+      throw new ApiError('invalid_transition', `Booking ${bookingId} is already ${booking.status}`);
+    });
+  } catch (error) {
+    if (!(error instanceof ApiError && error.code === 'invalid_transition')) throw error;
+  }
+}
+
+export function expireRequest(dependencies: Dependencies, bookingId: string): Promise<void> {
+  return transitionAsSystem(dependencies, bookingId, 'expire', () => 'void');
+}
+
+/**
+ * Like `transitionBooking`, for one of the two parties. Returns the booking after the transition.
+ * An overdue request is expired first, without waiting for the job.
+ */
 export async function transitionAsParticipant(
   dependencies: Dependencies,
   input: BookingInput,
-  planTransition: (booking: BookingRow, role: Role) => Omit<TransitionPlan, 'actorRole'>,
+  transition: BookingTransition,
+  planTransition: (booking: BookingRow, role: Role, transaction: Transaction) => PlannedCall,
 ): Promise<Booking> {
-  const actorRole = getParticipantRole(
-    await getBookingRow(dependencies.database, input.bookingId),
-    input.actorId,
+  const { bookingId } = input;
+  const { booking, role } = await getBookingAsParticipant(dependencies.database, input);
+  if (isRequestOverdue(booking, dependencies.clock.now())) await expireRequest(dependencies, bookingId);
+
+  await transitionBooking(
+    dependencies,
+    { bookingId, transition, actorRole: role },
+    (lockedBooking, transaction) => planTransition(lockedBooking, role, transaction),
   );
-  await transitionBooking(dependencies, input.bookingId, (booking) => ({
-    ...planTransition(booking, actorRole),
-    actorRole,
-  }));
   return getBooking(dependencies, input);
 }

@@ -1,9 +1,10 @@
-import { addMs, MINUTE_MS } from '@eightcount/domain/durations';
+import { addMs, HOUR_MS, MINUTE_MS } from '@eightcount/domain/durations';
 import { randomUUID } from 'node:crypto';
-import type { Transaction } from '../../db/database.ts';
+import type { Database, Transaction } from '../../db/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { AuthorizationTerms } from '../../ports/PaymentGateway.ts';
 import { callGateway, throwPaymentFailed } from './callGateway.ts';
+import { sendPaymentCall } from './sendPaymentCall.ts';
 
 export interface Authorization {
   paymentId: string;
@@ -11,9 +12,54 @@ export interface Authorization {
 }
 
 /** After this time, the request that made an unattached authorization is assumed to have died. */
-const ATTACHMENT_TIMEOUT_MS = MINUTE_MS;
+export const ATTACHMENT_TIMEOUT_MS = MINUTE_MS;
 
-/** Authorizes a payment. Unless `attachAuthorization` commits in time, reconciliation voids it. */
+/** For this long, an authorization that timed out may still reach the gateway. */
+const MAX_AUTHORIZATION_DELAY_MS = HOUR_MS;
+
+/** Records `authorization` as unattached. Unless `attachAuthorization` commits in time, reconciliation voids it. */
+export async function insertUnattachedAuthorization(
+  database: Database,
+  authorization: Authorization,
+  createdAt: Date,
+): Promise<void> {
+  await database
+    .insertInto('unattachedAuthorizations')
+    .values({ ...authorization, createdAt })
+    .execute();
+}
+
+async function deleteUnattachedAuthorization(database: Database, paymentId: string): Promise<void> {
+  await database.deleteFrom('unattachedAuthorizations').where('paymentId', '=', paymentId).execute();
+}
+
+/** Voids `authorization` unless it is attached. After a gateway failure, reconciliation tries again. */
+export async function voidUnattachedAuthorization(
+  dependencies: Dependencies,
+  { paymentId, bookingId }: Authorization,
+): Promise<void> {
+  const { database, clock, paymentGateway } = dependencies;
+  const record = await database
+    .updateTable('unattachedAuthorizations')
+    .set({ isVoidStarted: true })
+    .where('paymentId', '=', paymentId)
+    .returning('createdAt')
+    .executeTakeFirst();
+  if (!record) return;
+
+  const result = await callGateway(dependencies, bookingId, async () => {
+    const payment = await paymentGateway.getPayment(paymentId);
+    return (
+      payment && sendPaymentCall(paymentGateway, 'void', { paymentId, idempotencyKey: `void:${paymentId}` })
+    );
+  });
+  if (result.outcome !== 'succeeded') return;
+
+  const mayStillArrive = !result.value && clock.now() < addMs(record.createdAt, MAX_AUTHORIZATION_DELAY_MS);
+  if (!mayStillArrive) await deleteUnattachedAuthorization(database, paymentId);
+}
+
+/** Returns an unattached authorization, or throws `payment_failed`. */
 export async function authorizePayment(
   dependencies: Dependencies,
   bookingId: string,
@@ -22,17 +68,15 @@ export async function authorizePayment(
   const { database, clock, paymentGateway } = dependencies;
   const paymentId = randomUUID();
   const authorization = { paymentId, bookingId };
-  await database
-    .insertInto('unattachedAuthorizations')
-    .values({ ...authorization, voidAfter: addMs(clock.now(), ATTACHMENT_TIMEOUT_MS) })
-    .execute();
+  await insertUnattachedAuthorization(database, authorization, clock.now());
 
   const { outcome } = await callGateway(dependencies, bookingId, () =>
     paymentGateway.authorize({ ...terms, paymentId, idempotencyKey: `authorize:${paymentId}` }),
   );
   if (outcome === 'succeeded') return authorization;
 
-  await voidUnattachedAuthorization(dependencies, authorization);
+  if (outcome === 'declined') await deleteUnattachedAuthorization(database, paymentId);
+  else await voidUnattachedAuthorization(dependencies, authorization);
   return throwPaymentFailed(bookingId);
 }
 
@@ -47,35 +91,4 @@ export async function attachAuthorization(
     .where('isVoidStarted', '=', false)
     .executeTakeFirstOrThrow();
   if (numDeletedRows === 0n) throwPaymentFailed(bookingId);
-}
-
-/** Voids `authorization` unless it is attached. After a gateway failure, reconciliation tries again. */
-export async function voidUnattachedAuthorization(
-  dependencies: Dependencies,
-  { paymentId, bookingId }: Authorization,
-): Promise<void> {
-  const { database, clock, paymentGateway } = dependencies;
-  const { numUpdatedRows } = await database
-    .updateTable('unattachedAuthorizations')
-    .set({ isVoidStarted: true, voidAfter: clock.now() })
-    .where('paymentId', '=', paymentId)
-    .executeTakeFirstOrThrow();
-  if (numUpdatedRows === 0n) return;
-
-  const { outcome } = await callGateway(dependencies, bookingId, async () => {
-    const payment = await paymentGateway.getPayment(paymentId);
-    if (payment?.status === 'authorized')
-      await paymentGateway.void({ paymentId, idempotencyKey: `void:${paymentId}` });
-  });
-  if (outcome === 'succeeded') {
-    await database.deleteFrom('unattachedAuthorizations').where('paymentId', '=', paymentId).execute();
-  }
-}
-
-export function listOverdueAuthorizations({ database, clock }: Dependencies): Promise<Authorization[]> {
-  return database
-    .selectFrom('unattachedAuthorizations')
-    .select(['paymentId', 'bookingId'])
-    .where('voidAfter', '<=', clock.now())
-    .execute();
 }

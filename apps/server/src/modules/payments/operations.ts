@@ -1,12 +1,18 @@
+import type { PaymentStatus } from '@eightcount/domain/bookingTransitions';
 import type { Insertable, Selectable } from 'kysely';
 import type { Database, Transaction } from '../../db/database.ts';
 import type { PaymentOperations } from '../../db/schema.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { callGateway } from './callGateway.ts';
+import { sendPaymentCall } from './sendPaymentCall.ts';
 
 export type PaymentOperation = Selectable<PaymentOperations>;
 
-export type OperationOutcome = 'applied' | 'declined' | 'not_applied' | 'unknown';
+/** Only a capture can be `dropped`: it was interrupted, and the gateway has not applied it. */
+export type OperationResult =
+  { outcome: 'applied'; paymentStatus: PaymentStatus } | { outcome: 'declined' | 'dropped' | 'unknown' };
+
+export type OperationOutcome = OperationResult['outcome'];
 
 export function insertOperation(
   transaction: Transaction,
@@ -27,10 +33,6 @@ export function findOperation(database: Database, bookingId: string): Promise<Pa
     .executeTakeFirst();
 }
 
-export function listOperations(database: Database): Promise<PaymentOperation[]> {
-  return database.selectFrom('paymentOperations').selectAll().orderBy('createdAt').execute();
-}
-
 export async function deleteOperation(transaction: Transaction, operationId: string): Promise<void> {
   await transaction.deleteFrom('paymentOperations').where('id', '=', operationId).execute();
 }
@@ -38,23 +40,25 @@ export async function deleteOperation(transaction: Transaction, operationId: str
 export async function sendOperation(
   dependencies: Dependencies,
   { id, kind, paymentId, bookingId }: PaymentOperation,
-): Promise<OperationOutcome> {
-  const { outcome } = await callGateway(dependencies, bookingId, () =>
-    dependencies.paymentGateway[kind]({ paymentId, idempotencyKey: id }),
+): Promise<OperationResult> {
+  const result = await callGateway(dependencies, bookingId, () =>
+    sendPaymentCall(dependencies.paymentGateway, kind, { paymentId, idempotencyKey: id }),
   );
-  return outcome === 'succeeded' ? 'applied' : outcome;
+  return result.outcome === 'succeeded' ? { outcome: 'applied', paymentStatus: result.value } : result;
 }
 
 /** Resumes an interrupted operation. A void or refund is sent again; a capture is only looked up. */
 export async function resumeOperation(
   dependencies: Dependencies,
   operation: PaymentOperation,
-): Promise<OperationOutcome> {
+): Promise<OperationResult> {
   if (operation.kind !== 'capture') return sendOperation(dependencies, operation);
 
   const result = await callGateway(dependencies, operation.bookingId, () =>
     dependencies.paymentGateway.getPayment(operation.paymentId),
   );
-  if (result.outcome !== 'succeeded') return 'unknown';
-  return result.value?.status === 'captured' ? 'applied' : 'not_applied';
+  if (result.outcome !== 'succeeded') return { outcome: 'unknown' };
+  return result.value?.status === 'captured'
+    ? { outcome: 'applied', paymentStatus: 'captured' }
+    : { outcome: 'dropped' };
 }

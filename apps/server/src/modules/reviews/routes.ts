@@ -1,5 +1,22 @@
-// SCAFFOLD
+import { routes } from '@eightcount/contracts/routes';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../http/router.ts';
+import { createReview } from './createReview.ts';
+import { getBookingReview } from './getBookingReview.ts';
+import { listReviews } from './listReviews.ts';
+import { replyToReview } from './replyToReview.ts';
 
-export function registerReviewRoutes(_router: Router, _dependencies: Dependencies): void {}
+export function registerReviewRoutes(router: Router, dependencies: Dependencies): void {
+  router.add(routes.createReview, ({ actorId, params, body }) =>
+    createReview(dependencies, { ...body, actorId, bookingId: params.id }),
+  );
+  router.add(routes.getBookingReview, ({ actorId, params }) =>
+    getBookingReview(dependencies, { actorId, bookingId: params.id }),
+  );
+  router.add(routes.listReviews, ({ actorId, params, query }) =>
+    listReviews(dependencies, { ...query, actorId, instructorId: params.id }),
+  );
+  router.add(routes.replyToReview, ({ actorId, params, body }) =>
+    replyToReview(dependencies, { ...body, actorId, reviewId: params.id }),
+  );
+}

@@ -1,0 +1,18 @@
+import type { PendingCounts } from '@eightcount/contracts/bookings';
+import type { Dependencies } from '../../dependencies.ts';
+
+export function getPendingCounts(
+  { database, clock }: Dependencies,
+  { actorId }: { actorId: string },
+): Promise<PendingCounts> {
+  return database
+    .selectFrom('bookings')
+    .select(({ fn }) => [
+      fn.countAll<number>().filterWhere('dancerId', '=', actorId).as('dancer'),
+      fn.countAll<number>().filterWhere('instructorId', '=', actorId).as('instructor'),
+    ])
+    .where((eb) => eb.or({ dancerId: actorId, instructorId: actorId }))
+    .where('status', '=', 'requested')
+    .where('expiresAt', '>', clock.now())
+    .executeTakeFirstOrThrow();
+}

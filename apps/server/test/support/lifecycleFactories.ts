@@ -1,0 +1,91 @@
+// These use the /dev routes, so that they also accept a server in another process.
+import { getCompletesAt } from '@eightcount/domain/bookingDeadlines';
+import { createConfirmedBooking, createRequestedBooking, requestSlot } from './bookingFactories.ts';
+import { getSuccessBody } from './httpClient.ts';
+
+/** Wednesday 18:00 in New York. */
+const PROPOSED_START = '2027-01-20T23:00:00.000Z';
+
+/** Runs the jobs at `now`, and leaves the clock there. */
+export async function runJobsAt(server, now) {
+  await getSuccessBody(server.anonymous.put('/dev/clock', { now }));
+  await getSuccessBody(server.anonymous.post('/dev/jobs/run'));
+}
+
+export function reloadBooking(user, booking) {
+  return getSuccessBody(user.get(`/v1/bookings/${booking.id}`));
+}
+
+export function cancelBooking(user, booking, expectedRefundMinor) {
+  return user.post(`/v1/bookings/${booking.id}/cancel`, { expectedRefundMinor });
+}
+
+export function proposeReschedule(user, booking, newStartUtc = PROPOSED_START) {
+  return user.post(`/v1/bookings/${booking.id}/reschedules`, { newStartUtc });
+}
+
+/** Returns another confirmed booking between the parties of a fixture. */
+export async function addConfirmedBooking({ instructor, dancer, danceClass }, startUtc) {
+  const request = await getSuccessBody(requestSlot(dancer, danceClass, { startUtc }));
+  return getSuccessBody(instructor.post(`/v1/bookings/${request.id}/confirm`));
+}
+
+async function reloadFixture(fixture) {
+  return { ...fixture, booking: await reloadBooking(fixture.dancer, fixture.booking) };
+}
+
+export async function createDeclinedBooking(server, requestFields = {}) {
+  const fixture = await createRequestedBooking(server, requestFields);
+  await getSuccessBody(fixture.instructor.post(`/v1/bookings/${fixture.booking.id}/decline`));
+  return reloadFixture(fixture);
+}
+
+/** Leaves the clock at the booking's `expiresAt`. */
+export async function createExpiredBooking(server, requestFields = {}) {
+  const fixture = await createRequestedBooking(server, requestFields);
+  await runJobsAt(server, fixture.booking.expiresAt);
+  return reloadFixture(fixture);
+}
+
+/** Creates a confirmed booking that the dancer cancelled with a full refund. */
+export async function createCancelledBooking(server, requestFields = {}) {
+  const fixture = await createConfirmedBooking(server, requestFields);
+  await getSuccessBody(cancelBooking(fixture.dancer, fixture.booking, fixture.booking.priceMinor));
+  return reloadFixture(fixture);
+}
+
+/** Leaves the clock at the booking's completion, one hour after its end. */
+export async function createCompletedBooking(server, requestFields = {}) {
+  const fixture = await createConfirmedBooking(server, requestFields);
+  await runJobsAt(server, getCompletesAt(new Date(fixture.booking.endUtc)).toISOString());
+  return reloadFixture(fixture);
+}
+
+/** Creates a request whose capture was declined. */
+export async function createRenewableBooking(server, requestFields = {}) {
+  const fixture = await createRequestedBooking(server, requestFields);
+  await getSuccessBody(server.anonymous.put('/dev/payment-fault', { operation: 'capture', mode: 'decline' }));
+  await fixture.instructor.post(`/v1/bookings/${fixture.booking.id}/confirm`);
+  return reloadFixture(fixture);
+}
+
+/** Creates a confirmed booking with a pending proposal, which is returned as `reschedule`. */
+export async function createProposedReschedule(
+  server,
+  { proposerRole = 'dancer', newStartUtc = PROPOSED_START } = {},
+) {
+  const fixture = await createConfirmedBooking(server);
+  const reschedule = await getSuccessBody(
+    proposeReschedule(fixture[proposerRole], fixture.booking, newStartUtc),
+  );
+  return reloadFixture({ ...fixture, reschedule });
+}
+
+/** Creates a completed booking with a review, which is returned as `review`. */
+export async function createReviewedBooking(server, { stars = 5, text = 'I finally hear the two.' } = {}) {
+  const fixture = await createCompletedBooking(server);
+  const review = await getSuccessBody(
+    fixture.dancer.post(`/v1/bookings/${fixture.booking.id}/review`, { stars, text }),
+  );
+  return reloadFixture({ ...fixture, review });
+}
