@@ -13,7 +13,7 @@ import type { Transaction } from '../../db/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { attachAuthorization, type Authorization } from '../payments/authorizations.ts';
 import { assertNotBlocked } from '../users/blocks.ts';
-import { lockUsers } from '../users/queries.ts';
+import { lockActiveUsers } from '../users/queries.ts';
 import { assertSlotOpen } from './assertSlotOpen.ts';
 import { getClassSchedule, selectBookedRanges, type ClassSchedule } from './classSchedule.ts';
 import { recordBookingEvent } from './recordBookingEvent.ts';
@@ -28,7 +28,6 @@ interface SlotClaim extends RequestBookingInput {
 }
 
 interface DancerState {
-  isActive: boolean;
   existingBookingId: string | null;
   bookedRanges: TimeRange[];
   /** The instructor of each pending request. */
@@ -72,14 +71,11 @@ function getDancerState(transaction: Transaction, claim: SlotClaim, now: Date): 
     where dancer_id = ${claim.actorId} and status = 'requested' and expires_at > ${now}
   )`;
   return transaction
-    .selectFrom('users')
-    .select([
-      sql<boolean>`suspended_at is null and deleted_at is null`.as('isActive'),
+    .selectNoFrom([
       selectExistingBookingId(claim).as('existingBookingId'),
       selectBookedRanges(claim.actorId, { from: startUtc, to: startUtc }).as('bookedRanges'),
       pendingInstructorIds.as('pendingInstructorIds'),
     ])
-    .where('id', '=', claim.actorId)
     .executeTakeFirstOrThrow();
 }
 
@@ -135,12 +131,10 @@ export async function claimSlot(
   claim: SlotClaim,
 ): Promise<string> {
   const { actorId: dancerId, instructorId, authorization } = claim;
-  await lockUsers(transaction, [dancerId, instructorId]);
+  await lockActiveUsers(transaction, [dancerId, instructorId]);
   const now = dependencies.clock.now();
   const dancer = await getDancerState(transaction, claim, now);
   if (dancer.existingBookingId) return dancer.existingBookingId;
-  // A deletion or suspension may have committed during the authorization.
-  if (!dancer.isActive) throw new ApiError('unauthenticated', `User ${dancerId} is suspended or deleted`);
 
   const startUtc = new Date(claim.startUtc);
   const danceClass = await getClassSchedule(transaction, claim.classId, { from: startUtc, to: startUtc });

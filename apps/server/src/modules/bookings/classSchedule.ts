@@ -1,9 +1,10 @@
 import type { DanceClass } from '@eightcount/contracts/classes';
 import { addMs, DAY_MS } from '@eightcount/domain/durations';
-import type { AvailabilityRule, Blackout, Schedule, TimeRange } from '@eightcount/domain/slots';
+import type { Blackout, Schedule, TimeRange } from '@eightcount/domain/slots';
 import { sql, type RawBuilder } from 'kysely';
 import { throwNotFound } from '../../ApiError.ts';
 import type { Database } from '../../db/database.ts';
+import { classRules } from '../availability/queries.ts';
 import { isClassListed } from '../classes/queries.ts';
 
 export interface ScheduleScope {
@@ -36,16 +37,12 @@ export function selectBookedRanges(
   )`;
 }
 
-/** Loads, in one query, a class's terms and what determines its open slots within `scope`. */
-export async function getClassSchedule(
+/** Loads, in one query, the classes' terms and what determines their open slots within `scope`. */
+export function listClassSchedules(
   database: Database,
-  classId: string,
+  classIds: string[],
   scope: ScheduleScope,
-): Promise<ClassSchedule> {
-  const rules = sql<AvailabilityRule[]>`(
-    select coalesce(json_agg(json_build_object('weekday', weekday, 'startLocal', start_local, 'endLocal', end_local)), '[]')
-    from availability where class_id = classes.id
-  )`;
+): Promise<ClassSchedule[]> {
   const blackouts = sql<Blackout[]>`(
     select coalesce(json_agg(json_build_object('date', date, 'startLocal', start_local, 'endLocal', end_local)), '[]')
     from blackouts
@@ -53,7 +50,7 @@ export async function getClassSchedule(
       and date between ${addMs(scope.from, -SCOPE_MARGIN_MS)} and ${addMs(scope.to, SCOPE_MARGIN_MS)}
   )`;
 
-  const schedule = await database
+  return database
     .selectFrom('classes')
     .innerJoin('instructors', 'instructors.userId', 'classes.instructorId')
     .select([
@@ -66,11 +63,19 @@ export async function getClassSchedule(
       'instructors.timeZone',
       'instructors.bufferMin',
       isClassListed.as('isListed'),
-      rules.as('rules'),
+      classRules.as('rules'),
       blackouts.as('blackouts'),
       selectBookedRanges(sql.ref('classes.instructorId'), scope).as('bookedRanges'),
     ])
-    .where('classes.id', '=', classId)
-    .executeTakeFirst();
+    .where(sql<boolean>`classes.id = any(${classIds})`)
+    .execute();
+}
+
+export async function getClassSchedule(
+  database: Database,
+  classId: string,
+  scope: ScheduleScope,
+): Promise<ClassSchedule> {
+  const [schedule] = await listClassSchedules(database, [classId], scope);
   return schedule ?? throwNotFound('Class', classId);
 }
