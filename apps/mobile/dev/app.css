@@ -34,3 +34,6 @@ input,
 textarea {
   outline: none;
 }
+
+/* On a phone, a multiline TextInput grows with its text. */
+textarea { field-sizing: content; }
