@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -31,9 +32,12 @@ interface ScreenBodyProps extends Pick<ScrollViewProps, 'refreshControl'> {
 export function ScreenBody({ gap = 20, footer, refreshControl, children }: ScreenBodyProps): ReactNode {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const scrollViewRef = useRef(null);
+  useScrollToTop(scrollViewRef);
   return (
     <>
       <KeyboardAwareScrollView
+        ref={scrollViewRef}
         style={styles.fill}
         contentContainerStyle={[
           styles.content,
