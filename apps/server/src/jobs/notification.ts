@@ -1,9 +1,19 @@
 import type { BookingNotificationType } from '@eightcount/contracts/pushPayloads';
 
+export interface BookingNotification {
+  type: BookingNotificationType;
+  bookingId: string;
+}
+
+/** `message_received` is sent as a push, and `message_unread` as an e-mail. */
+export interface MessageNotification {
+  type: 'message_received' | 'message_unread';
+  conversationId: string;
+  messageId: string;
+}
+
 export type NewNotification = { userId: string } & (
-  | { type: BookingNotificationType; bookingId: string }
-  | { type: 'message_received' | 'message_unread'; conversationId: string; messageId: string }
-  | { type: 'payout_account_replaced' }
+  BookingNotification | MessageNotification | { type: 'payout_account_replaced' }
 );
 
 /** `id` stays the same across the retries of the job. */

@@ -1,9 +1,17 @@
-export interface Push {
+import type { PushPayload } from '@eightcount/contracts/pushPayloads';
+
+/** Shows nothing, and lets the app handle `data` in the background. */
+interface BackgroundPush {
   token: string;
+  data: PushPayload;
+}
+
+export interface AlertPush extends BackgroundPush {
   title: string;
   body: string;
-  data: Record<string, string>;
 }
+
+export type Push = AlertPush | BackgroundPush;
 
 export interface PushSender {
   /** Resolves to `unregistered` if the push service no longer knows `push.token`. */

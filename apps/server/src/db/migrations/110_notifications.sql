@@ -24,9 +24,9 @@ create table notification_opt_outs (
 -- The sends that succeeded, which a retry of the notification's job skips.
 create table notification_deliveries (
   notification_id entity_id not null,
-  -- 'email', or the session id of a device.
-  destination text not null,
+  -- The session id of a device, or the user id of a mailbox.
+  destination_id entity_id not null,
   delivered_at timestamptz not null,
-  primary key (notification_id, destination)
+  primary key (notification_id, destination_id)
 );
 create index on notification_deliveries (delivered_at);

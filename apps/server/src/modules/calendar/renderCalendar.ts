@@ -6,7 +6,7 @@ import ical, {
   type ICalEventData,
 } from 'ical-generator';
 import type { Dependencies } from '../../dependencies.ts';
-import type { Mail } from '../../ports/MailSender.ts';
+import type { MailAttachment } from '../notifications/mailTemplate.ts';
 import type { CalendarLesson } from './lessons.ts';
 
 const PRODUCT_ID = '//Eightcount//Lessons//EN';
@@ -45,7 +45,7 @@ export function renderInvitation(
   dependencies: Dependencies,
   lesson: CalendarLesson,
   attendeeEmail: string,
-): Mail['attachments'] {
+): MailAttachment {
   const method = lesson.isCancelled ? ICalCalendarMethod.CANCEL : ICalCalendarMethod.REQUEST;
   const event: ICalEventData = {
     ...toEventData(dependencies, lesson),
@@ -53,11 +53,9 @@ export function renderInvitation(
     organizer: { name: 'Eightcount', email: dependencies.settings.operator.supportEmail },
     attendees: [{ email: attendeeEmail, status: ICalAttendeeStatus.ACCEPTED, rsvp: false }],
   };
-  return [
-    {
-      filename: 'lesson.ics',
-      contentType: `text/calendar; charset=utf-8; method=${method}`,
-      content: ical({ prodId: PRODUCT_ID, method, events: [event] }).toString(),
-    },
-  ];
+  return {
+    filename: 'lesson.ics',
+    contentType: `text/calendar; charset=utf-8; method=${method}`,
+    content: ical({ prodId: PRODUCT_ID, method, events: [event] }).toString(),
+  };
 }

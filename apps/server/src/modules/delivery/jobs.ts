@@ -1,7 +1,19 @@
-// SCAFFOLD
+import { HOUR_MS, MINUTE_MS } from '@eightcount/domain/durations';
 import type { Dependencies } from '../../dependencies.ts';
 import type { PeriodicJob } from '../../jobs/scheduler.ts';
+import { deleteOldDeliveryRecords } from './deliveries.ts';
+import { deliverNotification } from './deliverNotification.ts';
+import { enqueueBookingReminders } from './enqueueBookingReminders.ts';
+import { enqueueUnreadMessageMails } from './enqueueUnreadMessageMails.ts';
 
-export const deliveryJobs: PeriodicJob[] = [];
+export const deliveryJobs: PeriodicJob[] = [
+  { name: 'enqueueBookingReminders', intervalMs: 5 * MINUTE_MS, run: enqueueBookingReminders },
+  { name: 'enqueueUnreadMessageMails', intervalMs: MINUTE_MS, run: enqueueUnreadMessageMails },
+  { name: 'deleteOldDeliveryRecords', intervalMs: HOUR_MS, run: deleteOldDeliveryRecords },
+];
 
-export async function startDeliveryWorkers(_dependencies: Dependencies): Promise<void> {}
+export function startDeliveryWorkers(dependencies: Dependencies): Promise<void> {
+  return dependencies.jobQueue.startWorker('deliverNotification', (notification) =>
+    deliverNotification(dependencies, notification),
+  );
+}

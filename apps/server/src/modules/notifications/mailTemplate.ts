@@ -1,3 +1,7 @@
+import type { Mail } from '../../ports/MailSender.ts';
+
+export type MailAttachment = NonNullable<Mail['attachments']>[number];
+
 /** A lesson's start in one zone. */
 export interface MailTime {
   zoneLabel: string;
@@ -27,4 +31,5 @@ export interface MailTemplate {
   blocks: MailBlock[];
   /** Says why the reader gets this e-mail. */
   footer: string;
+  attachments?: MailAttachment[];
 }

@@ -22,10 +22,11 @@ function renderBlockText(block: MailBlock): string {
 
 /** Renders `template` as the text and HTML parts of an e-mail. */
 export function renderMail(template: MailTemplate): MailContent {
-  const { subject, heading, blocks, footer } = template;
+  const { subject, heading, blocks, footer, attachments } = template;
   return {
     subject: subject.replace(/\s+/g, ' '),
     text: [heading, ...blocks.map(renderBlockText), footer].join('\n\n'),
     html: renderMailHtml(template),
+    attachments,
   };
 }

@@ -1,0 +1,36 @@
+import type { Dependencies } from '../../dependencies.ts';
+import type { Notification } from '../../jobs/notification.ts';
+import { createBookingDeliveries } from './bookingDeliveries.ts';
+import { createMailDelivery, sendDeliveries, type Delivery } from './deliveries.ts';
+import { createMessageDeliveries } from './messageDeliveries.ts';
+import { createPayoutAccountMail } from './payoutAccountMail.ts';
+import { findRecipient, type Recipient } from './recipient.ts';
+
+async function listDeliveries(
+  dependencies: Dependencies,
+  recipient: Recipient,
+  notification: Notification,
+): Promise<Delivery[]> {
+  switch (notification.type) {
+    case 'payout_account_replaced':
+      return [createMailDelivery(recipient, createPayoutAccountMail(dependencies.settings))];
+    case 'message_received':
+    case 'message_unread':
+      return createMessageDeliveries(dependencies, recipient, notification);
+    default:
+      return createBookingDeliveries(dependencies, recipient, notification);
+  }
+}
+
+export async function deliverNotification(
+  dependencies: Dependencies,
+  notification: Notification,
+): Promise<void> {
+  const recipient = await findRecipient(dependencies.database, notification.userId);
+  if (!recipient) return;
+  await sendDeliveries(
+    dependencies,
+    notification.id,
+    await listDeliveries(dependencies, recipient, notification),
+  );
+}

@@ -1,0 +1,59 @@
+import type { PushPayload } from '@eightcount/contracts/pushPayloads';
+import { getFirstName } from '@eightcount/domain/names';
+import { formatDateTime } from '@eightcount/domain/timeLabels';
+import type { Dependencies } from '../../dependencies.ts';
+import type { MessageNotification } from '../../jobs/notification.ts';
+import { truncateText } from '../../truncateText.ts';
+import { createDeliveries, type Delivery } from './deliveries.ts';
+import type { Recipient } from './recipient.ts';
+
+/** More than an expanded notification shows. */
+const MAX_EXCERPT_BYTES = 1000;
+
+export async function createMessageDeliveries(
+  { database, settings }: Dependencies,
+  recipient: Recipient,
+  { type, conversationId, messageId }: MessageNotification,
+): Promise<Delivery[]> {
+  const { text, sentAt, senderId, senderName, dancerId } = await database
+    .selectFrom('messages')
+    .innerJoin('conversations', 'conversations.id', 'messages.conversationId')
+    .innerJoin('users as sender', 'sender.id', 'messages.senderId')
+    .select(['text', 'sentAt', 'senderId', 'sender.displayName as senderName', 'dancerId'])
+    .where('messages.id', '=', messageId)
+    .executeTakeFirstOrThrow();
+  // The text is empty once the sender's account is deleted.
+  if (text === '') return [];
+
+  const role = dancerId === recipient.id ? 'dancer' : 'instructor';
+  const data: PushPayload = {
+    type: 'message_received',
+    conversationId,
+    senderId,
+    userId: recipient.id,
+    role,
+  };
+  if (type === 'message_received') {
+    return createDeliveries(recipient, {
+      data,
+      alert: { title: senderName, body: truncateText(text, MAX_EXCERPT_BYTES) },
+    });
+  }
+
+  const firstName = getFirstName(senderName);
+  return createDeliveries(recipient, {
+    data,
+    mail: {
+      subject: `${senderName} sent you a message`,
+      heading: `${firstName} sent you a message`,
+      blocks: [
+        { type: 'quote', label: `${senderName} · ${formatDateTime(sentAt, recipient.timeFormat)}`, text },
+        {
+          type: 'button',
+          label: 'Reply in the app',
+          url: `${settings.publicUrl}/conversations/${conversationId}`,
+        },
+      ],
+    },
+  });
+}
