@@ -17,6 +17,8 @@ export interface DemoUser {
   avatarName?: string;
 }
 
+const passwordHash = await hash(DEMO_PASSWORD);
+
 async function storeAvatar(dependencies: Dependencies, actorId: string, avatarName: string): Promise<string> {
   const svg = await readFile(join(import.meta.dirname, 'avatars', `${avatarName}.svg`));
   return storePhoto(dependencies, { actorId, image: await sharp(svg).resize(320).png().toBuffer() });
@@ -27,7 +29,6 @@ export async function createDemoUser(
   { email, displayName, timeZone, avatarName }: DemoUser,
   role: Role,
 ): Promise<string> {
-  const passwordHash = await hash(DEMO_PASSWORD);
   const actorId = await dependencies.database.transaction().execute(async (transaction) => {
     const userId = await insertUser(transaction, email, dependencies.clock.now());
     await savePasswordHash(transaction, userId, passwordHash);

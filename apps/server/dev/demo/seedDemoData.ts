@@ -14,8 +14,7 @@ export async function seedDemoData(server: DevServer): Promise<void> {
   const now = server.clock.now();
   server.clock.advance(-MARKETPLACE_AGE_MS);
   const classes = await seedCatalog(server);
-  server.clock.freeze(now);
-  await seedBookings(server, classes);
+  await seedBookings(server, classes, now);
   server.clock.freeze(now);
   await seedConversations(server);
   server.clock.freeze(now);
