@@ -9,16 +9,17 @@ import { formatCount } from '../format/counts';
 import { Divider } from '../ui/Divider';
 import { SectionHeading } from '../ui/Headings';
 import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
-import { Column, Row } from '../ui/Stack';
+import { Column } from '../ui/Stack';
 import { SecondaryText } from '../ui/Text';
 import { RADII } from '../ui/theme/metrics';
 import type { DayState } from './DayCell';
 import { MonthGrid } from './MonthGrid';
-import { SlotOption } from './SlotOption';
+import { SlotGrid } from './SlotGrid';
 import { ZoneNotice } from './ZoneNotice';
 
 interface SlotCalendarProps {
   slots: SlotList;
+  dancerTimeZone?: string;
   selectedStartUtc: string | undefined;
   onSelect: (startUtc: string | undefined) => void;
 }
@@ -33,7 +34,12 @@ function groupSlotsByDate({ items, timeZone }: SlotList): Map<LocalDate, Slot[]>
 }
 
 /** A month of the teaching zone's dates, above the open slots of the selected date in both zones. */
-export function SlotCalendar({ slots, selectedStartUtc, onSelect }: SlotCalendarProps): ReactNode {
+export function SlotCalendar({
+  slots,
+  dancerTimeZone,
+  selectedStartUtc,
+  onSelect,
+}: SlotCalendarProps): ReactNode {
   const { timeZone } = slots;
   const today = toLocalDateTime(useNow(), timeZone).date;
   const slotsByDate = useMemo(() => groupSlotsByDate(slots), [slots]);
@@ -71,18 +77,16 @@ export function SlotCalendar({ slots, selectedStartUtc, onSelect }: SlotCalendar
           {daySlots.length > 0 ? formatCount(daySlots.length, 'open time') : 'No open times'}
         </SecondaryText>
       </SectionHeading>
-      <ZoneNotice instants={daySlots.map((slot) => new Date(slot.startUtc))} timeZone={timeZone} />
-      <Row role="radiogroup" aria-label="Open times" gap={8} isWrapping>
-        {daySlots.map(({ startUtc }) => (
-          <SlotOption
-            key={startUtc}
-            startUtc={new Date(startUtc)}
-            timeZone={timeZone}
-            isSelected={startUtc === selectedStartUtc}
-            onSelect={() => onSelect(startUtc)}
-          />
-        ))}
-      </Row>
+      <ZoneNotice
+        instants={daySlots.map((slot) => new Date(slot.startUtc))}
+        timeZone={dancerTimeZone ?? timeZone}
+      />
+      <SlotGrid
+        slots={{ timeZone, items: daySlots }}
+        dancerTimeZone={dancerTimeZone}
+        selectedStartUtc={selectedStartUtc}
+        onSelect={onSelect}
+      />
     </Column>
   );
 }

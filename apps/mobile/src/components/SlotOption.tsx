@@ -6,16 +6,25 @@ import { SecondaryText, Text } from '../ui/Text';
 import { RADII } from '../ui/theme/metrics';
 import { useColors } from '../ui/theme/useColors';
 import { Touchable } from '../ui/Touchable';
-import { ReaderTime } from './ReaderTime';
+import { DancerTime } from './DancerTime';
 
 interface SlotOptionProps {
   startUtc: Date;
   timeZone: string;
+  dancerTimeZone?: string;
   isSelected: boolean;
   onSelect: () => void;
 }
 
-export function SlotOption({ startUtc, timeZone, isSelected, onSelect }: SlotOptionProps): ReactNode {
+export const SLOT_OPTION_HEIGHT = 64;
+
+export function SlotOption({
+  startUtc,
+  timeZone,
+  dancerTimeZone,
+  isSelected,
+  onSelect,
+}: SlotOptionProps): ReactNode {
   const colors = useColors();
   const locale = useLocale();
   const color = isSelected ? 'onInverseSurface' : 'textPrimary';
@@ -36,18 +45,19 @@ export function SlotOption({ startUtc, timeZone, isSelected, onSelect }: SlotOpt
         {formatWeekdayTime(startUtc, { ...locale, timeZone })}{' '}
         <SecondaryText color={color}>{formatCity(timeZone)}</SecondaryText>
       </Text>
-      <ReaderTime instant={startUtc} teachingTimeZone={timeZone} color={isSelected ? color : undefined} />
+      <DancerTime
+        instant={startUtc}
+        teachingTimeZone={timeZone}
+        dancerTimeZone={dancerTimeZone}
+        color={isSelected ? color : undefined}
+      />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  // Two options share a row unless a line of text is wider than half of it.
   option: {
-    flexGrow: 1,
-    minWidth: '48%',
-    maxWidth: '100%',
-    minHeight: 64,
+    minHeight: SLOT_OPTION_HEIGHT,
     paddingLeft: 14,
     paddingRight: 6,
     paddingVertical: 8,

@@ -100,14 +100,14 @@ export function updateCachedBooking(
 
 /** Runs after a refusal too, which also means that the cached data is out of date. */
 async function refetchAfterMutation(queryClient: QueryClient, error: Error | null): Promise<void> {
-  const bookingsRefetch = queryClient.invalidateQueries({ queryKey: bookingKeys.all });
-  void queryClient.invalidateQueries({ queryKey: slotKeys.all });
+  const refetches = [bookingKeys.all, slotKeys.all, catalogKeys.all].map((queryKey) =>
+    queryClient.invalidateQueries({ queryKey }),
+  );
   // The screen shows the new terms together with this error, so it waits for them.
-  if (hasErrorCode(error, 'terms_changed'))
-    await Promise.all([bookingsRefetch, queryClient.invalidateQueries({ queryKey: catalogKeys.all })]);
+  if (hasErrorCode(error, 'terms_changed')) await Promise.all(refetches);
 }
 
-function useBookingMutation<Input>(
+export function useBookingMutation<Input>(
   sendRequest: (input: Input) => Promise<Booking>,
 ): UseMutationResult<Booking, Error, Input> {
   const queryClient = useQueryClient();

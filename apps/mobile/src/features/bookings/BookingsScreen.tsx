@@ -1,38 +1,32 @@
 import type { BookingView } from '@eightcount/contracts/bookings';
-import type { ReactNode } from 'react';
-import { CoverArtwork } from '../../components/Cover';
+import { toLocalDateTime } from '@eightcount/domain/timeZones';
+import { useMemo, type ReactNode } from 'react';
 import { PagedList } from '../../components/PagedList';
-import { useBookings } from '../../data/bookings';
+import { useBookings, usePendingCounts } from '../../data/bookings';
+import { useNow } from '../../data/clock';
+import { useLocale } from '../../data/locale';
 import { useActiveRole } from '../../data/session';
 import type { TabScreenProps } from '../../navigation/params';
-import { EmptyState } from '../../ui/EmptyState';
 import { LargeHeader } from '../../ui/Headings';
 import { Screen } from '../../ui/Screen';
 import { ListSkeleton } from '../../ui/Skeleton';
 import { Tabs } from '../../ui/Tabs';
 import { RADII } from '../../ui/theme/metrics';
-import { BookingRow } from './BookingRow';
-
-const EMPTY_STATE_BY_VIEW = {
-  upcoming: { styleId: 'salsa', title: 'No lessons coming up', message: 'Confirmed lessons appear here.' },
-  pending: {
-    styleId: 'contemporary',
-    title: 'No open requests',
-    message: 'Requests wait here until they’re answered.',
-  },
-  past: {
-    styleId: 'tango',
-    title: 'No past lessons yet',
-    message: 'Finished and cancelled lessons appear here.',
-  },
-};
+import { BookingListItem } from './BookingListItem';
+import { BookingsEmptyState } from './BookingsEmptyState';
+import { getSectionTitles } from './sectionTitles';
 
 export function BookingsScreen({ navigation, route }: TabScreenProps<'Bookings'>): ReactNode {
   const view = route.params?.view ?? 'upcoming';
   const role = useActiveRole();
-  const bookings = useBookings({ role, view });
-  const pendingCount = useBookings({ role, view: 'pending' }).data?.length;
-  const { styleId, title, message } = EMPTY_STATE_BY_VIEW[view];
+  const locale = useLocale();
+  const today = toLocalDateTime(useNow(), locale.timeZone).date;
+  const query = useBookings({ role, view });
+  const pendingCount = usePendingCounts().data?.[role] ?? 0;
+  const sectionTitles = useMemo(
+    () => getSectionTitles(query.data ?? [], view, today, locale),
+    [query.data, view, today, locale],
+  );
 
   return (
     <Screen header={<LargeHeader title="Bookings" />}>
@@ -46,14 +40,20 @@ export function BookingsScreen({ navigation, route }: TabScreenProps<'Bookings'>
         onChange={(nextView) => navigation.setParams({ view: nextView })}
       />
       <PagedList
-        key={view}
-        query={bookings}
-        renderItem={(booking) => <BookingRow booking={booking} />}
-        estimatedItemSize={140}
+        key={`${role}-${view}`}
+        query={query}
+        extraData={sectionTitles}
+        renderItem={(booking, previousBooking) => (
+          <BookingListItem
+            booking={booking}
+            sectionTitle={sectionTitles.get(booking.id)}
+            isFirst={!previousBooking}
+          />
+        )}
+        estimatedItemSize={160}
         skeleton={<ListSkeleton imageSize={108} imageRadius={RADII.medium} />}
-        emptyState={
-          <EmptyState artwork={<CoverArtwork styleId={styleId} />} title={title} message={message} />
-        }
+        emptyState={<BookingsEmptyState view={view} role={role} pendingCount={pendingCount} />}
+        offlineDetail="These bookings may be out of date."
       />
     </Screen>
   );

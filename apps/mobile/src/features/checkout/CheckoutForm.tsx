@@ -1,9 +1,13 @@
+import { bookingRequestSchema } from '@eightcount/contracts/bookings';
 import type { ClassListing } from '@eightcount/contracts/catalog';
 import { hasErrorCode } from '@eightcount/contracts/requestError';
 import { formatMoney } from '@eightcount/domain/money';
 import { getFirstName } from '@eightcount/domain/names';
+import { zodResolver } from '@hookform/resolvers/zod';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { DiscardGuard } from '../../components/DiscardGuard';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { OfflineNotice } from '../../components/OfflineNotice';
 import { useRequestBooking } from '../../data/bookings';
@@ -15,7 +19,9 @@ import { BottomBar } from '../../ui/BottomBar';
 import { Button } from '../../ui/Button';
 import { IconLine } from '../../ui/IconLine';
 import { ScreenBody } from '../../ui/Screen';
-import { useSubmit } from '../../ui/useSubmit';
+import { useFormSubmit } from '../../ui/useSubmit';
+import { ChangedTermsNotice } from './ChangedTermsNotice';
+import { CheckoutNoteField } from './CheckoutNoteField';
 import { CheckoutSummary } from './CheckoutSummary';
 import { SlotTakenSheet } from './SlotTakenSheet';
 
@@ -25,6 +31,8 @@ interface CheckoutFormProps {
   onChangeSlot: (startUtc: string) => void;
 }
 
+const formSchema = bookingRequestSchema.pick({ dancerNote: true });
+
 export function CheckoutForm({ listing, startUtc, onChangeSlot }: CheckoutFormProps): ReactNode {
   const navigation = useStackNavigation();
   const { haptics } = usePorts();
@@ -32,14 +40,17 @@ export function CheckoutForm({ listing, startUtc, onChangeSlot }: CheckoutFormPr
   const requestBooking = useRequestBooking();
   const [checkoutId] = useState(createClientId);
   const [takenStartUtc, setTakenStartUtc] = useState<string>();
+  const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { dancerNote: '' } });
+  const instructorName = getFirstName(listing.instructor.displayName);
 
-  const { submit, isPending, error } = useSubmit(async () => {
+  const { submit, isPending, error } = useFormSubmit(form, async ({ dancerNote }) => {
     try {
       const booking = await requestBooking.mutateAsync({
         classId: listing.id,
         startUtc,
         expectedPriceMinor: listing.priceMinor,
         expectedDurationMin: listing.durationMin,
+        dancerNote,
         // A retry after a lost response repeats the key, and gets the same booking.
         idempotencyKey: `${checkoutId}-${startUtc}`,
       });
@@ -53,14 +64,22 @@ export function CheckoutForm({ listing, startUtc, onChangeSlot }: CheckoutFormPr
     }
   });
 
+  function returnToCalendar(): void {
+    setTakenStartUtc(undefined);
+    navigation.goBack();
+  }
+
   return (
     <ScreenBody
       footer={
         <BottomBar notice={<ErrorNotice error={error} />}>
+          <ChangedTermsNotice listing={listing} />
           <OfflineNotice action="request this time" />
-          <IconLine icon={Lock} isCentered>
-            You’re only charged when {getFirstName(listing.instructor.displayName)} confirms
-          </IconLine>
+          {isOnline && !error && (
+            <IconLine icon={Lock} isCentered>
+              You’re only charged when {instructorName} confirms
+            </IconLine>
+          )}
           <Button
             label={`Approve ${formatMoney(listing.priceMinor, listing.currency)} hold`}
             isDisabled={!isOnline}
@@ -70,13 +89,18 @@ export function CheckoutForm({ listing, startUtc, onChangeSlot }: CheckoutFormPr
         </BottomBar>
       }
     >
-      <CheckoutSummary listing={listing} startUtc={new Date(startUtc)} />
+      <CheckoutSummary
+        listing={listing}
+        startUtc={new Date(startUtc)}
+        noteField={<CheckoutNoteField control={form.control} instructorName={instructorName} />}
+      />
+      <DiscardGuard hasChanges={form.formState.isDirty} isSaving={isPending} />
       {takenStartUtc === startUtc && (
         <SlotTakenSheet
           listing={listing}
           takenStartUtc={startUtc}
           onSelect={onChangeSlot}
-          onClose={() => navigation.goBack()}
+          onClose={returnToCalendar}
         />
       )}
     </ScreenBody>

@@ -12,7 +12,13 @@ import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { CheckoutTerms } from './CheckoutTerms';
 
-export function CheckoutSummary({ listing, startUtc }: { listing: ClassListing; startUtc: Date }): ReactNode {
+interface CheckoutSummaryProps {
+  listing: ClassListing;
+  startUtc: Date;
+  noteField: ReactNode;
+}
+
+export function CheckoutSummary({ listing, startUtc, noteField }: CheckoutSummaryProps): ReactNode {
   const { timeZone } = useLocale();
   const { instructor, durationMin, currency } = listing;
   const price = formatMoney(listing.priceMinor, currency);
@@ -31,6 +37,7 @@ export function CheckoutSummary({ listing, startUtc }: { listing: ClassListing; 
         dancerZone={{ timeZone, label: 'Your time' }}
       />
       <CheckoutTerms startUtc={startUtc} instructorName={getFirstName(instructor.displayName)} />
+      {noteField}
       <Divider />
       <Column gap={10}>
         <AmountRow label={`${durationMin}-minute lesson`} amount={price} />

@@ -4,7 +4,7 @@ import { formatMoney } from '@eightcount/domain/money';
 import { formatCity, formatDateTime } from '@eightcount/domain/timeLabels';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { ReaderTime } from '../../components/ReaderTime';
+import { DancerTime } from '../../components/DancerTime';
 import { useLocale } from '../../data/locale';
 import { useClassSlots } from '../../data/slots';
 import { BottomSheet } from '../../ui/BottomSheet';
@@ -75,7 +75,7 @@ export function SlotTakenSheet({
                   <Strong>{formatDateTime(new Date(startUtc), { ...locale, timeZone })}</Strong>{' '}
                   {formatCity(timeZone)}
                 </Text>
-                <ReaderTime instant={new Date(startUtc)} teachingTimeZone={timeZone} />
+                <DancerTime instant={new Date(startUtc)} teachingTimeZone={timeZone} />
               </RadioRow>
             ))}
           </DividedList>

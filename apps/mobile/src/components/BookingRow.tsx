@@ -1,22 +1,24 @@
 import type { Booking } from '@eightcount/contracts/bookings';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Cover } from '../../components/Cover';
-import { LessonTime } from '../../components/LessonTime';
-import { StatusBadge } from '../../components/StatusBadge';
-import { UserLine } from '../../components/UserLine';
-import { useParticipants } from '../../data/participants';
-import { useStackNavigation } from '../../navigation/params';
-import { Column, Row } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
-import { Touchable } from '../../ui/Touchable';
+import { useParticipants } from '../data/participants';
+import { useStackNavigation } from '../navigation/params';
+import { Column, Row } from '../ui/Stack';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { useIsNarrowScreen } from '../ui/useIsNarrowScreen';
+import { Cover } from './Cover';
+import { LessonTime } from './LessonTime';
+import { StatusBadge } from './StatusBadge';
+import { UserLine } from './UserLine';
 
 export const BookingRow = memo(function BookingRow({ booking }: { booking: Booking }): ReactNode {
   const navigation = useStackNavigation();
   const { otherParty } = useParticipants(booking);
+  const coverSize = useIsNarrowScreen() ? 64 : 108;
   return (
     <Touchable onPress={() => navigation.navigate('Booking', { bookingId: booking.id })} style={styles.row}>
-      <Cover styleId={booking.styleId} coverUrl={booking.coverUrl} size={108} />
+      <Cover styleId={booking.styleId} coverUrl={booking.coverUrl} size={coverSize} />
       <Column flex={1} gap={6}>
         <Text variant="subtitle" numberOfLines={1}>
           {booking.classTitle}
