@@ -1,7 +1,7 @@
 import { LegendList } from '@legendapp/list/react-native';
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef, type ReactElement, type ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Keyboard, StyleSheet, View } from 'react-native';
 import type { PagedQuery } from '../data/paging';
 import { SCREEN_PADDING } from '../ui/theme/metrics';
 import { useColors } from '../ui/theme/useColors';
@@ -66,6 +66,7 @@ export function PagedList<Item extends { id: string }>({
               </View>
             }
             onEndReached={fetchNextPage}
+            onScrollBeginDrag={Keyboard.dismiss}
             keyboardShouldPersistTaps="handled"
             style={styles.list}
             contentContainerStyle={styles.content}

@@ -1,5 +1,6 @@
 import type { Page } from '@eightcount/contracts/primitives';
 import {
+  keepPreviousData,
   useInfiniteQuery,
   type InfiniteData,
   type QueryClient,
@@ -17,12 +18,14 @@ export function flattenPages<Item>(data: InfiniteData<Page<Item>> | undefined): 
 export function usePagedQuery<Item>(
   queryKey: QueryKey,
   fetchPage: (cursor: string | undefined) => Promise<Page<Item>>,
+  { keepsPreviousItems = false }: { keepsPreviousItems?: boolean } = {},
 ): PagedQuery<Item> {
   return useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) => fetchPage(pageParam),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
+    placeholderData: keepsPreviousItems ? keepPreviousData : undefined,
     select: flattenPages<Item>,
   });
 }
