@@ -25,3 +25,23 @@ test('sign-up', async ({ server, openApp }) => {
   await fillField(page, 'Your name', 'Hanna Weber');
   await captureScreen(page, 'auth/role-and-name');
 });
+
+test('sign-in', async ({ openApp }) => {
+  const page = await openApp();
+  await pressButton(page, 'Sign in');
+  await captureScreen(page, 'auth/sign-in');
+
+  await page.route('**/sign-in', (route) => route.abort());
+  await fillField(page, 'E-mail', 'hanna.weber@example.com');
+  await fillField(page, 'Password', PASSWORD);
+  await pressButton(page, 'Sign in');
+  await findText(page, 'Retry').waitFor();
+  await captureScreen(page, 'auth/sign-in-retry');
+
+  await pressButton(page, 'Forgot password?');
+  await captureScreen(page, 'auth/request-code');
+
+  await pressButton(page, 'Send code');
+  await pressButton(page, 'Save password');
+  await captureScreen(page, 'auth/reset-password-field-errors');
+});

@@ -1,6 +1,8 @@
 import type { DeletionPreview, ExportLink, Operator, PasswordChange } from '@eightcount/contracts/account';
+import type { LessonSummary } from '@eightcount/contracts/bookings';
 import { routes } from '@eightcount/contracts/routes';
 import type { User } from '@eightcount/contracts/users';
+import type { Role } from '@eightcount/domain/roles';
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { useApi } from './api';
 import { bookingKeys } from './bookings';
@@ -8,11 +10,20 @@ import { bookingKeys } from './bookings';
 const accountKeys = {
   operator: ['operator'],
   deletionPreview: [...bookingKeys.all, 'deletionPreview'],
+  lessonSummary: (role: Role) => [...bookingKeys.all, 'lessonSummary', role] as const,
 };
 
 export function useOperator(): UseQueryResult<Operator> {
   const api = useApi();
   return useQuery({ queryKey: accountKeys.operator, queryFn: () => api.request(routes.getOperator, {}) });
+}
+
+export function useLessonSummary(role: Role): UseQueryResult<LessonSummary> {
+  const api = useApi();
+  return useQuery({
+    queryKey: accountKeys.lessonSummary(role),
+    queryFn: () => api.request(routes.getLessonSummary, { query: { role } }),
+  });
 }
 
 export function useDeletionPreview(): UseQueryResult<DeletionPreview> {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { getLatestCode, PASSWORD, signUpUser } from '../../../server/test/support/userFactories';
 import { fillField, pressButton } from '../support/actions';
 import { renderApp } from '../support/renderApp';
@@ -58,4 +58,42 @@ test('signs in with an e-mailed code', async () => {
   await pressButton('Verify');
 
   expect(await screen.findByText('What brings you here?')).toBeOnTheScreen();
+});
+
+async function openResetPassword(email) {
+  await server.signIn(email);
+  await openSignIn(email);
+  await pressButton('Forgot password?');
+  await pressButton('Send code');
+  await fillField('New password', 'a brand new password');
+}
+
+test('signs in after a password reset', async () => {
+  await openResetPassword('reset@example.test');
+  await fillField('Code', await getLatestCode(server, 'reset@example.test'));
+
+  await pressButton('Save password');
+
+  expect(await screen.findByText('What brings you here?')).toBeOnTheScreen();
+});
+
+test('requires the code for a password reset', async () => {
+  await openResetPassword('reset@example.test');
+
+  await pressButton('Save password');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent('Enter the 6-digit code');
+});
+
+test('sends one request when the form is submitted twice', async () => {
+  const device = await openSignIn('ines@example.test');
+  await fillField('Password', 'wrong password');
+  const clearFault = device.network.injectFault(/sign-in/, 'stall');
+
+  await fireEvent(screen.getByLabelText('Password'), 'submitEditing');
+  await fireEvent(screen.getByLabelText('Password'), 'submitEditing');
+
+  clearFault();
+  await screen.findByRole('alert');
+  expect(device.network.requestLines).toEqual(['POST /v1/auth/sign-in']);
 });
