@@ -16,6 +16,8 @@ interface ReviewItemProps {
   review: Review;
   /** Shortens the texts, and leaves out the class. */
   isPreview?: boolean;
+  /** Actions under the review. */
+  children?: ReactNode;
 }
 
 const PREVIEW_LINE_COUNT = 4;
@@ -36,7 +38,7 @@ function Stars({ starCount }: { starCount: number }): ReactNode {
   );
 }
 
-export function ReviewItem({ review, isPreview = false }: ReviewItemProps): ReactNode {
+export function ReviewItem({ review, isPreview = false, children }: ReviewItemProps): ReactNode {
   const month = formatMonthYear(toLocalDateTime(new Date(review.createdAt), useLocale().timeZone).date);
   const numberOfLines = isPreview ? PREVIEW_LINE_COUNT : undefined;
   return (
@@ -65,6 +67,7 @@ export function ReviewItem({ review, isPreview = false }: ReviewItemProps): Reac
           numberOfLines={numberOfLines}
         />
       )}
+      {children}
     </Column>
   );
 }

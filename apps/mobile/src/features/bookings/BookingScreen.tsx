@@ -1,66 +1,82 @@
 import type { Booking } from '@eightcount/contracts/bookings';
-import { getFirstName } from '@eightcount/domain/names';
 import type { ReactNode } from 'react';
-import { Cover } from '../../components/Cover';
-import { DualTime } from '../../components/DualTime';
+import { RefreshControl } from 'react-native';
+import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryView } from '../../components/QueryView';
-import { RequestActions } from '../../components/RequestActions';
-import { StatusBadge } from '../../components/StatusBadge';
-import { UserLine } from '../../components/UserLine';
-import { useBooking } from '../../data/bookings';
-import { useLocale } from '../../data/locale';
-import { useParticipants } from '../../data/participants';
+import { usePullToRefresh } from '../../components/usePullToRefresh';
+import { useBooking, useBookingEvents, useRefetchBookings } from '../../data/bookings';
 import type { ScreenProps } from '../../navigation/params';
 import { AppBar } from '../../ui/AppBar';
-import { BottomBar } from '../../ui/BottomBar';
+import { IconButton } from '../../ui/IconButton';
 import { Screen, ScreenBody } from '../../ui/Screen';
-import { ListSkeleton } from '../../ui/Skeleton';
+import { Skeleton, SkeletonBlock } from '../../ui/Skeleton';
 import { Column, Row } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
+import { RADII } from '../../ui/theme/metrics';
+import { BookingBottomBar } from './BookingBottomBar';
+import { BookingHeader } from './BookingHeader';
+import { BookingInfoRows } from './BookingInfoRows';
+import { BookingNotes } from './BookingNotes';
+import { BookingReview } from './BookingReview';
+import { BookingTimeline } from './BookingTimeline';
+import { ChangeActions } from './ChangeActions';
+import { ProposalPanel } from './ProposalPanel';
+import { useMessageAction } from './useMessageAction';
 
-function BookingDetails({ booking }: { booking: Booking }): ReactNode {
-  const { timeZone } = useLocale();
-  const { role, otherParty } = useParticipants(booking);
-  const dancerZone =
-    role === 'dancer'
-      ? { timeZone, label: 'Your time' }
-      : { timeZone: otherParty.timeZone, label: getFirstName(otherParty.displayName) };
-  const isAwaitingAnswer = role === 'instructor' && booking.status === 'requested';
+function ConversationButton({ booking }: { booking: Booking }): ReactNode {
+  return <IconButton {...useMessageAction(booking)} label="Open conversation" />;
+}
+
+function BookingSkeleton(): ReactNode {
   return (
-    <ScreenBody
-      footer={
-        isAwaitingAnswer && (
-          <BottomBar>
-            <RequestActions booking={booking} />
-          </BottomBar>
-        )
-      }
-    >
+    <Skeleton>
       <Row gap={16}>
-        <Column flex={1} gap={8} align="flex-start">
-          <StatusBadge status={booking.status} />
-          <Text role="heading" variant="headline">
-            {booking.classTitle}
-          </Text>
-          <UserLine user={otherParty} detail={`${booking.durationMin} min`} />
+        <Column flex={1} gap={12}>
+          <SkeletonBlock width={96} height={26} />
+          <SkeletonBlock width="90%" height={28} />
+          <SkeletonBlock width="60%" height={16} />
         </Column>
-        <Cover styleId={booking.styleId} coverUrl={booking.coverUrl} size={132} />
+        <SkeletonBlock width={132} height={132} borderRadius={RADII.large} />
       </Row>
-      <DualTime
-        instant={new Date(booking.startUtc)}
-        instructorZone={{ timeZone: booking.instructorTimeZone }}
-        dancerZone={dancerZone}
-      />
-    </ScreenBody>
+      <SkeletonBlock height={114} borderRadius={RADII.large} />
+      <SkeletonBlock height={166} borderRadius={RADII.large} />
+    </Skeleton>
   );
 }
 
 export function BookingScreen({ route }: ScreenProps<'Booking'>): ReactNode {
   const query = useBooking(route.params.bookingId);
+  const eventsQuery = useBookingEvents(route.params.bookingId);
+  const pullToRefresh = usePullToRefresh(useRefetchBookings());
   return (
-    <Screen header={<AppBar title="Booking" />}>
-      <QueryView query={query} skeleton={<ListSkeleton imageSize={44} />}>
-        {(booking) => <BookingDetails booking={booking} />}
+    <Screen
+      header={<AppBar title="Booking" actions={query.data && <ConversationButton booking={query.data} />} />}
+    >
+      <QueryView query={query} skeleton={<BookingSkeleton />}>
+        {(booking) => (
+          <>
+            <OfflineBanner detail="Connect to change this booking." />
+            {/* A link can replace the booking while this screen is open; the key resets its sheets. */}
+            <ScreenBody
+              key={booking.id}
+              footer={<BookingBottomBar booking={booking} />}
+              refreshControl={<RefreshControl {...pullToRefresh} />}
+            >
+              <BookingHeader booking={booking} />
+              {booking.pendingReschedule && (
+                <ProposalPanel
+                  key={booking.pendingReschedule.id}
+                  booking={booking}
+                  proposal={booking.pendingReschedule}
+                />
+              )}
+              <BookingNotes booking={booking} />
+              <BookingTimeline booking={booking} eventsQuery={eventsQuery} />
+              <ChangeActions booking={booking} />
+              {booking.hasReview && <BookingReview bookingId={booking.id} />}
+              <BookingInfoRows booking={booking} />
+            </ScreenBody>
+          </>
+        )}
       </QueryView>
     </Screen>
   );

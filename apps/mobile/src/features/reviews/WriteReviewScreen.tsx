@@ -1,4 +1,89 @@
-// SCAFFOLD
-export function WriteReviewScreen(): null {
-  return null;
+import type { Booking } from '@eightcount/contracts/bookings';
+import { reviewInputSchema } from '@eightcount/contracts/reviews';
+import { getFirstName } from '@eightcount/domain/names';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { DiscardGuard } from '../../components/DiscardGuard';
+import { ErrorNotice } from '../../components/ErrorNotice';
+import { OfflineNotice } from '../../components/OfflineNotice';
+import { QueryView } from '../../components/QueryView';
+import { useBooking } from '../../data/bookings';
+import { useIsOnline } from '../../data/connectivity';
+import { useCreateReview } from '../../data/reviews';
+import type { ScreenProps } from '../../navigation/params';
+import { usePorts } from '../../ports/Ports';
+import { AppBar } from '../../ui/AppBar';
+import { BottomBar } from '../../ui/BottomBar';
+import { Button } from '../../ui/Button';
+import { FormTextField } from '../../ui/FormTextField';
+import { Screen, ScreenBody } from '../../ui/Screen';
+import { Skeleton, SkeletonBlock } from '../../ui/Skeleton';
+import { Column } from '../../ui/Stack';
+import { RADII } from '../../ui/theme/metrics';
+import { useFormSubmit } from '../../ui/useSubmit';
+import { RatingInput } from './RatingInput';
+import { ReviewHeading } from './ReviewHeading';
+
+function ReviewForm({ booking, onPosted }: { booking: Booking; onPosted: () => void }): ReactNode {
+  const { haptics } = usePorts();
+  const isOnline = useIsOnline();
+  const createReview = useCreateReview(booking.id);
+  const form = useForm({ resolver: zodResolver(reviewInputSchema), defaultValues: { stars: 0, text: '' } });
+  const { submit, isPending, error } = useFormSubmit(form, async (values) => {
+    await createReview.mutateAsync(values, { onSuccess: onPosted });
+    haptics.trigger('notificationSuccess');
+  });
+
+  return (
+    <ScreenBody
+      footer={
+        <BottomBar notice={<ErrorNotice error={error} />}>
+          <OfflineNotice action="post your review" />
+          <Button label="Post review" isDisabled={!isOnline} isLoading={isPending} onPress={submit} />
+        </BottomBar>
+      }
+    >
+      <ReviewHeading booking={booking} />
+      <Controller
+        control={form.control}
+        name="stars"
+        render={({ field, fieldState }) => (
+          <RatingInput value={field.value} error={fieldState.error?.message} onChange={field.onChange} />
+        )}
+      />
+      <FormTextField
+        control={form.control}
+        name="text"
+        label="Tell other dancers"
+        helper={`Shown on ${getFirstName(booking.instructor.displayName)}’s page with your name.`}
+        isOptional
+        multiline
+      />
+      <DiscardGuard hasChanges={form.formState.isDirty} isSaving={isPending} />
+    </ScreenBody>
+  );
+}
+
+function ReviewFormSkeleton(): ReactNode {
+  return (
+    <Skeleton>
+      <Column gap={28} align="center">
+        <SkeletonBlock width={240} height={160} borderRadius={RADII.large} />
+        <SkeletonBlock width="80%" height={30} />
+        <SkeletonBlock width="60%" height={42} />
+      </Column>
+    </Skeleton>
+  );
+}
+
+export function WriteReviewScreen({ navigation, route }: ScreenProps<'WriteReview'>): ReactNode {
+  const query = useBooking(route.params.bookingId);
+  return (
+    <Screen header={<AppBar backIcon="close" />}>
+      <QueryView query={query} skeleton={<ReviewFormSkeleton />}>
+        {(booking) => <ReviewForm booking={booking} onPosted={() => navigation.goBack()} />}
+      </QueryView>
+    </Screen>
+  );
 }
