@@ -1,3 +1,4 @@
+import { listWeekdayRules } from './availabilityRules.ts';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from './durations.ts';
 import { getWeekday, toEpochDay, toMinuteOfDay, type LocalDate, type LocalTime } from './localDates.ts';
 import { getLocalEpochDay, toInstantMs, toLocalDateTime } from './timeZones.ts';
@@ -61,17 +62,15 @@ function listExcludedRanges({ blackouts, bookedRanges, bufferMin, timeZone }: Sc
 function listDaySlots(schedule: Schedule, epochDay: number): TimeRange[] {
   const durationMs = schedule.durationMin * MINUTE_MS;
   const stepMs = durationMs + schedule.bufferMin * MINUTE_MS;
-  const windows = schedule.rules
-    .filter((rule) => rule.weekday === getWeekday(epochDay))
-    .map((rule) => toTimeRange(epochDay, rule, schedule.timeZone))
-    .sort((first, second) => first.startMs - second.startMs);
+  const dayEndMs = toInstantMs(epochDay + 1, 0, schedule.timeZone);
 
   const slots: TimeRange[] = [];
   let previousEndMs = -Infinity;
-  for (const window of windows) {
+  for (const rule of listWeekdayRules(schedule.rules, getWeekday(epochDay))) {
+    const window = toTimeRange(epochDay, rule, schedule.timeZone);
     for (let startMs = window.startMs; startMs + durationMs <= window.endMs; startMs += stepMs) {
-      // A boundary in a skipped hour moves forward, which can make two windows overlap.
-      if (startMs < previousEndMs) continue;
+      // A boundary in a skipped hour moves forward, possibly into the next window or the next date.
+      if (startMs < previousEndMs || startMs + durationMs > dayEndMs) continue;
       previousEndMs = startMs + durationMs;
       slots.push({ startMs, endMs: previousEndMs });
     }

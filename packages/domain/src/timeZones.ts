@@ -8,12 +8,15 @@ export interface LocalDateTime {
   minuteOfDay: number;
 }
 
-export const TIME_ZONE_NAMES: readonly string[] = moment.tz.names();
-
-const timeZoneNameSet = new Set(TIME_ZONE_NAMES);
+const timeZoneNameSet = new Set(moment.tz.names());
 
 export function isTimeZone(name: string): boolean {
   return timeZoneNameSet.has(name);
+}
+
+/** Returns the zones that countries use, without superseded names and fixed offsets such as `Etc/GMT+5`. */
+export function listCityTimeZones(): string[] {
+  return [...new Set(moment.tz.countries().flatMap((country) => moment.tz.zonesForCountry(country)))];
 }
 
 /** Returns the offset of `timeZone` from UTC at `instantMs`: positive east of Greenwich. */

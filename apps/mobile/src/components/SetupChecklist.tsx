@@ -1,4 +1,4 @@
-import { countWeeklySlots } from '@eightcount/domain/availabilityRules';
+import { hasWeeklySlots } from '@eightcount/domain/availabilityRules';
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
@@ -50,7 +50,7 @@ function useSetupSteps(): SetupStep[] {
     {
       title: 'Set your hours',
       detail: 'When dancers can book you',
-      isDone: activeClasses.some(({ rules, durationMin }) => countWeeklySlots(rules, durationMin, 0) > 0),
+      isDone: activeClasses.some(hasWeeklySlots),
       onPress: () =>
         navigation.navigate('Availability', firstActiveClass && { classId: firstActiveClass.id }),
     },

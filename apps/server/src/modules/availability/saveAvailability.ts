@@ -1,7 +1,7 @@
 import type { AvailabilityRule } from '@eightcount/domain/slots';
 import type { Dependencies } from '../../dependencies.ts';
 import { getOwnedClass } from '../classes/queries.ts';
-import { lockUsers } from '../users/queries.ts';
+import { lockActiveUsers } from '../users/queries.ts';
 import { replaceRules } from './queries.ts';
 
 interface SaveAvailabilityInput {
@@ -15,7 +15,7 @@ export function saveAvailability(
   { actorId, classId, rules }: SaveAvailabilityInput,
 ): Promise<void> {
   return database.transaction().execute(async (transaction) => {
-    await lockUsers(transaction, [actorId]);
+    await lockActiveUsers(transaction, [actorId]);
     await getOwnedClass(transaction, classId, actorId);
 
     await replaceRules(transaction, classId, rules);

@@ -5,7 +5,7 @@ import { toLocalDateTime } from '@eightcount/domain/timeZones';
 import { ApiError } from '../../ApiError.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { getInstructorProfile } from '../instructors/queries.ts';
-import { lockUsers } from '../users/queries.ts';
+import { lockActiveUsers } from '../users/queries.ts';
 import { listBlackoutsFrom } from './queries.ts';
 
 export function saveBlackouts(
@@ -20,7 +20,7 @@ export function saveBlackouts(
   }));
 
   return database.transaction().execute(async (transaction) => {
-    await lockUsers(transaction, [actorId]);
+    await lockActiveUsers(transaction, [actorId]);
     const { timeZone } = await getInstructorProfile(transaction, actorId);
 
     await transaction

@@ -4,7 +4,7 @@ import { ApiError } from '../../ApiError.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { getInstructorProfile, setCurrencyLocked } from '../instructors/queries.ts';
 import { assertPhotoOwner } from '../users/photos.ts';
-import { lockUsers } from '../users/queries.ts';
+import { lockActiveUsers } from '../users/queries.ts';
 import { listOwnedClasses, toDanceClass } from './queries.ts';
 import { assertStylesExist } from './styleQueries.ts';
 
@@ -14,7 +14,7 @@ export function createClass(
 ): Promise<DanceClass> {
   return database.transaction().execute(async (transaction) => {
     // The lock keeps the profile's currency from changing before the class exists.
-    await lockUsers(transaction, [actorId]);
+    await lockActiveUsers(transaction, [actorId]);
     const { currency } = await getInstructorProfile(transaction, actorId);
     await assertStylesExist(transaction, [fields.styleId]);
     if (fields.coverPhotoId) await assertPhotoOwner(transaction, fields.coverPhotoId, actorId);

@@ -2,7 +2,7 @@ import type { InstructorInput, InstructorProfile } from '@eightcount/contracts/i
 import { ApiError } from '../../ApiError.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { findInstructorProfile, getInstructorProfile, updatePublished } from '../instructors/queries.ts';
-import { lockUsers } from '../users/queries.ts';
+import { lockActiveUsers } from '../users/queries.ts';
 import { assertStylesExist } from './styleQueries.ts';
 
 export function saveInstructorProfile(
@@ -12,7 +12,7 @@ export function saveInstructorProfile(
   const fields = { ...input, studioName: input.studioName || null };
 
   return database.transaction().execute(async (transaction) => {
-    await lockUsers(transaction, [actorId]);
+    await lockActiveUsers(transaction, [actorId]);
     await assertStylesExist(transaction, fields.styleIds);
     const profile = await findInstructorProfile(transaction, actorId);
     if (profile?.isCurrencyLocked && profile.currency !== fields.currency) {

@@ -1,7 +1,7 @@
 import type { ClassInput, DanceClass } from '@eightcount/contracts/classes';
 import type { Dependencies } from '../../dependencies.ts';
 import { assertPhotoOwner } from '../users/photos.ts';
-import { lockUsers } from '../users/queries.ts';
+import { lockActiveUsers } from '../users/queries.ts';
 import { getOwnedClass } from './queries.ts';
 import { assertStylesExist } from './styleQueries.ts';
 
@@ -15,7 +15,7 @@ export function updateClass(
   { actorId, classId, ...changes }: UpdateClassInput,
 ): Promise<DanceClass> {
   return database.transaction().execute(async (transaction) => {
-    await lockUsers(transaction, [actorId]);
+    await lockActiveUsers(transaction, [actorId]);
     const danceClass = await getOwnedClass(transaction, classId, actorId);
     if (Object.keys(changes).length === 0) return danceClass;
     if (changes.styleId) await assertStylesExist(transaction, [changes.styleId]);

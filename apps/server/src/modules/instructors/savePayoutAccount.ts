@@ -3,7 +3,7 @@ import { ApiError } from '../../ApiError.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { assertPassword } from '../auth/verifyPassword.ts';
 import { enqueueNotification } from '../notifications/enqueueNotification.ts';
-import { lockUsers } from '../users/queries.ts';
+import { lockActiveUsers } from '../users/queries.ts';
 import { findPayoutAccount, updatePublished } from './queries.ts';
 
 export async function savePayoutAccount(
@@ -15,7 +15,7 @@ export async function savePayoutAccount(
   if (isReplacement) await assertPassword(dependencies, actorId, password);
 
   await database.transaction().execute(async (transaction) => {
-    await lockUsers(transaction, [actorId]);
+    await lockActiveUsers(transaction, [actorId]);
     // A concurrent request may have linked an account since the check above.
     if (!isReplacement && (await findPayoutAccount(transaction, actorId))) {
       throw new ApiError('wrong_password', 'password is required to replace a payout account');

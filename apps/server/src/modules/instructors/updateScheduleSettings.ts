@@ -1,6 +1,6 @@
 import type { InstructorProfile, ScheduleSettings } from '@eightcount/contracts/instructors';
 import type { Dependencies } from '../../dependencies.ts';
-import { lockUsers } from '../users/queries.ts';
+import { lockActiveUsers } from '../users/queries.ts';
 import { getInstructorProfile } from './queries.ts';
 
 export function updateScheduleSettings(
@@ -8,7 +8,7 @@ export function updateScheduleSettings(
   { actorId, ...changes }: ScheduleSettings & { actorId: string },
 ): Promise<InstructorProfile> {
   return database.transaction().execute(async (transaction) => {
-    await lockUsers(transaction, [actorId]);
+    await lockActiveUsers(transaction, [actorId]);
     const profile = { ...(await getInstructorProfile(transaction, actorId)), ...changes };
 
     await transaction
