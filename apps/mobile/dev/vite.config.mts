@@ -18,7 +18,7 @@ const workletsPlugin: Plugin = {
         filename,
         cwd: import.meta.dirname,
         configFile: false,
-        parserOpts: { plugins: ['jsx'] },
+        parserOpts: { plugins: ['jsx', 'typescript'] },
         plugins: ['react-native-worklets/plugin'],
       });
       return { code: result?.code ?? code, map: null };

@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { ConfirmationSheet } from './ConfirmationSheet';
+import { DiscardSheet } from './DiscardSheet';
 
 interface DiscardGuardProps {
   hasChanges: boolean;
@@ -16,12 +16,8 @@ export function DiscardGuard({ hasChanges, isSaving }: DiscardGuardProps): React
 
   if (!blockedAction) return null;
   return (
-    <ConfirmationSheet
-      title="Discard your changes?"
-      message="What you changed here hasn’t been saved."
-      confirmLabel="Discard changes"
-      dismissLabel="Keep editing"
-      onConfirm={() => navigation.dispatch(blockedAction)}
+    <DiscardSheet
+      onDiscard={() => navigation.dispatch(blockedAction)}
       onClose={() => setBlockedAction(undefined)}
     />
   );
