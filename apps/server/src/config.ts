@@ -1,3 +1,5 @@
+import { createPrivateKey } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 import { z } from 'zod';
 import type { Settings } from './dependencies.ts';
 import { StartupError } from './StartupError.ts';
@@ -70,6 +72,31 @@ export function parseConfig(environment: NodeJS.ProcessEnv): Config {
   if (variables.TURN_SECRET && !variables.TURN_URLS) problems.push('TURN_URLS: required with TURN_SECRET');
   if (result.success && problems.length === 0) return result.data;
   throw new StartupError(['Invalid configuration (see .env.example):', ...problems].join('\n  '));
+}
+
+const serviceAccountSchema = z.object({
+  project_id: z.string(),
+  client_email: z.string(),
+  private_key: z.string(),
+});
+
+/** Reads the key file of a Firebase service account. */
+export function readServiceAccount(path: string): {
+  projectId: string;
+  clientEmail: string;
+  privateKey: string;
+} {
+  try {
+    const account = serviceAccountSchema.parse(JSON.parse(readFileSync(path, 'utf8')));
+    createPrivateKey(account.private_key);
+    return {
+      projectId: account.project_id,
+      clientEmail: account.client_email,
+      privateKey: account.private_key,
+    };
+  } catch {
+    throw new StartupError('FCM_CREDENTIALS_FILE must be the path of a service account’s JSON key file');
+  }
 }
 
 export function toSettings(config: Config): Settings {

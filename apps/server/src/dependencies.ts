@@ -46,3 +46,8 @@ export interface Dependencies {
   pushSender: PushSender;
   errorReporter: ErrorReporter;
 }
+
+export interface ConnectedDependencies extends Dependencies {
+  /** Waits for the queued jobs that are running, then closes every connection. */
+  disconnect(): Promise<void>;
+}

@@ -1,44 +1,40 @@
-import { pino } from 'pino';
-import { createLedgerGateway } from './adapters/ledgerGateway.ts';
-import { createLogErrorReporter } from './adapters/logErrorReporter.ts';
-import { createSmtpMailSender } from './adapters/smtpMailSender.ts';
-import { systemClock } from './adapters/systemClock.ts';
+import { connectProductionDependencies } from './adapters/productionDependencies.ts';
 import { createApp } from './app.ts';
 import { parseConfig } from './config.ts';
-import { connectPostgres } from './connectPostgres.ts';
-import type { Dependencies } from './dependencies.ts';
 import { startJobs } from './startJobs.ts';
 import { runEntryPoint } from './StartupError.ts';
 
+/** Below the 30 seconds after which orchestrators usually send SIGKILL. */
+const SHUTDOWN_TIMEOUT_MS = 25_000;
+
 await runEntryPoint(async () => {
   const config = parseConfig(process.env);
-  const logger = pino();
-  const { database, ledgerDatabase, jobQueue, pubSub } = await connectPostgres(config.DATABASE_URL, logger);
+  const dependencies = await connectProductionDependencies(config);
+  const { logger, errorReporter } = dependencies;
+  if (!config.FCM_CREDENTIALS_FILE)
+    logger.warn('FCM_CREDENTIALS_FILE is not set: push notifications are off');
+  if (!config.TURN_URLS) logger.warn('TURN_URLS is not set: calls connect only within one network');
 
-  const dependencies: Dependencies = {
-    settings: {
-      tokenSecret: config.TOKEN_SECRET,
-      publicUrl: config.PUBLIC_URL,
-      operator: {
-        termsUrl: config.TERMS_URL,
-        privacyUrl: config.PRIVACY_URL,
-        supportEmail: config.SUPPORT_EMAIL,
-      },
-      appLinks: { androidCertificateFingerprints: [] },
-    },
-    logger,
-    database,
-    jobQueue,
-    pubSub,
-    clock: systemClock,
-    paymentGateway: createLedgerGateway(ledgerDatabase, systemClock),
-    mailSender: createSmtpMailSender(config.SMTP_URL, config.MAIL_FROM),
-    pushSender: { send: () => Promise.reject(new Error('No push service is configured')) },
-    errorReporter: createLogErrorReporter(logger),
-  };
+  function exitWithError(error: unknown): void {
+    errorReporter.report(error, { isFatal: 'true' });
+    void errorReporter.flush().finally(() => process.exit(1));
+  }
+  process.on('uncaughtException', exitWithError);
+  const stopSignal = Promise.withResolvers();
+  // npm forwards a signal that the terminal also sends to this process, so one may arrive twice.
+  process.on('SIGTERM', stopSignal.resolve).on('SIGINT', stopSignal.resolve);
 
   const app = await createApp(dependencies);
-  await app.listen({ host: config.HOST, port: config.PORT });
   const scheduler = await startJobs(dependencies);
+  await app.listen({ host: config.HOST, port: config.PORT });
   scheduler.start();
+
+  await stopSignal.promise;
+  logger.info('Shutting down');
+  setTimeout(
+    () => exitWithError(new Error(`Shutdown took more than ${SHUTDOWN_TIMEOUT_MS} ms`)),
+    SHUTDOWN_TIMEOUT_MS,
+  ).unref();
+  await Promise.all([app.close(), scheduler.stop()]);
+  await dependencies.disconnect();
 });

@@ -13,3 +13,6 @@ export const MAX_CODE_COUNT_PER_HOUR = 5;
 
 export const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
 export const SESSION_IDLE_TIMEOUT_MS = 90 * DAY_MS;
+
+export const EXPORT_LINK_LIFETIME_MS = 5 * MINUTE_MS;
+export const MAX_REPORT_COUNT_PER_DAY = 20;

@@ -1,5 +1,5 @@
 import { STATUS_BY_ERROR_CODE } from '@eightcount/contracts/errors';
-import type { FastifyError, FastifyInstance, FastifyReply } from 'fastify';
+import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { ApiError } from '../ApiError.ts';
 import { isConnectionError } from '../db/isConnectionError.ts';
 import type { ErrorReporter } from '../ports/ErrorReporter.ts';
@@ -28,14 +28,21 @@ export function sendApiError(reply: FastifyReply, { code, message }: ApiError): 
   return reply.status(STATUS_BY_ERROR_CODE[code]).send({ error: { code, message } });
 }
 
+/** Returns a Fastify error handler that reports unexpected errors, and responds through `sendError`. */
+export function createErrorHandler(
+  errorReporter: ErrorReporter,
+  sendError: (reply: FastifyReply, error: ApiError) => unknown,
+): (error: FastifyError | ApiError, request: FastifyRequest, reply: FastifyReply) => unknown {
+  return (error, request, reply) => {
+    const apiError = toApiError(error, reply);
+    if (apiError.code === 'internal_error') errorReporter.report(error, { requestId: request.id });
+    return sendError(reply, apiError);
+  };
+}
+
 export function registerErrorHandler(app: FastifyInstance, errorReporter: ErrorReporter): void {
   app.setNotFoundHandler((request) => {
     throw new ApiError('not_found', `No ${request.method} route matches this path`);
   });
-
-  app.setErrorHandler<FastifyError | ApiError>((error, request, reply) => {
-    const apiError = toApiError(error, reply);
-    if (apiError.code === 'internal_error') errorReporter.report(error, { requestId: request.id });
-    return sendApiError(reply, apiError);
-  });
+  app.setErrorHandler(createErrorHandler(errorReporter, sendApiError));
 }

@@ -1,4 +1,11 @@
-// SCAFFOLD
+import { HOUR_MS, MINUTE_MS } from '@eightcount/domain/durations';
 import type { PeriodicJob } from '../../jobs/scheduler.ts';
+import { deleteUnusedPhotos } from './deleteUnusedPhotos.ts';
+import { eraseLateContent } from './eraseLateContent.ts';
+import { deletePaidPayoutAccounts } from './payoutAccounts.ts';
 
-export const deletionJobs: PeriodicJob[] = [];
+export const deletionJobs: PeriodicJob[] = [
+  { name: 'deleteUnusedPhotos', intervalMs: HOUR_MS, run: deleteUnusedPhotos },
+  { name: 'deletePaidPayoutAccounts', intervalMs: 15 * MINUTE_MS, run: deletePaidPayoutAccounts },
+  { name: 'eraseLateContent', intervalMs: 15 * MINUTE_MS, run: eraseLateContent },
+];

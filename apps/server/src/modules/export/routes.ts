@@ -1,5 +1,42 @@
-// SCAFFOLD
+import { routes } from '@eightcount/contracts/routes';
+import { EXPORT_LINK_LIFETIME_MS } from '@eightcount/domain/accountLimits';
+import { MINUTE_MS } from '@eightcount/domain/durations';
+import { html } from 'hono/html';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../http/router.ts';
+import { sendPage, type PageContent } from '../catalog/pages/layout.ts';
+import { consumeExportLink, createExportLink, EXPORT_PATH } from './exportLinks.ts';
+import { exportUserData } from './exportUserData.ts';
 
-export function registerExportRoutes(_router: Router, _dependencies: Dependencies): void {}
+const EXPIRED_LINK_PAGE: PageContent = {
+  title: 'This link has expired',
+  body: html`<div class="narrow stack">
+    <h1>This link has expired</h1>
+    <p class="secondary">
+      To keep your data private, a download link works once and for ${EXPORT_LINK_LIFETIME_MS / MINUTE_MS}
+      minutes. Go back to the app and ask for your data again.
+    </p>
+  </div>`,
+};
+
+export function registerExportRoutes(router: Router, dependencies: Dependencies): void {
+  router.add(routes.createExportLink, ({ sessionId }) => createExportLink(dependencies, { sessionId }));
+
+  // A browser's HEAD request must not use up the link.
+  const options = { exposeHeadRoute: false, schema: { hide: true } };
+  router.app.get<{ Params: { token: string } }>(
+    `${EXPORT_PATH}/:token`,
+    options,
+    async ({ params }, reply) => {
+      const userId = await consumeExportLink(dependencies, params.token);
+      if (!userId) return sendPage(reply.status(404), EXPIRED_LINK_PAGE);
+
+      const data = await exportUserData(dependencies, userId);
+      return reply
+        .type('application/json')
+        .header('Content-Disposition', 'attachment; filename="eightcount-data.json"')
+        .header('Cache-Control', 'no-store')
+        .send(JSON.stringify(data, null, 2));
+    },
+  );
+}

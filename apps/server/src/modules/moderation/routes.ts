@@ -1,5 +1,8 @@
-// SCAFFOLD
+import { routes } from '@eightcount/contracts/routes';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../http/router.ts';
+import { createReport } from './createReport.ts';
 
-export function registerModerationRoutes(_router: Router, _dependencies: Dependencies): void {}
+export function registerModerationRoutes(router: Router, dependencies: Dependencies): void {
+  router.add(routes.createReport, ({ actorId, body }) => createReport(dependencies, { ...body, actorId }));
+}

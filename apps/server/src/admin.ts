@@ -1,0 +1,8 @@
+import { connectProductionDependencies } from './adapters/productionDependencies.ts';
+import { createAdminProgram } from './cli/adminProgram.ts';
+import { parseConfig } from './config.ts';
+import { runEntryPoint } from './StartupError.ts';
+
+await runEntryPoint(async () => {
+  await createAdminProgram(() => connectProductionDependencies(parseConfig(process.env))).parseAsync();
+});
