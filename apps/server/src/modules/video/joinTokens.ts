@@ -1,0 +1,28 @@
+import { MINUTE_MS } from '@eightcount/domain/durations';
+import type { Role } from '@eightcount/domain/roles';
+import { throwNotFound } from '../../ApiError.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { signToken, verifyToken } from '../../signedTokens.ts';
+
+/** One party of a booking on one device: the claims of a join token. */
+export type Participant = {
+  bookingId: string;
+  userId: string;
+  sessionId: string;
+  role: Role;
+};
+
+const JOIN_TOKEN_LIFETIME_MS = 2 * MINUTE_MS;
+
+export function signJoinToken(dependencies: Dependencies, participant: Participant): Promise<string> {
+  return signToken(dependencies, 'join', participant, JOIN_TOKEN_LIFETIME_MS);
+}
+
+export async function verifyJoinToken(
+  dependencies: Dependencies,
+  joinToken: string,
+  bookingId: string,
+): Promise<Participant> {
+  const participant = await verifyToken<Participant>(dependencies, 'join', joinToken);
+  return participant.bookingId === bookingId ? participant : throwNotFound('Booking', bookingId);
+}
