@@ -1,25 +1,25 @@
 import type { Booking } from '@eightcount/contracts/bookings';
-import { getJoinOpensAt } from '@eightcount/domain/bookingDeadlines';
-import { formatDateTime } from '@eightcount/domain/timeLabels';
-import type { ReactNode } from 'react';
-import { useNow } from '../data/clock';
-import { useLocale } from '../data/locale';
-import { formatCountdown } from '../format/countdowns';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useJoinState } from '../data/joinWindow';
 import { BottomSheet } from '../ui/BottomSheet';
-import { Text } from '../ui/Text';
+import { JoinCountdown } from './JoinCountdown';
 
-export function JoinCountdownSheet({
-  booking,
-  onClose,
-}: {
+interface JoinCountdownSheetProps {
   booking: Booking;
+  onRoomOpen: () => void;
   onClose: () => void;
-}): ReactNode {
-  const opensAt = getJoinOpensAt(new Date(booking.startUtc));
+}
+
+export function JoinCountdownSheet({ booking, onRoomOpen, onClose }: JoinCountdownSheetProps): ReactNode {
+  const isEarly = useJoinState(booking) === 'join_window_not_open';
+  const handleRoomOpen = useEffectEvent(onRoomOpen);
+  useEffect(() => {
+    if (!isEarly) handleRoomOpen();
+  }, [isEarly]);
+
   return (
     <BottomSheet title="The room opens in" onClose={onClose}>
-      <Text variant="headline">{formatCountdown(opensAt, useNow())}</Text>
-      <Text color="textSecondary">You can join from {formatDateTime(opensAt, useLocale())} your time.</Text>
+      <JoinCountdown booking={booking} />
     </BottomSheet>
   );
 }

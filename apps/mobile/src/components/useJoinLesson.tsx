@@ -1,14 +1,24 @@
 import type { Booking } from '@eightcount/contracts/bookings';
 import { useState, type ReactNode } from 'react';
+import { useJoinState } from '../data/joinWindow';
+import { useStackNavigation } from '../navigation/params';
 import { JoinCountdownSheet } from './JoinCountdownSheet';
 
 /** Returns the handler of a Join control, and the countdown sheet that the caller renders for an early tap. */
 export function useJoinLesson(booking: Booking): { joinLesson: () => void; countdownSheet: ReactNode } {
+  const navigation = useStackNavigation();
+  const isEarly = useJoinState(booking) === 'join_window_not_open';
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  function openLesson(): void {
+    setIsSheetOpen(false);
+    navigation.navigate('Lesson', { bookingId: booking.id });
+  }
+
   return {
-    joinLesson: () => setIsSheetOpen(true),
+    joinLesson: isEarly ? () => setIsSheetOpen(true) : openLesson,
     countdownSheet: isSheetOpen && (
-      <JoinCountdownSheet booking={booking} onClose={() => setIsSheetOpen(false)} />
+      <JoinCountdownSheet booking={booking} onRoomOpen={openLesson} onClose={() => setIsSheetOpen(false)} />
     ),
   };
 }

@@ -1,6 +1,0 @@
-// SCAFFOLD
-import type { VideoCall } from '../ports/VideoCall';
-
-export function createNativeVideoCall(): VideoCall {
-  return {};
-}
