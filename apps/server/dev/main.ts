@@ -6,6 +6,7 @@ import { DEMO_DANCER_EMAIL, DEMO_INSTRUCTOR_EMAIL, DEMO_PASSWORD } from './demo/
 import { seedDemoData } from './demo/seedDemoData.ts';
 import { seedJoinableLesson } from './demo/seedJoinableLesson.ts';
 import { createDevServer } from './devServer.ts';
+import { readTurnSettings } from './readTurnSettings.ts';
 
 function printMail({ to, subject, text }: Mail): void {
   console.log(`\nE-mail to ${to}: ${subject}\n${text}\n`);
@@ -19,7 +20,7 @@ await runEntryPoint(async () => {
 
   const server = await createDevServer(databaseUrl, {
     logger: pino({ level: 'warn' }),
-    settings: { publicUrl: process.env.PUBLIC_URL || `http://${host}:${port}` },
+    settings: { publicUrl: process.env.PUBLIC_URL || `http://${host}:${port}`, turn: readTurnSettings() },
     // The e-mails that seeding causes would bury the start-up message.
     onMail: (mail) => server.app.server.listening && printMail(mail),
   });

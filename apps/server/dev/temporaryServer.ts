@@ -7,6 +7,7 @@ import { createTemporaryDatabase, dropDatabase } from './databases.ts';
 import { deleteAllData } from './deleteAllData.ts';
 import { seedDemoData } from './demo/seedDemoData.ts';
 import { createDevServer } from './devServer.ts';
+import { readTurnSettings } from './readTurnSettings.ts';
 
 const { values: options } = parseArgs({
   options: { now: { type: 'string' }, 'demo-data': { type: 'boolean' } },
@@ -16,6 +17,7 @@ await runEntryPoint(async () => {
   const databaseUrl = await createTemporaryDatabase();
   const server = await createDevServer(databaseUrl, {
     logger: pino({ level: process.env.LOG_LEVEL ?? 'silent' }),
+    settings: { turn: readTurnSettings() },
   });
   if (options.now) server.clock.freeze(options.now);
   if (options['demo-data']) await seedDemoData(server);

@@ -6,18 +6,18 @@ import type { BookingInput } from './access.ts';
 import { listAttendances } from './attendances.ts';
 import { transitionAsParticipant } from './transitionBooking.ts';
 
-export async function claimNoShow(dependencies: Dependencies, input: BookingInput): Promise<Booking> {
-  const attendances = await listAttendances(dependencies.database, input.bookingId);
-  return transitionAsParticipant(dependencies, input, (booking, role) => {
+export function claimNoShow(dependencies: Dependencies, input: BookingInput): Promise<Booking> {
+  return transitionAsParticipant(dependencies, input, 'claimNoShow', async (booking, role, transaction) => {
     if (role !== 'dancer') {
       throw new ApiError('forbidden', `Only the dancer of booking ${booking.id} can claim a no-show`);
     }
+    const attendances = await listAttendances(transaction, booking.id);
     if (!isNoShowClaimable(booking, attendances, dependencies.clock.now())) {
       throw new ApiError(
         'invalid_transition',
         `The time or the attendance of ${booking.status} booking ${booking.id} allows no no-show claim`,
       );
     }
-    return { transition: 'claimNoShow', kind: 'refund' };
+    return 'refund' as const;
   });
 }
