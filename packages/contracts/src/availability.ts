@@ -4,7 +4,7 @@ import { MAX_BLACKOUT_DAY_COUNT, MAX_RULE_COUNT } from '@eightcount/domain/class
 import type { LocalTimeRange } from '@eightcount/domain/slots';
 import { z } from 'zod';
 import { classSchema } from './classes.ts';
-import { createPageSchema, idParamsSchema, localDateSchema } from './primitives.ts';
+import { createPageSchema, idParamsSchema, idSchema, localDateSchema } from './primitives.ts';
 import type { RouteTable } from './route.ts';
 
 const localTimeSchema = z.string().regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/);
@@ -30,6 +30,7 @@ export const availabilitySchema = z.object({
 
 /** The instructor's own view of a class. */
 const ownedClassSchema = classSchema.extend({
+  coverPhotoId: idSchema.nullable(),
   isListed: z.boolean(),
   /** Whether the operator has hidden the class. */
   isHidden: z.boolean(),
@@ -49,6 +50,14 @@ const blackoutParamsSchema = z.object({
 
 /** The number of consecutive dates, starting with the `date` of the path. */
 const dayCountSchema = z.coerce.number<number>().int().min(1).max(MAX_BLACKOUT_DAY_COUNT).default(1);
+
+export const blackoutInputSchema = z
+  .object({
+    dayCount: dayCountSchema,
+    startLocal: localTimeSchema.default(WHOLE_DAY.startLocal),
+    endLocal: localTimeSchema.default(WHOLE_DAY.endLocal),
+  })
+  .check(endAfterStartCheck);
 
 export const availabilityRoutes = {
   listMyClasses: {
@@ -75,13 +84,7 @@ export const availabilityRoutes = {
     path: '/v1/me/blackouts/:date',
     summary: 'Add a blackout on one or more dates of the teaching zone; without times, for the whole date',
     params: blackoutParamsSchema,
-    body: z
-      .object({
-        dayCount: dayCountSchema,
-        startLocal: localTimeSchema.default(WHOLE_DAY.startLocal),
-        endLocal: localTimeSchema.default(WHOLE_DAY.endLocal),
-      })
-      .check(endAfterStartCheck),
+    body: blackoutInputSchema,
   },
   deleteBlackouts: {
     method: 'DELETE',

@@ -21,7 +21,7 @@ export const CLASS_LEVEL_LABELS: Record<ClassLevel, string> = {
   all: 'All levels',
 };
 
-export const CLASS_DURATIONS_MIN = [30, 45, 60, 90] as const;
+export const CLASS_DURATIONS_MIN: readonly number[] = [30, 45, 60, 90];
 
 export const classInputSchema = z.object({
   title: createLineSchema(80).min(3, 'Use at least 3 characters'),

@@ -3,16 +3,20 @@ import type { Blackout, LocalTimeRange } from './slots.ts';
 
 export const WHOLE_DAY: LocalTimeRange = { startLocal: '00:00', endLocal: '24:00' };
 
-/** Blackouts with the same times on `dayCount` consecutive dates, starting with `date`. */
-export interface BlackoutRange extends Blackout {
+/** `dayCount` consecutive dates, starting with `date`. */
+export interface DateRange {
+  date: LocalDate;
   dayCount: number;
 }
+
+/** Blackouts with the same times on consecutive dates. */
+export type BlackoutRange = DateRange & LocalTimeRange;
 
 export function hasEqualTimes(first: LocalTimeRange, second: LocalTimeRange): boolean {
   return first.startLocal === second.startLocal && first.endLocal === second.endLocal;
 }
 
-export function getLastDate({ date, dayCount }: Pick<BlackoutRange, 'date' | 'dayCount'>): LocalDate {
+export function getLastDate({ date, dayCount }: DateRange): LocalDate {
   return addDays(date, dayCount - 1);
 }
 

@@ -21,6 +21,7 @@ const MONTH_NAMES = [
 
 /** Cities whose IANA name is superseded or lacks its accents. */
 const RENAMED_CITIES: Record<string, string> = {
+  Bogota: 'Bogotá',
   Calcutta: 'Kolkata',
   Katmandu: 'Kathmandu',
   Kiev: 'Kyiv',
@@ -48,6 +49,11 @@ export function formatUtcOffset(instant: Date, timeZone: string): string {
   const hours = Math.floor(Math.abs(offsetMin) / 60);
   const minutes = Math.abs(offsetMin) % 60;
   return `GMT${offsetMin < 0 ? '−' : '+'}${hours}${minutes === 0 ? '' : `:${minutes}`}`;
+}
+
+/** `New York time (GMT−5)` */
+export function formatZone(instant: Date, timeZone: string): string {
+  return `${formatCity(timeZone)} time (${formatUtcOffset(instant, timeZone)})`;
 }
 
 /** `Monday` */

@@ -1,3 +1,4 @@
+import type { Booking } from '@eightcount/contracts/bookings';
 import { routes } from '@eightcount/contracts/routes';
 import { groupBlackouts, type BlackoutRange } from '@eightcount/domain/blackouts';
 import type { AvailabilityRule } from '@eightcount/domain/slots';
@@ -14,6 +15,15 @@ export function useSaveAvailability(): UseMutationResult<
   return useTeachingMutation([teachingKeys.classes], ({ classId, rules }) =>
     api.request(routes.saveAvailability, { params: { id: classId }, body: { rules } }),
   );
+}
+
+/** Returns the instructor's upcoming bookings that lie outside their weekly rules or in a blackout. */
+export function useConflictingBookings(): UseQueryResult<Booking[]> {
+  const api = useApi();
+  return useQuery({
+    queryKey: teachingKeys.conflictingBookings,
+    queryFn: async () => (await api.request(routes.listConflictingBookings, {})).items,
+  });
 }
 
 export function useBlackoutRanges(): UseQueryResult<BlackoutRange[]> {

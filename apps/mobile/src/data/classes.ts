@@ -3,14 +3,12 @@ import type { ClassDeletion, ClassInput, DanceClass, DanceStyle } from '@eightco
 import { routes } from '@eightcount/contracts/routes';
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { useApi } from './api';
+import { usePagedQuery, type PagedQuery } from './paging';
 import { teachingKeys, useTeachingMutation } from './teaching';
 
-export function useMyClasses(): UseQueryResult<OwnedClass[]> {
+export function useMyClasses(): PagedQuery<OwnedClass> {
   const api = useApi();
-  return useQuery({
-    queryKey: teachingKeys.classes,
-    queryFn: async () => (await api.request(routes.listMyClasses, {})).items,
-  });
+  return usePagedQuery(teachingKeys.classes, () => api.request(routes.listMyClasses, {}));
 }
 
 export function useCreateClass(): UseMutationResult<DanceClass, Error, ClassInput> {

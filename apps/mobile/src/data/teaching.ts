@@ -1,4 +1,5 @@
 import { useMutation, useQueryClient, type QueryKey, type UseMutationResult } from '@tanstack/react-query';
+import { bookingKeys } from './bookings';
 import { catalogKeys } from './catalog';
 import { slotKeys } from './slots';
 
@@ -7,6 +8,7 @@ export const teachingKeys = {
   classes: ['teaching', 'classes'],
   styles: ['teaching', 'styles'],
   blackouts: ['teaching', 'blackouts'],
+  conflictingBookings: [...bookingKeys.all, 'conflicting'],
 };
 
 /** A change to what an instructor offers. It resolves once the queries under `changedKeys` hold the change. */
@@ -21,7 +23,7 @@ export function useTeachingMutation<Result, Input>(
   return useMutation({
     mutationFn: sendRequest,
     onSuccess() {
-      void invalidateQueries([catalogKeys.all, slotKeys.all]);
+      void invalidateQueries([catalogKeys.all, slotKeys.all, teachingKeys.conflictingBookings]);
       return invalidateQueries(changedKeys);
     },
     // A request whose response was lost may have been applied.

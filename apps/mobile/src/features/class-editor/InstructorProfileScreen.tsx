@@ -1,4 +1,40 @@
-// SCAFFOLD
-export function InstructorProfileScreen(): null {
-  return null;
+import type { ReactNode } from 'react';
+import { FormSkeleton } from '../../components/FormSkeleton';
+import { QueryView } from '../../components/QueryView';
+import { ShareButton } from '../../components/ShareButton';
+import { useMyStyles } from '../../data/classes';
+import { combineQueries } from '../../data/combineQueries';
+import { useInstructorAccount } from '../../data/instructorAccount';
+import { useUser } from '../../data/session';
+import type { ScreenProps } from '../../navigation/params';
+import { AppBar } from '../../ui/AppBar';
+import { Screen } from '../../ui/Screen';
+import { InstructorProfileForm } from './InstructorProfileForm';
+
+export function InstructorProfileScreen({ navigation, route }: ScreenProps<'InstructorProfile'>): ReactNode {
+  const nextScreen = route.params?.nextScreen;
+  const user = useUser();
+  const query = combineQueries({ account: useInstructorAccount(), danceStyles: useMyStyles() });
+  const isPublished = query.data?.account.profile?.published;
+  return (
+    <Screen
+      header={
+        <AppBar
+          title="Instructor profile"
+          actions={isPublished && <ShareButton path={`/instructors/${user.id}`} title={user.displayName} />}
+        />
+      }
+    >
+      <QueryView query={query} skeleton={<FormSkeleton fieldCount={5} />}>
+        {({ account, danceStyles }) => (
+          <InstructorProfileForm
+            profile={account.profile}
+            danceStyles={danceStyles}
+            submitLabel={nextScreen ? 'Save and continue' : 'Save profile'}
+            onSaved={() => (nextScreen ? navigation.replace(nextScreen) : navigation.goBack())}
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
 }

@@ -13,6 +13,7 @@ export async function listMyClasses(
     .execute();
   return rows.map((row) => ({
     ...toDanceClass(row),
+    coverPhotoId: row.coverPhotoId,
     isListed: row.isListed,
     isHidden: row.hiddenAt !== null,
     rules: row.rules,

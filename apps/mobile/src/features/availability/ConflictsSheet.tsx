@@ -1,0 +1,37 @@
+import type { Booking } from '@eightcount/contracts/bookings';
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { BookingRow } from '../../components/BookingRow';
+import { BottomSheet } from '../../ui/BottomSheet';
+import { Button } from '../../ui/Button';
+import { DividedList } from '../../ui/DividedList';
+import { Text } from '../../ui/Text';
+
+export function ConflictsSheet({
+  bookings,
+  onClose,
+}: {
+  bookings: Booking[];
+  onClose: () => void;
+}): ReactNode {
+  // A modal would cover the booking that a row opens. The sheet returns with the conflicts that remain.
+  if (!useIsFocused() || bookings.length === 0) return null;
+  return (
+    <BottomSheet
+      title="Outside your hours"
+      onClose={onClose}
+      footer={
+        <Button label={bookings.length === 1 ? 'Keep this lesson' : 'Keep these lessons'} onPress={onClose} />
+      }
+    >
+      <Text color="textSecondary">
+        Your availability is saved, and bookings stay as they are. Open one to move or cancel it.
+      </Text>
+      <DividedList>
+        {bookings.map((booking) => (
+          <BookingRow key={booking.id} booking={booking} />
+        ))}
+      </DividedList>
+    </BottomSheet>
+  );
+}
