@@ -26,7 +26,10 @@ await runEntryPoint(async () => {
   });
   await seedDemoData(server);
   server.clock.resume();
-  await seedJoinableLesson(server);
+  // The demo accounts may have been deleted or changed in the app. The server starts all the same.
+  await seedJoinableLesson(server).catch((error: Error) =>
+    console.warn(`No demo lesson to join: ${error.message}`),
+  );
   server.clock.resume();
   const address = await server.app.listen({ host, port });
   server.scheduler.start();
