@@ -1,4 +1,78 @@
-// SCAFFOLD
-export function CalendarFeedScreen(): null {
-  return null;
+import CalendarSync from 'lucide-react-native/icons/calendar-sync';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
+import { ErrorNotice } from '../../components/ErrorNotice';
+import { OfflineNotice } from '../../components/OfflineNotice';
+import { QueryView } from '../../components/QueryView';
+import { useCalendarFeed, useCreateCalendarFeed } from '../../data/calendar';
+import { useIsOnline } from '../../data/connectivity';
+import { AppBar } from '../../ui/AppBar';
+import { BottomBar } from '../../ui/BottomBar';
+import { Button } from '../../ui/Button';
+import { PageHeading } from '../../ui/Headings';
+import { InfoRow } from '../../ui/InfoRow';
+import { Screen, ScreenBody } from '../../ui/Screen';
+import { Skeleton, SkeletonBlock } from '../../ui/Skeleton';
+import { RADII } from '../../ui/theme/metrics';
+import { useSubmit } from '../../ui/useSubmit';
+import { CALENDAR_ARTWORK_HEIGHT, CalendarArtwork } from './CalendarArtwork';
+import { CalendarFeedDetails } from './CalendarFeedDetails';
+
+function CalendarFeedOffer(): ReactNode {
+  const isOnline = useIsOnline();
+  const { mutateAsync: createFeed } = useCreateCalendarFeed();
+  const { submit, isPending, error } = useSubmit(() => createFeed());
+  return (
+    <ScreenBody
+      footer={
+        <BottomBar
+          notice={isOnline ? <ErrorNotice error={error} /> : <OfflineNotice action="create your link" />}
+        >
+          <Button
+            label="Create calendar link"
+            isDisabled={!isOnline}
+            isLoading={isPending}
+            onPress={submit}
+          />
+        </BottomBar>
+      }
+    >
+      <CalendarArtwork />
+      <PageHeading title="Your lessons, in your calendar">
+        Subscribe once, and every confirmed lesson shows up in Apple or Google Calendar.
+      </PageHeading>
+      <InfoRow
+        icon={CalendarSync}
+        title="Keeps itself up to date"
+        detail="Moved and cancelled lessons change the next time your calendar refreshes."
+      />
+      <InfoRow
+        icon={Lock}
+        title="Private to you"
+        detail="Only you get the link. Reset it or turn it off whenever you like."
+      />
+    </ScreenBody>
+  );
+}
+
+function CalendarFeedSkeleton(): ReactNode {
+  return (
+    <Skeleton>
+      <SkeletonBlock height={CALENDAR_ARTWORK_HEIGHT} borderRadius={RADII.large} />
+      <SkeletonBlock width="70%" height={28} />
+      <SkeletonBlock width="90%" height={14} />
+      <SkeletonBlock width="60%" height={14} />
+    </Skeleton>
+  );
+}
+
+export function CalendarFeedScreen(): ReactNode {
+  const query = useCalendarFeed();
+  return (
+    <Screen header={<AppBar title="Calendar feed" />}>
+      <QueryView query={query} skeleton={<CalendarFeedSkeleton />}>
+        {({ url }) => (url ? <CalendarFeedDetails url={url} /> : <CalendarFeedOffer />)}
+      </QueryView>
+    </Screen>
+  );
 }

@@ -1,0 +1,284 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import {
+  createBookableClass,
+  createConfirmedBooking,
+  requestSlot,
+} from '../../../server/test/support/bookingFactories';
+import { cancelBooking } from '../../../server/test/support/lifecycleFactories';
+import { createConversation, sendMessage } from '../../../server/test/support/messagingFactories';
+import {
+  listDeliveredPushes,
+  registerDevice,
+  rescheduleBooking,
+} from '../../../server/test/support/notificationFactories';
+import { createDancer } from '../../../server/test/support/userFactories';
+import { registerBackgroundPushHandler } from '../../src/app/registerBackgroundPushHandler';
+import { pressButton, pressControl } from '../support/actions';
+import { createDevice, launchApp, renderApp } from '../support/renderApp';
+import { setUpTestServer } from '../support/testServer';
+
+const server = setUpTestServer();
+
+async function getLatestPush(token) {
+  return (await listDeliveredPushes(server, token)).at(-1);
+}
+
+async function renderAppWithPermission(user, permission) {
+  const device = await createDevice(server, user);
+  device.notifications.permission = permission;
+  await launchApp(device);
+  return device;
+}
+
+async function openSettings() {
+  await pressControl('tab', /Profile/);
+  await pressButton(/^Notifications/);
+}
+
+describe('reminders', () => {
+  function listReminderDates({ notifications }) {
+    return notifications.reminders.map((reminder) => reminder.showAt.toISOString().slice(0, 10));
+  }
+
+  async function renderAppWithReminders() {
+    const fixture = await createConfirmedBooking(server);
+    const device = await renderApp(server, fixture.dancer);
+    await waitFor(() => expect(listReminderDates(device)).toEqual(['2027-01-18', '2027-01-18']));
+    return { ...fixture, device };
+  }
+
+  /** Leaves the device with no screens and no socket, as when the system has suspended the app. */
+  async function createBackgroundDevice() {
+    const fixture = await renderAppWithReminders();
+    registerBackgroundPushHandler(fixture.device);
+    await screen.unmount();
+    await server.runJobs();
+    return fixture;
+  }
+
+  async function receiveBackgroundPushes({ notifications }) {
+    const pushes = await listDeliveredPushes(server, notifications.token);
+    await Promise.all(pushes.map(notifications.receiveBackgroundPush));
+  }
+
+  test('are removed when the lesson is cancelled while the app is in the background', async () => {
+    const { device, instructor, booking } = await createBackgroundDevice();
+
+    await cancelBooking(instructor, booking, 4800);
+    await receiveBackgroundPushes(device);
+
+    expect(listReminderDates(device)).toEqual([]);
+  });
+
+  test('follow a lesson that is rescheduled while the app is in the background', async () => {
+    const fixture = await createBackgroundDevice();
+
+    await rescheduleBooking(fixture, '2027-01-20T23:00:00.000Z');
+    await receiveBackgroundPushes(fixture.device);
+
+    expect(listReminderDates(fixture.device)).toEqual(['2027-01-20', '2027-01-20']);
+  });
+
+  test('are removed on resume if the push of the cancellation was lost', async () => {
+    const { device, instructor, booking } = await renderAppWithReminders();
+    device.appLifecycle.setForeground(false);
+    await cancelBooking(instructor, booking, 4800);
+
+    device.appLifecycle.setForeground(true);
+
+    await waitFor(() => expect(listReminderDates(device)).toEqual([]));
+  });
+
+  test('are removed when their setting is turned off', async () => {
+    const { device } = await renderAppWithReminders();
+    await openSettings();
+
+    await pressControl('switch', 'Reminders: Push');
+
+    await waitFor(() => expect(listReminderDates(device)).toEqual([]));
+  });
+
+  test('are removed on sign-out, with the shown notifications', async () => {
+    const { notifications } = (await renderAppWithReminders()).device;
+    await notifications.showNotification(notifications.reminders[0]);
+    await pressControl('tab', /Profile/);
+
+    await pressButton('Sign out');
+
+    await waitFor(() => expect(notifications).toMatchObject({ reminders: [], shownNotifications: [] }));
+  });
+});
+
+describe('a push in the foreground', () => {
+  async function createMessagePush() {
+    const { dancer, instructor, conversation } = await createConversation(server);
+    const token = await registerDevice(server, instructor);
+    await sendMessage(dancer, conversation, { text: 'Do I need dance shoes?' });
+    return { instructor, push: await getLatestPush(token) };
+  }
+
+  async function renderTabs(user) {
+    const device = await renderApp(server, user);
+    await pressControl('tab', /Profile/);
+    return device;
+  }
+
+  test('is shown', async () => {
+    const { instructor, push } = await createMessagePush();
+    const { notifications } = await renderTabs(instructor);
+
+    notifications.receiveForegroundPush(push);
+
+    expect(notifications.shownNotifications).toMatchObject([
+      { title: 'Hanna Weber', body: 'Do I need dance shoes?' },
+    ]);
+  });
+
+  test('is not shown over its own conversation', async () => {
+    const { instructor, push } = await createMessagePush();
+    const { notifications } = await renderTabs(instructor);
+    notifications.tapNotification(push.data);
+    await screen.findByText('Do I need dance shoes?');
+
+    notifications.receiveForegroundPush(push);
+
+    expect(notifications.shownNotifications).toEqual([]);
+  });
+
+  test('is not shown to the next account on the device', async () => {
+    const { push } = await createMessagePush();
+    const { notifications } = await renderTabs(await createDancer(server));
+
+    notifications.receiveForegroundPush(push);
+
+    expect(notifications.shownNotifications).toEqual([]);
+  });
+});
+
+test('registers the push token again when it changes', async () => {
+  const { network, notifications } = await renderApp(server, await createDancer(server));
+  const countRegistrations = () =>
+    network.requestLines.filter((line) => line === 'PUT /v1/me/device-token').length;
+  await waitFor(() => expect(countRegistrations()).toBe(1));
+
+  notifications.changeToken('new-token');
+
+  await waitFor(() => expect(countRegistrations()).toBe(2));
+});
+
+describe('permission', () => {
+  test('is not requested from a dancer without a booking', async () => {
+    const { dancer } = await createBookableClass(server);
+
+    const { notifications } = await renderAppWithPermission(dancer, 'undetermined');
+    await screen.findByText('Salsa On2 from step one');
+
+    expect(notifications.permission).toBe('undetermined');
+  });
+
+  test('is requested after the first booking', async () => {
+    const { dancer, danceClass } = await createBookableClass(server);
+    const { notifications } = await renderAppWithPermission(dancer, 'undetermined');
+    await screen.findByText('Salsa On2 from step one');
+
+    await requestSlot(dancer, danceClass);
+
+    await waitFor(() => expect(notifications.permission).toBe('granted'));
+  });
+
+  test('is offered to an instructor with a listed class', async () => {
+    const { instructor } = await createBookableClass(server);
+    const { notifications } = await renderAppWithPermission(instructor, 'undetermined');
+
+    await pressButton('Turn on notifications');
+
+    await waitFor(() => expect(notifications.permission).toBe('granted'));
+  });
+
+  test('is not offered again after “Not now”', async () => {
+    const { instructor } = await createBookableClass(server);
+    const device = await renderAppWithPermission(instructor, 'undetermined');
+    await pressButton('Not now');
+    await screen.unmount();
+
+    await launchApp(device);
+    await pressButton(/My classes/);
+    await screen.findByText('Salsa On2 from step one');
+
+    expect(screen.queryByText('Your class is listed')).not.toBeOnTheScreen();
+  });
+});
+
+describe('settings screen', () => {
+  async function renderSettings(prepareDevice = () => undefined) {
+    const dancer = await createDancer(server);
+    const device = await createDevice(server, dancer);
+    prepareDevice(device);
+    await launchApp(device);
+    await openSettings();
+    return { dancer, device };
+  }
+
+  function denyPermission({ notifications }) {
+    notifications.permission = 'denied';
+  }
+
+  test('shows a skeleton while loading', async () => {
+    await renderSettings(({ network }) => network.injectFault(/notification-settings/, 'stall'));
+
+    expect(await screen.findByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+  });
+
+  test('shows an error if the settings do not load', async () => {
+    await renderSettings(({ network }) => network.injectFault(/notification-settings/, 'fail'));
+
+    expect(await screen.findByText('This didn’t load')).toBeOnTheScreen();
+  });
+
+  test('shows the offline banner above cached settings', async () => {
+    const { device } = await renderSettings();
+    await screen.findByRole('switch', { name: 'Messages: E-mail' });
+
+    device.network.setOnline(false);
+
+    expect(await screen.findByText('Connect to change these settings.')).toBeOnTheScreen();
+  });
+
+  test('stores a change on the server', async () => {
+    const { dancer } = await renderSettings();
+
+    await pressControl('switch', 'Messages: E-mail');
+
+    await waitFor(async () => {
+      const response = await dancer.get('/v1/me/notification-settings');
+      expect(response.body.messages).toEqual({ push: true, email: false });
+    });
+  });
+
+  test('takes back a change that was not stored', async () => {
+    await renderSettings(({ network }) => network.injectFault(/PATCH .*notification-settings/, 'fail'));
+
+    await pressControl('switch', 'Messages: E-mail');
+    await screen.findByRole('alert');
+
+    expect(screen.getByRole('switch', { name: 'Messages: E-mail' })).toBeChecked();
+  });
+
+  test('opens the system settings while the permission is denied', async () => {
+    const { device } = await renderSettings(denyPermission);
+
+    await pressButton('Settings');
+
+    expect(device.notifications.hasOpenedSettings).toBe(true);
+  });
+
+  test('reads the permission again on resume', async () => {
+    const { device } = await renderSettings();
+    device.appLifecycle.setForeground(false);
+    denyPermission(device);
+
+    device.appLifecycle.setForeground(true);
+
+    expect(await screen.findByText('Push is off on this phone')).toBeOnTheScreen();
+  });
+});
