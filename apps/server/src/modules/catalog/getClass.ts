@@ -1,19 +1,18 @@
 import type { ClassListing } from '@eightcount/contracts/catalog';
+import { sql } from 'kysely';
 import { throwNotFound } from '../../ApiError.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { isClassListed } from '../classes/queries.ts';
-import { loadClassListings } from './classListings.ts';
+import { listListings } from './classListings.ts';
 
 export async function getClass(
-  { database }: Dependencies,
+  dependencies: Dependencies,
   { actorId, classId }: { actorId: string; classId: string },
 ): Promise<ClassListing> {
-  const [listing] = await loadClassListings(
-    database
-      .selectFrom('classes')
-      .where('classes.id', '=', classId)
-      .where('classes.deletedAt', 'is', null)
-      .where((eb) => eb.or([isClassListed, eb('classes.instructorId', '=', actorId)])),
+  const isOwned = sql`(classes.instructor_id = ${actorId} and classes.deleted_at is null)`;
+  const [listing] = await listListings(
+    dependencies,
+    sql`classes.id = ${classId} and (${isClassListed} or ${isOwned})`,
   );
   return listing ?? throwNotFound('Class', classId);
 }

@@ -1,14 +1,16 @@
 import type { InstructorPage } from '@eightcount/contracts/catalog';
+import { sql } from 'kysely';
 import { throwNotFound } from '../../ApiError.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { isClassListed } from '../classes/queries.ts';
 import { listStylesById } from '../classes/styleQueries.ts';
-import { loadClassListings, toInstructorSummary } from './classListings.ts';
+import { listListings, toInstructorSummary } from './classListings.ts';
 
-export async function getInstructor(
-  { database }: Dependencies,
-  { instructorId }: { instructorId: string },
-): Promise<InstructorPage> {
+export async function findInstructor(
+  dependencies: Dependencies,
+  instructorId: string,
+): Promise<InstructorPage | undefined> {
+  const { database } = dependencies;
   const row = await database
     .selectFrom('instructors')
     .innerJoin('users', 'users.id', 'instructors.userId')
@@ -17,17 +19,18 @@ export async function getInstructor(
     .where('instructors.userId', '=', instructorId)
     .where('instructors.published', '=', true)
     .executeTakeFirst();
-  if (!row) throwNotFound('Instructor', instructorId);
+  if (!row) return undefined;
 
   const [styles, classes] = await Promise.all([
     listStylesById(database, row.styleIds),
-    loadClassListings(
-      database
-        .selectFrom('classes')
-        .where('classes.instructorId', '=', instructorId)
-        .where(isClassListed)
-        .orderBy('classes.createdAt'),
-    ),
+    listListings(dependencies, sql`classes.instructor_id = ${instructorId} and ${isClassListed}`),
   ]);
   return { ...toInstructorSummary(row), bio: row.bio, languages: row.languages, styles, classes };
+}
+
+export async function getInstructor(
+  dependencies: Dependencies,
+  { instructorId }: { instructorId: string },
+): Promise<InstructorPage> {
+  return (await findInstructor(dependencies, instructorId)) ?? throwNotFound('Instructor', instructorId);
 }

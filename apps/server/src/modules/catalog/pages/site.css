@@ -123,8 +123,8 @@ a {
 }
 
 .stack {
-  display: grid;
-  align-content: start;
+  display: flex;
+  flex-direction: column;
   gap: 16px;
 }
 .narrow {
@@ -183,4 +183,150 @@ input {
 .button.destructive {
   background: var(--error);
   color: var(--background);
+}
+
+/* Class and instructor pages */
+small {
+  display: block;
+  color: var(--text-secondary);
+  font-size: 0.875rem;
+}
+hgroup {
+  display: grid;
+  gap: 6px;
+}
+article a {
+  text-decoration: none;
+}
+article a:hover p strong {
+  text-decoration: underline;
+}
+.columns {
+  display: grid;
+  align-items: start;
+  gap: 20px;
+}
+.row {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+}
+.row > p,
+.row > hgroup {
+  flex: 1;
+}
+.cover {
+  width: 100%;
+  aspect-ratio: 5 / 4;
+  border-radius: 28px;
+  background: var(--surface-variant);
+  object-fit: cover;
+}
+.avatar {
+  display: grid;
+  flex: none;
+  place-items: center;
+  width: 2.5em;
+  height: 2.5em;
+  border-radius: 50%;
+  background: var(--primary-container);
+  color: var(--on-primary-container);
+  font-size: 1.2rem;
+  font-weight: 600;
+  object-fit: cover;
+}
+.style-name {
+  color: var(--primary);
+  font-size: 0.875rem;
+  font-weight: 600;
+}
+.user-text {
+  white-space: pre-line;
+}
+.facts {
+  display: grid;
+  grid-template-columns: repeat(3, auto);
+}
+.facts p + p {
+  padding-left: 20px;
+  border-left: 1px solid var(--border);
+}
+.instructor-row {
+  padding: 14px 0;
+  border-block: 1px solid var(--border);
+}
+.action-bar {
+  position: sticky;
+  bottom: 0;
+  padding: 12px 0;
+  border-top: 1px solid var(--border);
+  background: var(--background);
+}
+.profile {
+  gap: 32px;
+}
+.profile .avatar {
+  font-size: 2.4rem;
+}
+.tags {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 6px;
+}
+.tags span {
+  padding: 4px 10px;
+  border-radius: 999px;
+  background: var(--surface-variant);
+  font-size: 0.75rem;
+  font-weight: 600;
+}
+.class-cards {
+  display: grid;
+  gap: 12px;
+}
+.class-card {
+  display: grid;
+  grid-template-columns: 64px 1fr auto;
+  align-items: center;
+  gap: 12px;
+}
+.class-card img {
+  width: 100%;
+  aspect-ratio: 1;
+  border-radius: 14px;
+  object-fit: cover;
+}
+
+@media (min-width: 800px) {
+  .columns {
+    grid-template-columns: 6fr 5fr;
+    gap: 56px;
+  }
+  .columns > .cover {
+    position: sticky;
+    top: 24px;
+    aspect-ratio: 1;
+  }
+  .profile {
+    grid-template-columns: 4fr 7fr;
+  }
+  .profile-header {
+    flex-direction: column-reverse;
+    align-items: start;
+    gap: 20px;
+  }
+  .class-cards {
+    grid-template-columns: 1fr 1fr;
+    gap: 28px 24px;
+  }
+  .class-card {
+    grid-template-columns: 1fr auto;
+    align-content: start;
+    align-items: start;
+  }
+  .class-card img {
+    grid-column: 1 / -1;
+    aspect-ratio: 3 / 2;
+    border-radius: 20px;
+  }
 }

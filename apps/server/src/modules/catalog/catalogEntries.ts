@@ -1,0 +1,64 @@
+import { addMs, DAY_MS } from '@eightcount/domain/durations';
+import { sql } from 'kysely';
+import type { Transaction } from '../../db/database.ts';
+import type { Dependencies } from '../../dependencies.ts';
+
+/** How long a cursor keeps paging by the ranks of its first page. */
+const REPLACED_ENTRY_RETENTION_MS = DAY_MS;
+
+export interface EntryUpdate {
+  classId: string;
+  rank: number;
+  languages: string[];
+  startQuarterHours: number[];
+  searchTerms: string[];
+}
+
+/** Returns the next catalog version. Its row lock serializes all refreshes, so versions commit in order. */
+export async function incrementCatalogVersion(transaction: Transaction): Promise<number> {
+  const { version } = await transaction
+    .updateTable('catalogVersion')
+    .set((eb) => ({ version: eb('version', '+', 1) }))
+    .returning('version')
+    .executeTakeFirstOrThrow();
+  return version;
+}
+
+/** Writes the filter columns to all entries of a class. If the rank differs, replaces the current entry. */
+export async function updateEntries(
+  transaction: Transaction,
+  { classId, rank, searchTerms, ...columns }: EntryUpdate,
+  { version, now }: { version: number; now: Date },
+): Promise<void> {
+  const entries = await transaction
+    .updateTable('catalogEntries')
+    .set({ ...columns, searchTerms: sql`array_to_tsvector(${searchTerms})` })
+    .where('classId', '=', classId)
+    .returningAll()
+    .execute();
+  const currentEntry = entries.find((entry) => entry.replacedVersion === null);
+  if (!currentEntry) throw new Error(`Class ${classId} has no current catalog entry`);
+  if (currentEntry.rank === rank) return;
+
+  await transaction
+    .updateTable('catalogEntries')
+    .set({ replacedVersion: version, replacedAt: now })
+    .where('classId', '=', classId)
+    .where('replacedVersion', 'is', null)
+    .execute();
+  await transaction
+    .insertInto('catalogEntries')
+    .values({ ...currentEntry, rank, createdVersion: version })
+    .execute();
+}
+
+export async function deleteReplacedEntries({ database, clock }: Dependencies): Promise<void> {
+  // Locked rows are left for the next run: waiting for them could deadlock with an update of their class.
+  await sql`
+    delete from catalog_entries where (class_id, created_version) in (
+      select class_id, created_version from catalog_entries
+      where replaced_at < ${addMs(clock.now(), -REPLACED_ENTRY_RETENTION_MS)}
+      for update skip locked
+    )
+  `.execute(database);
+}

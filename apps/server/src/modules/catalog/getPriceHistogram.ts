@@ -1,0 +1,35 @@
+import type { PriceHistogram } from '@eightcount/contracts/catalog';
+import { CURRENCIES, CURRENCY_CODES, type CurrencyCode } from '@eightcount/domain/currencies';
+import { sql } from 'kysely';
+import type { Database } from '../../db/database.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { groupPrices } from './priceBuckets.ts';
+
+/** The histogram counts this many of the newest classes. */
+const SAMPLE_SIZE = 500;
+
+async function listUsedCurrencies(database: Database): Promise<CurrencyCode[]> {
+  // min() is one index lookup for each currency, where `distinct` would read every entry.
+  const { rows } = await sql<{ code: CurrencyCode }>`
+    select code from unnest(${CURRENCY_CODES}::text[]) as code
+    where (select min(price_minor) from catalog_entries where is_listed and currency = code) is not null
+  `.execute(database);
+  return rows.map((row) => row.code);
+}
+
+export async function getPriceHistogram(
+  { database }: Dependencies,
+  { currency: preferredCurrency }: { currency: CurrencyCode },
+): Promise<PriceHistogram> {
+  const currencies = await listUsedCurrencies(database);
+  const currency = currencies.includes(preferredCurrency)
+    ? preferredCurrency
+    : (currencies[0] ?? preferredCurrency);
+  const { rows } = await sql<{ priceMinor: number }>`
+    select price_minor from catalog_entries
+    where is_listed and replaced_version is null and currency = ${currency}
+    order by class_number desc limit ${SAMPLE_SIZE}
+  `.execute(database);
+  const pricesMinor = rows.map((row) => row.priceMinor);
+  return { currency, currencies, ...groupPrices(pricesMinor, CURRENCIES[currency].exponent) };
+}

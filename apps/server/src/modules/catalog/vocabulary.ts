@@ -1,0 +1,69 @@
+import { sql } from 'kysely';
+import type { Database, Transaction } from '../../db/database.ts';
+import { foldText, splitWords } from './searchTerms.ts';
+import { listClosestTerms, listVariants } from './spelling.ts';
+
+/** A prefix with more completions than this is searched as a prefix, which is slower than a list of terms. */
+const MAX_COMPLETION_COUNT = 8;
+
+/** Makes `terms` an instructor's share of the vocabulary. A term that no other instructor uses is deleted with it. */
+export async function replaceInstructorTerms(
+  transaction: Transaction,
+  instructorId: string,
+  terms: string[],
+): Promise<void> {
+  const rows = terms.map((term) => ({ term, variants: listVariants(term) }));
+  await sql`
+    with removed as (
+      delete from instructor_terms where instructor_id = ${instructorId} and term <> all(${terms}) returning term
+    )
+    delete from vocabulary using removed
+    where vocabulary.term = removed.term
+      and not exists (select from instructor_terms where term = removed.term and instructor_id <> ${instructorId})
+  `.execute(transaction);
+  await sql`
+    insert into instructor_terms (instructor_id, term) select ${instructorId}, unnest(${terms}::text[])
+    on conflict do nothing
+  `.execute(transaction);
+  await sql`
+    insert into vocabulary select * from json_populate_recordset(null::vocabulary, ${JSON.stringify(rows)})
+    on conflict do nothing
+  `.execute(transaction);
+}
+
+interface WordCandidates {
+  word: string;
+  /** Terms that begin with `word`. */
+  completions: string[];
+  /** Terms that share a variant with `word`. Loaded only if it has no completion. */
+  similarTerms: string[];
+}
+
+async function listWordCandidates(database: Database, words: string[]): Promise<WordCandidates[]> {
+  const selections = words.map(
+    (word) => sql`
+      select ${word}::text as word, completions, array(
+        select term from vocabulary where completions = '{}' and variants && ${listVariants(word)}
+      ) as similar_terms
+      from coalesce(array(
+        select term from vocabulary where starts_with(term, ${word}) order by term limit ${MAX_COMPLETION_COUNT + 1}
+      )) as completions
+    `,
+  );
+  const { rows } = await sql<WordCandidates>`${sql.join(selections, sql` union all `)}`.execute(database);
+  return rows;
+}
+
+/** Words and terms hold letters and digits only, so they need no escaping in a `tsquery`. */
+function toWordQuery({ word, completions, similarTerms }: WordCandidates): string {
+  if (completions.length > MAX_COMPLETION_COUNT) return `'${word}':*`;
+  const terms = new Set([word, ...completions, ...listClosestTerms(word, similarTerms)]);
+  return `(${[...terms].map((term) => `'${term}'`).join(' | ')})`;
+}
+
+/** Returns a `tsquery` that requires each word of `text`, completed or corrected. It is empty if `text` has no word. */
+export async function buildTextQuery(database: Database, text: string): Promise<string> {
+  const words = splitWords(await foldText(database, text));
+  if (words.length === 0) return '';
+  return (await listWordCandidates(database, words)).map(toWordQuery).join(' & ');
+}

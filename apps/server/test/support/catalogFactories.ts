@@ -1,0 +1,29 @@
+import { createClass } from './bookingFactories.ts';
+import { getSuccessBody } from './httpClient.ts';
+import { createInstructor } from './userFactories.ts';
+
+/** In New York, the first slot after `START_TIME` starts at 2027-01-18T23:00Z. */
+export const MONDAY_EVENING_RULES = [{ weekday: 1, startLocal: '18:00', endLocal: '20:00' }];
+
+/** Creates a class of a new instructor, ranked and searchable. */
+export async function createIndexedClass(server, classFields = {}, instructorFields = {}) {
+  const instructor = await createInstructor(server, instructorFields);
+  const danceClass = await createClass(instructor, classFields);
+  await server.runJobs();
+  return { instructor, danceClass };
+}
+
+/** Creates `count` ranked classes of one instructor. */
+export async function createIndexedClasses(server, instructor, count, classFields = {}) {
+  const classes = await Promise.all(
+    Array.from({ length: count }, () => createClass(instructor, classFields)),
+  );
+  await server.runJobs();
+  return classes;
+}
+
+/** Returns the titles on the first page of Browse. `query` is a query string or its parameters. */
+export async function listClassTitles(user, query = '') {
+  const { items } = await getSuccessBody(user.get(`/v1/classes?${new URLSearchParams(query)}`));
+  return items.map((listing) => listing.title);
+}
