@@ -1,16 +1,33 @@
-import type { ClassListing, ClassListQuery, InstructorPage } from '@eightcount/contracts/catalog';
+import type {
+  ClassCount,
+  ClassFilter,
+  ClassListing,
+  InstructorPage,
+  PriceHistogram,
+} from '@eightcount/contracts/catalog';
 import type { DanceStyle } from '@eightcount/contracts/classes';
 import { routes } from '@eightcount/contracts/routes';
-import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import type { CurrencyCode } from '@eightcount/domain/currencies';
+import {
+  keepPreviousData,
+  useQuery,
+  useQueryClient,
+  type QueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useApi } from './api';
+import { useIsOnline } from './connectivity';
 import { findCachedItem, usePagedQuery, type PagedQuery } from './paging';
 
 export const catalogKeys = {
   all: ['catalog'],
   styles: ['catalog', 'styles'],
   lists: ['catalog', 'list'],
-  list: (query: ClassListQuery) => ['catalog', 'list', query] as const,
+  list: (filter: ClassFilter) => ['catalog', 'list', filter] as const,
+  count: (filter: ClassFilter) => ['catalog', 'count', filter] as const,
+  priceHistogram: (currency: CurrencyCode) => ['catalog', 'priceHistogram', currency] as const,
   class: (classId: string) => ['catalog', 'class', classId] as const,
+  instructors: ['catalog', 'instructor'],
   instructor: (instructorId: string) => ['catalog', 'instructor', instructorId] as const,
 };
 
@@ -22,10 +39,41 @@ export function useDanceStyles(): UseQueryResult<DanceStyle[]> {
   });
 }
 
-export function useClassListings(query: ClassListQuery): PagedQuery<ClassListing> {
+/** While a changed `filter` loads, the previous classes stay. Offline they do not, since nothing would replace them. */
+export function useClassListings(filter: ClassFilter): PagedQuery<ClassListing> {
   const api = useApi();
-  return usePagedQuery(catalogKeys.list(query), (cursor) =>
-    api.request(routes.listClasses, { query: { ...query, cursor } }),
+  return usePagedQuery(
+    catalogKeys.list(filter),
+    (cursor) => api.request(routes.listClasses, { query: { ...filter, cursor } }),
+    { keepsPreviousItems: useIsOnline() },
+  );
+}
+
+export function useClassCount(filter: ClassFilter): UseQueryResult<ClassCount> {
+  const api = useApi();
+  return useQuery({
+    queryKey: catalogKeys.count(filter),
+    queryFn: () => api.request(routes.countClasses, { query: filter }),
+    placeholderData: useIsOnline() ? keepPreviousData : undefined,
+    gcTime: 0,
+  });
+}
+
+export function usePriceHistogram(currency: CurrencyCode): UseQueryResult<PriceHistogram> {
+  const api = useApi();
+  return useQuery({
+    queryKey: catalogKeys.priceHistogram(currency),
+    queryFn: () => api.request(routes.getPriceHistogram, { query: { currency } }),
+  });
+}
+
+function findCachedListing(queryClient: QueryClient, classId: string): ClassListing | undefined {
+  return (
+    findCachedItem<ClassListing>(queryClient, catalogKeys.lists, classId) ??
+    queryClient
+      .getQueriesData<InstructorPage>({ queryKey: catalogKeys.instructors })
+      .flatMap(([, instructor]) => instructor?.classes ?? [])
+      .find((listing) => listing.id === classId)
   );
 }
 
@@ -35,7 +83,7 @@ export function useClassListing(classId: string): UseQueryResult<ClassListing> {
   return useQuery({
     queryKey: catalogKeys.class(classId),
     queryFn: () => api.request(routes.getClass, { params: { id: classId } }),
-    initialData: () => findCachedItem<ClassListing>(queryClient, catalogKeys.lists, classId),
+    initialData: () => findCachedListing(queryClient, classId),
     initialDataUpdatedAt: 0,
   });
 }

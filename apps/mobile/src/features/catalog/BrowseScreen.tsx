@@ -1,41 +1,97 @@
 import type { DanceStyle } from '@eightcount/contracts/classes';
+import Heart from 'lucide-react-native/icons/heart';
 import { useState, type ReactNode } from 'react';
-import { ClassCard } from '../../components/ClassCard';
-import { CoverArtwork } from '../../components/Cover';
-import { PagedList } from '../../components/PagedList';
-import { useClassListings } from '../../data/catalog';
-import { EmptyState } from '../../ui/EmptyState';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useDebounce } from 'use-debounce';
+import { useLocale } from '../../data/locale';
+import { useStackNavigation } from '../../navigation/params';
 import { LargeHeader } from '../../ui/Headings';
+import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
-import { ClassCardSkeleton } from './ClassCardSkeleton';
+import { SearchField } from '../../ui/SearchField';
+import { Column, Row } from '../../ui/Stack';
+import { SCREEN_PADDING } from '../../ui/theme/metrics';
+import { BrowseEmptyState } from './BrowseEmptyState';
+import { BrowseResults } from './BrowseResults';
+import { FilterButton } from './FilterButton';
+import { countActiveFilters, toClassFilter, type FilterSelection } from './filterSelection';
+import { FilterSheet } from './FilterSheet';
 import { StyleChips } from './StyleChips';
 
+const SEARCH_DEBOUNCE_MS = 200;
+
 export function BrowseScreen(): ReactNode {
+  const navigation = useStackNavigation();
+  const { timeZone } = useLocale();
   const [style, setStyle] = useState<DanceStyle>();
-  const listings = useClassListings({ styleId: style?.id });
+  const [searchText, setSearchText] = useState('');
+  const [selection, setSelection] = useState<FilterSelection>({});
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [debouncedText] = useDebounce(searchText.trim(), SEARCH_DEBOUNCE_MS);
+  // Clearing the field takes effect at once.
+  const query = searchText && debouncedText ? debouncedText : undefined;
+  const baseFilter = { styleId: style?.id, query };
+  const filterCount = countActiveFilters(selection);
+
+  function openSheet(): void {
+    Keyboard.dismiss();
+    setIsSheetOpen(true);
+  }
+
+  function showAllClasses(): void {
+    setStyle(undefined);
+    setSearchText('');
+    setSelection({});
+  }
 
   return (
-    <Screen header={<LargeHeader title="Find your next move" />}>
+    <Screen>
+      <LargeHeader title="Find your next move">
+        <View style={styles.savedButton}>
+          <IconButton
+            icon={Heart}
+            label="Saved classes"
+            onPress={() => navigation.navigate('SavedClasses')}
+          />
+        </View>
+      </LargeHeader>
+      <Row gap={8} style={styles.searchRow}>
+        <Column flex={1}>
+          <SearchField
+            placeholder="Style, class or instructor"
+            value={searchText}
+            onChangeText={setSearchText}
+          />
+        </Column>
+        <FilterButton filterCount={filterCount} onPress={openSheet} />
+      </Row>
       <StyleChips selectedStyle={style} onSelect={setStyle} />
-      <PagedList
-        key={style?.id}
-        query={listings}
-        renderItem={(listing) => <ClassCard listing={listing} />}
-        estimatedItemSize={335}
-        skeleton={<ClassCardSkeleton />}
+      <BrowseResults
+        // Only typing keeps the previous results on screen while the next ones load.
+        key={JSON.stringify([style?.id, selection])}
+        filter={{ ...baseFilter, ...toClassFilter(selection, timeZone) }}
         emptyState={
-          <EmptyState
-            artwork={<CoverArtwork styleId={style?.id ?? 'default'} />}
-            title={style ? 'No classes for this style yet' : 'No classes yet'}
-            message={
-              style
-                ? `Nobody is teaching ${style.name} right now.`
-                : 'Instructors are setting up. Check back soon.'
-            }
-            action={style && { label: 'Show all classes', onPress: () => setStyle(undefined) }}
+          <BrowseEmptyState
+            danceStyle={style}
+            query={query}
+            hasFilters={filterCount > 0}
+            onShowAll={showAllClasses}
           />
         }
       />
+      {isSheetOpen && (
+        <FilterSheet
+          baseFilter={baseFilter}
+          initialSelection={selection}
+          onApply={setSelection}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  savedButton: { marginRight: -10 },
+  searchRow: { paddingTop: 4, paddingBottom: 8, paddingHorizontal: SCREEN_PADDING },
+});

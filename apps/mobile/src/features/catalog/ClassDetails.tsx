@@ -1,55 +1,59 @@
+import type { Booking } from '@eightcount/contracts/bookings';
 import type { ClassListing } from '@eightcount/contracts/catalog';
-import { CLASS_LEVEL_LABELS } from '@eightcount/contracts/classes';
 import { getFirstName } from '@eightcount/domain/names';
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import Flag from 'lucide-react-native/icons/flag';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Cover } from '../../components/Cover';
+import { useState, type ReactNode } from 'react';
 import { JoinNotice } from '../../components/JoinNotice';
-import { UserLine } from '../../components/UserLine';
-import { useBookings } from '../../data/bookings';
-import { useStackNavigation } from '../../navigation/params';
-import { IconButton } from '../../ui/IconButton';
+import { ReportSheet } from '../../components/ReportSheet';
+import { ReviewsSection } from '../../components/ReviewsSection';
+import { Divider } from '../../ui/Divider';
+import { Icon } from '../../ui/Icon';
 import { IconLine } from '../../ui/IconLine';
-import { Column, Row } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
-import { RADII } from '../../ui/theme/metrics';
+import { Link } from '../../ui/Link';
+import { Row } from '../../ui/Stack';
+import { ClassFacts } from './ClassFacts';
+import { ClassHeader } from './ClassHeader';
+import { ExpandableText } from './ExpandableText';
+import { InstructorRow } from './InstructorRow';
 
-export function ClassDetails({ listing }: { listing: ClassListing }): ReactNode {
-  const navigation = useStackNavigation();
-  const nextBooking = useBookings({ role: 'dancer', view: 'upcoming', classId: listing.id }).data?.[0];
+interface ClassDetailsProps {
+  listing: ClassListing;
+  isOwner: boolean;
+  /** The user's next confirmed lesson of this class. */
+  nextBooking: Booking | undefined;
+}
+
+function ReportClassLink({ classId }: { classId: string }): ReactNode {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
-      <View style={styles.header}>
-        <Cover styleId={listing.styleId} coverUrl={listing.coverUrl} style={styles.cover} />
-        <Row style={styles.headerActions}>
-          <IconButton icon={ArrowLeft} label="Back" tone="overlay" onPress={() => navigation.goBack()} />
-        </Row>
-      </View>
-      <Column gap={4}>
-        <Text variant="label" color="primary">
-          {listing.styleName} · Live, one to one
-        </Text>
-        <Text role="heading" variant="headline">
-          {listing.title}
-        </Text>
-      </Column>
-      {nextBooking && <JoinNotice booking={nextBooking} />}
-      <UserLine
-        user={listing.instructor}
-        detail={`${listing.durationMin} min · ${CLASS_LEVEL_LABELS[listing.level]}`}
-      />
-      <Text>{listing.description}</Text>
-      <IconLine icon={ShieldCheck}>
-        You only pay once {getFirstName(listing.instructor.displayName)} confirms
-      </IconLine>
+      <Divider />
+      <Row gap={8}>
+        <Icon icon={Flag} size={18} color="textSecondary" />
+        <Link label="Report this class" color="textSecondary" onPress={() => setIsSheetOpen(true)} />
+      </Row>
+      {isSheetOpen && (
+        <ReportSheet subject={{ type: 'class', id: classId }} onClose={() => setIsSheetOpen(false)} />
+      )}
     </>
   );
 }
 
-const styles = StyleSheet.create({
-  header: { marginHorizontal: -12 },
-  cover: { aspectRatio: 374 / 299, borderRadius: RADII.extraLarge },
-  headerActions: { position: 'absolute', top: 12, left: 12, right: 12 },
-});
+export function ClassDetails({ listing, isOwner, nextBooking }: ClassDetailsProps): ReactNode {
+  return (
+    <>
+      <ClassHeader listing={listing} isOwner={isOwner} />
+      {nextBooking && <JoinNotice booking={nextBooking} />}
+      <ClassFacts listing={listing} />
+      <InstructorRow instructor={listing.instructor} />
+      <ExpandableText text={listing.description} />
+      <IconLine icon={ShieldCheck}>
+        You only pay once {getFirstName(listing.instructor.displayName)} confirms
+      </IconLine>
+      <Divider />
+      <ReviewsSection instructorId={listing.instructorId} classId={listing.id} />
+      {!isOwner && <ReportClassLink classId={listing.id} />}
+    </>
+  );
+}

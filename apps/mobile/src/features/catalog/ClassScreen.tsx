@@ -1,7 +1,13 @@
 import type { ClassListing } from '@eightcount/contracts/catalog';
+import { hasErrorCode } from '@eightcount/contracts/requestError';
 import { formatPrice } from '@eightcount/domain/money';
 import type { ReactNode } from 'react';
+import { RefreshControl } from 'react-native';
+import { NextOpenTime } from '../../components/NextOpenTime';
+import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryView } from '../../components/QueryView';
+import { usePullToRefresh } from '../../components/usePullToRefresh';
+import { useBookings } from '../../data/bookings';
 import { useClassListing } from '../../data/catalog';
 import { useUser } from '../../data/session';
 import { useStackNavigation, type ScreenProps } from '../../navigation/params';
@@ -9,20 +15,35 @@ import { AppBar } from '../../ui/AppBar';
 import { BottomBar } from '../../ui/BottomBar';
 import { Button } from '../../ui/Button';
 import { Screen, ScreenBody } from '../../ui/Screen';
+import { Skeleton, SkeletonBlock, SkeletonRow } from '../../ui/Skeleton';
 import { SecondaryText, Text } from '../../ui/Text';
-import { ClassCardSkeleton } from './ClassCardSkeleton';
+import { RADII } from '../../ui/theme/metrics';
 import { ClassDetails } from './ClassDetails';
 
-function ClassBottomBar({ listing }: { listing: ClassListing }): ReactNode {
+function ClassSkeleton(): ReactNode {
+  return (
+    <Skeleton>
+      <SkeletonBlock aspectRatio={3 / 2} borderRadius={RADII.extraLarge} />
+      <SkeletonBlock width="40%" height={14} />
+      <SkeletonBlock width="85%" height={28} />
+      <SkeletonBlock height={40} borderRadius={RADII.medium} />
+      <SkeletonRow imageSize={48} />
+    </Skeleton>
+  );
+}
+
+function ClassBottomBar({ listing, isOwner }: { listing: ClassListing; isOwner: boolean }): ReactNode {
   const navigation = useStackNavigation();
-  const isOwner = useUser().id === listing.instructorId;
-  const price = (
-    <Text variant="title">
-      {formatPrice(listing.priceMinor, listing.currency)} <SecondaryText>{listing.currency}</SecondaryText>
-    </Text>
+  const summary = (
+    <>
+      <Text variant="title">
+        {formatPrice(listing.priceMinor, listing.currency)} <SecondaryText>{listing.currency}</SecondaryText>
+      </Text>
+      <NextOpenTime nextStartUtc={listing.nextStartUtc} />
+    </>
   );
   return (
-    <BottomBar summary={price}>
+    <BottomBar summary={summary}>
       <Button
         label={isOwner ? 'Edit class' : 'Pick a time'}
         onPress={() =>
@@ -34,14 +55,27 @@ function ClassBottomBar({ listing }: { listing: ClassListing }): ReactNode {
 }
 
 export function ClassScreen({ route }: ScreenProps<'Class'>): ReactNode {
-  const query = useClassListing(route.params.classId);
+  const { classId } = route.params;
+  const query = useClassListing(classId);
+  const isOwner = useUser().id === query.data?.instructorId;
+  const bookings = useBookings({ role: isOwner ? 'instructor' : 'dancer', view: 'upcoming', classId });
+  const pullToRefresh = usePullToRefresh(() => Promise.all([query.refetch(), bookings.refetch()]));
+  // The cover carries the back button.
+  const hasCover = query.data !== undefined && !hasErrorCode(query.error, 'not_found');
   return (
-    <Screen header={(!query.data || query.isError) && <AppBar />}>
-      <QueryView query={query} skeleton={<ClassCardSkeleton />}>
+    <Screen header={!hasCover && <AppBar />}>
+      <QueryView query={query} skeleton={<ClassSkeleton />}>
         {(listing) => (
-          <ScreenBody gap={16} footer={<ClassBottomBar listing={listing} />}>
-            <ClassDetails listing={listing} />
-          </ScreenBody>
+          <>
+            <OfflineBanner detail="Connect to book this class." />
+            <ScreenBody
+              gap={16}
+              refreshControl={<RefreshControl {...pullToRefresh} />}
+              footer={<ClassBottomBar listing={listing} isOwner={isOwner} />}
+            >
+              <ClassDetails listing={listing} isOwner={isOwner} nextBooking={bookings.data?.[0]} />
+            </ScreenBody>
+          </>
         )}
       </QueryView>
     </Screen>
