@@ -32,9 +32,10 @@ create index on catalog_entries (style_id, rank, class_number) where is_listed;
 create index on catalog_entries (currency, price_minor) where is_listed;
 create index on catalog_entries (currency, class_number) include (price_minor)
   where is_listed and replaced_version is null;
-create index catalog_entries_filter_index on catalog_entries
-  using gin (search_terms, style_id, level, duration_min, languages, start_quarter_hours)
+create index on catalog_entries (duration_min, level) where is_listed;
+create index on catalog_entries using gin (search_terms, style_id, languages)
   with (fastupdate = off) where is_listed;
+create index on catalog_entries using gin (start_quarter_hours) with (fastupdate = off) where is_listed;
 create index on catalog_entries (replaced_at) where replaced_at is not null;
 
 create function copy_class_to_catalog(class classes) returns void language plpgsql as $$
