@@ -177,7 +177,7 @@ test('longest text, on a 12-hour clock', async ({ server, openApp }) => {
   await pressButton(page, 'My classes');
   await captureScreen(page, 'teaching/my-classes-longest-text');
   await pressButton(page, /^Salsa On2 partnerwork/);
-  await findText(page, 'Delete this class').scrollIntoViewIfNeeded();
+  await findText(page, 'You earn').waitFor();
   await captureScreen(page, 'teaching/class-editor-longest-text');
   await pressButton(page, 'Close');
   await pressButton(page, 'Back');

@@ -35,6 +35,12 @@ export const classInputSchema = z.object({
 });
 export type ClassInput = z.infer<typeof classInputSchema>;
 
+/** A repeated `idempotencyKey` updates the class that its first request created. */
+const classCreationSchema = classInputSchema.extend({
+  idempotencyKey: createTextSchema(200).min(1).optional(),
+});
+export type ClassCreation = z.infer<typeof classCreationSchema>;
+
 export const classSchema = z.object({
   id: idSchema,
   instructorId: idSchema,
@@ -92,7 +98,7 @@ export const classRoutes = {
     method: 'POST',
     path: '/v1/classes',
     summary: 'Create a class',
-    body: classInputSchema,
+    body: classCreationSchema,
     response: classSchema,
   },
   deleteClass: {

@@ -23,7 +23,7 @@ interface SearchSheetProps<Value> {
   emptyMessage: string;
   options: readonly SearchOption<Value>[];
   value?: Value;
-  /** Renders an action below the search field, for a query that is no option's label. */
+  /** Renders an action below the matches, for a query that is no option's label. */
   renderQueryAction?: (query: string) => ReactNode;
   onSelect: (option: Option<Value>) => void;
   onClose: () => void;
@@ -68,8 +68,6 @@ export function SearchSheet<Value extends string>({
     <BottomSheet title={title} hasList onClose={onClose}>
       <View style={styles.header}>
         <SearchField placeholder={placeholder} value={query} onChangeText={setQuery} />
-        {matchingOptions.length === 0 && <SecondaryText align="center">{emptyMessage}</SecondaryText>}
-        {isNewLabel && renderQueryAction?.(query)}
       </View>
       <LegendList
         // A new query starts at the top of its results.
@@ -78,6 +76,12 @@ export function SearchSheet<Value extends string>({
         keyExtractor={(option) => option.value}
         renderItem={renderOption}
         ItemSeparatorComponent={Divider}
+        ListFooterComponent={
+          <View style={styles.footer}>
+            {matchingOptions.length === 0 && <SecondaryText align="center">{emptyMessage}</SecondaryText>}
+            {isNewLabel && renderQueryAction?.(query)}
+          </View>
+        }
         estimatedItemSize={60}
         recycleItems={false}
         keyboardShouldPersistTaps="handled"
@@ -93,6 +97,7 @@ export function SearchSheet<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  header: { gap: 16, paddingVertical: 8, paddingHorizontal: SCREEN_PADDING },
+  footer: { gap: 16, paddingVertical: 12 },
+  header: { paddingVertical: 8, paddingHorizontal: SCREEN_PADDING },
   list: { flex: 1 },
 });

@@ -37,19 +37,19 @@ function useSetupSteps(): SetupStep[] {
   return [
     {
       title: 'Set up your profile',
-      detail: 'Your story, styles and time zone',
+      detail: 'Your story and styles',
       isDone: account.profile !== null,
       onPress: () => navigation.navigate('InstructorProfile'),
     },
     {
       title: classes.length > 0 && !firstActiveClass ? 'Open a class for booking' : 'Create a class',
-      detail: 'What you teach, and your price',
+      detail: 'Its style, level and price',
       isDone: firstActiveClass !== undefined,
       onPress: classes.length > 0 ? () => navigation.navigate('MyClasses') : openNewClass,
     },
     {
       title: 'Set your hours',
-      detail: 'When dancers can book you',
+      detail: 'When dancers can book',
       isDone: activeClasses.some(hasWeeklySlots),
       onPress: () =>
         navigation.navigate('Availability', firstActiveClass && { classId: firstActiveClass.id }),
@@ -75,7 +75,7 @@ function SetupStepRow({
   const colors = useColors();
   const pendingColor = isNext ? colors.primary : colors.surfaceVariant;
   return (
-    <Touchable aria-label={step.isDone ? `${step.title}, done` : step.title} onPress={step.onPress}>
+    <Touchable aria-label={step.isDone ? `${step.title}, done` : undefined} onPress={step.onPress}>
       <Row gap={12} style={styles.row}>
         <View
           style={[styles.marker, { backgroundColor: step.isDone ? colors.successContainer : pendingColor }]}

@@ -1,5 +1,11 @@
 import type { OwnedClass } from '@eightcount/contracts/availability';
-import type { ClassDeletion, ClassInput, DanceClass, DanceStyle } from '@eightcount/contracts/classes';
+import type {
+  ClassCreation,
+  ClassDeletion,
+  ClassInput,
+  DanceClass,
+  DanceStyle,
+} from '@eightcount/contracts/classes';
 import { routes } from '@eightcount/contracts/routes';
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { useApi } from './api';
@@ -11,7 +17,7 @@ export function useMyClasses(): PagedQuery<OwnedClass> {
   return usePagedQuery(teachingKeys.classes, () => api.request(routes.listMyClasses, {}));
 }
 
-export function useCreateClass(): UseMutationResult<DanceClass, Error, ClassInput> {
+export function useCreateClass(): UseMutationResult<DanceClass, Error, ClassCreation> {
   const api = useApi();
   // The first class locks the account's currency.
   return useTeachingMutation([teachingKeys.classes, teachingKeys.styles, teachingKeys.account], (body) =>

@@ -63,13 +63,7 @@ export function AvailabilityForm({
   });
 
   return (
-    <ScreenBody
-      footer={
-        selectedClass && (
-          <SubmitBar label={drafts.length > 0 ? 'Save hours' : 'Done'} submission={submission} />
-        )
-      }
-    >
+    <ScreenBody footer={selectedClass && <SubmitBar label="Save hours" submission={submission} />}>
       <TimeZoneRow timeZone={profile.timeZone} onSaved={conflictCheck.submit} />
       {conflictCheck.error && (
         <Notice

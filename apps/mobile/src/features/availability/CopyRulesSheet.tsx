@@ -37,9 +37,7 @@ export function CopyRulesSheet({ sourceClasses, onCopy, onClose }: CopyRulesShee
       </Text>
       {sourceClasses.map((danceClass) => (
         <ClassRow key={danceClass.id} danceClass={danceClass} onPress={() => copyRules(danceClass)}>
-          <Text variant="label" color="primary">
-            {formatWeekdays(danceClass.rules, firstWeekday)}
-          </Text>
+          <Text variant="label">{formatWeekdays(danceClass.rules, firstWeekday)}</Text>
         </ClassRow>
       ))}
     </BottomSheet>

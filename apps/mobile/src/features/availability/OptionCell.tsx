@@ -6,6 +6,7 @@ import { TONES, type Tone } from '../../ui/theme/colors';
 import { MIN_TARGET_SIZE, RADII } from '../../ui/theme/metrics';
 import { useColors } from '../../ui/theme/useColors';
 import { Touchable } from '../../ui/Touchable';
+import { useIsNarrowScreen } from '../../ui/useIsNarrowScreen';
 
 interface OptionCellProps {
   role: 'radio' | 'checkbox';
@@ -32,6 +33,7 @@ export function OptionCell({
 }: OptionCellProps): ReactNode {
   const colors = useColors();
   const widthPercent = Math.floor(100 / (useIsLargeText() ? columnCount / 2 : columnCount));
+  const variant = useIsNarrowScreen() ? 'captionStrong' : 'label';
   const { foreground, background } = TONES[isSelected ? 'inverse' : tone];
   return (
     <Touchable
@@ -43,7 +45,7 @@ export function OptionCell({
       style={[styles.cell, { width: `${widthPercent}%` }]}
     >
       <View style={[styles.fill, { backgroundColor: colors[background] }]}>
-        <Text variant="label" color={foreground} numberOfLines={1} adjustsFontSizeToFit>
+        <Text variant={variant} color={foreground} numberOfLines={1} adjustsFontSizeToFit>
           {text}
         </Text>
       </View>

@@ -76,7 +76,7 @@ export function RuleSheet({
         error={error}
         onChange={(range) => setRule({ ...rule, ...range })}
       />
-      <Field label="Copy to other days" helper="This replaces any hours that it overlaps.">
+      <Field label="Copy to other days" helper="A copy replaces the hours it overlaps.">
         <Row isWrapping>
           {listWeekdays(firstWeekday)
             .filter((weekday) => weekday !== rule.weekday)

@@ -20,11 +20,12 @@ export function getWeekdayName(weekday: number): string {
   return WEEKDAY_NAMES[weekday] ?? '';
 }
 
-/** `18:00–20:00` */
+/** `18:00–20:00`, `6 PM–8:30 PM` */
 export function formatTimeRange({ startLocal, endLocal }: LocalTimeRange, uses24HourClock: boolean): string {
-  return [startLocal, endLocal]
+  const text = [startLocal, endLocal]
     .map((time) => formatMinuteOfDay(toMinuteOfDay(time), uses24HourClock))
     .join('–');
+  return uses24HourClock ? text : text.replaceAll(':00', '');
 }
 
 /** `Sat 23 Jan`, `23 Jan – 27 Jan` */

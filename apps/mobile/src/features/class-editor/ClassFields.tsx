@@ -4,30 +4,34 @@ import {
   CLASS_LEVELS,
   type DanceStyle,
 } from '@eightcount/contracts/classes';
-import type { CurrencyCode } from '@eightcount/domain/currencies';
+import type { InstructorProfile } from '@eightcount/contracts/instructors';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
+import { useStackNavigation } from '../../navigation/params';
 import { Field } from '../../ui/Field';
 import { FormTextField } from '../../ui/FormTextField';
+import { Link } from '../../ui/Link';
 import { OptionSheet } from '../../ui/OptionSheet';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { SelectField } from '../../ui/SelectField';
-import { EqualColumns } from '../../ui/Stack';
+import { Column, EqualColumns, Row } from '../../ui/Stack';
 import { SwitchRow } from '../../ui/Switch';
+import { SecondaryText } from '../../ui/Text';
 import type { ClassFormControl } from './classFormSchema';
 import { DanceStyleSheet } from './DanceStyleSheet';
 import { PriceField } from './PriceField';
 
 interface ClassFieldsProps {
   control: ClassFormControl;
-  currency: CurrencyCode;
+  profile: InstructorProfile;
   danceStyles: DanceStyle[];
 }
 
 const LEVEL_OPTIONS = CLASS_LEVELS.map((value) => ({ value, label: CLASS_LEVEL_LABELS[value] }));
 const DURATION_OPTIONS = CLASS_DURATIONS_MIN.map((value) => ({ value, label: `${value} min` }));
 
-export function ClassFields({ control, currency, danceStyles }: ClassFieldsProps): ReactNode {
+export function ClassFields({ control, profile, danceStyles }: ClassFieldsProps): ReactNode {
+  const navigation = useStackNavigation();
   const { field: danceStyle, fieldState: danceStyleState } = useController({ control, name: 'danceStyle' });
   const { field: level } = useController({ control, name: 'level' });
   const { field: durationMin } = useController({ control, name: 'durationMin' });
@@ -86,7 +90,15 @@ export function ClassFields({ control, currency, danceStyles }: ClassFieldsProps
           onChange={durationMin.onChange}
         />
       </Field>
-      <PriceField control={control} currency={currency} />
+      <PriceField control={control} currency={profile.currency} />
+      {!profile.isCurrencyLocked && (
+        <Row gap={12}>
+          <Column flex={1}>
+            <SecondaryText>Your first class fixes your currency.</SecondaryText>
+          </Column>
+          <Link label="Change currency" onPress={() => navigation.navigate('InstructorProfile')} />
+        </Row>
+      )}
       <SwitchRow
         label="Open for booking"
         detail={active.value ? 'Dancers can find this class' : 'Hidden from dancers. Booked lessons stay.'}

@@ -8,6 +8,7 @@ import { useForm } from 'react-hook-form';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { SubmitBar } from '../../components/SubmitBar';
 import { useCreateClass, useDeleteClass, useUpdateClass } from '../../data/classes';
+import { createClientId } from '../../data/createClientId';
 import { useStackNavigation } from '../../navigation/params';
 import { Divider } from '../../ui/Divider';
 import { ListRow } from '../../ui/ListRow';
@@ -33,6 +34,7 @@ export function ClassForm({ initialClass, profile, danceStyles }: ClassFormProps
   const deleteClass = useDeleteClass();
   // A deleted class leaves the list before this screen closes.
   const [danceClass] = useState(initialClass);
+  const [idempotencyKey] = useState(createClientId);
   const [isDeleteSheetOpen, setIsDeleteSheetOpen] = useState(false);
 
   const initialStyleId = danceClass?.styleId ?? profile.styleIds[0];
@@ -45,7 +47,7 @@ export function ClassForm({ initialClass, profile, danceStyles }: ClassFormProps
       await updateClass.mutateAsync({ ...fields, id: danceClass.id });
       navigation.goBack();
     } else {
-      const { id } = await createClass.mutateAsync(fields);
+      const { id } = await createClass.mutateAsync({ ...fields, idempotencyKey });
       navigation.replace('Availability', { classId: id });
     }
   });
@@ -60,13 +62,17 @@ export function ClassForm({ initialClass, profile, danceStyles }: ClassFormProps
     <ScreenBody
       gap={16}
       footer={
-        <SubmitBar label={danceClass ? 'Save changes' : 'Save and set hours'} submission={submission}>
+        <SubmitBar
+          label={danceClass ? 'Save changes' : 'Save and set hours'}
+          submission={submission}
+          fieldErrors={form.formState.errors}
+        >
           <DeactivationNotice deletion={deleteClass.data} onDismiss={deleteClass.reset} />
         </SubmitBar>
       }
     >
       <CoverField control={form.control} initialUrl={danceClass?.coverUrl ?? null} />
-      <ClassFields control={form.control} currency={profile.currency} danceStyles={danceStyles} />
+      <ClassFields control={form.control} profile={profile} danceStyles={danceStyles} />
       {danceClass && (
         <Column>
           <Divider />

@@ -70,7 +70,9 @@ export function InstructorProfileForm({
   const { control } = form;
 
   return (
-    <ScreenBody footer={<SubmitBar label={submitLabel} submission={submission} />}>
+    <ScreenBody
+      footer={<SubmitBar label={submitLabel} submission={submission} fieldErrors={form.formState.errors} />}
+    >
       {profile ? (
         <PublicPageRow isPublished={profile.published} />
       ) : (

@@ -7,13 +7,16 @@ import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { Field } from '../../ui/Field';
 import { FormTextField } from '../../ui/FormTextField';
-import { Column, Row, useIsLargeText } from '../../ui/Stack';
+import { Column, Row } from '../../ui/Stack';
 import { SecondaryText, Text } from '../../ui/Text';
 import { RADII } from '../../ui/theme/metrics';
 import { useColors } from '../../ui/theme/useColors';
+import { useIsNarrowScreen } from '../../ui/useIsNarrowScreen';
 import type { ClassFormControl } from './classFormSchema';
 
-/** The price, beside what the instructor earns from it. An error takes the whole width. */
+const MAX_ONE_ROW_PRICE_LENGTH = 6;
+
+/** The price, beside what the instructor earns from it. A long price or an error takes the whole width. */
 export function PriceField({
   control,
   currency,
@@ -22,14 +25,14 @@ export function PriceField({
   currency: CurrencyCode;
 }): ReactNode {
   const colors = useColors();
-  const isLargeText = useIsLargeText();
   const { field, fieldState } = useController({ control, name: 'priceText' });
+  const isOneRow = !useIsNarrowScreen() && field.value.length <= MAX_ONE_ROW_PRICE_LENGTH;
   const { priceMinor = 0 } = parsePrice(field.value, currency);
   const earningsMinor = priceMinor > MAX_PRICE_MINOR ? 0 : getEarningsMinor(priceMinor);
 
   return (
-    <Column gap={10} style={!isLargeText && styles.row}>
-      <Column style={!isLargeText && styles.priceColumn}>
+    <Column gap={10} style={isOneRow && styles.row}>
+      <Column style={isOneRow && styles.priceColumn}>
         <FormTextField
           control={control}
           name="priceText"
@@ -41,7 +44,7 @@ export function PriceField({
         />
       </Column>
       {!fieldState.invalid && (
-        <Column style={!isLargeText && styles.earningsColumn}>
+        <Column style={isOneRow && styles.earningsColumn}>
           <Field label="You earn">
             <Row
               justify="space-between"
@@ -62,7 +65,7 @@ export function PriceField({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  priceColumn: { flex: 2, minWidth: 128 },
+  priceColumn: { flex: 2 },
   earningsColumn: { flex: 3 },
   currency: { paddingRight: 15 },
   earnings: {

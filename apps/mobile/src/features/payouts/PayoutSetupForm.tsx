@@ -45,7 +45,7 @@ export function PayoutSetupForm({
         />
       }
     >
-      <PageHeading title={isReplacing ? 'Replace your account' : 'Link a payout account'}>
+      <PageHeading title={isReplacing ? 'New payout account' : 'Link a payout account'}>
         {isReplacing ? 'Future payouts go to the new account.' : 'Your classes go live once it’s linked.'}
       </PageHeading>
       <FormTextField
@@ -62,7 +62,7 @@ export function PayoutSetupForm({
         control={form.control}
         name="accountReference"
         label="IBAN or account number"
-        helper="Include your routing number or sort code, if you have one."
+        helper="Start with any routing number or sort code."
         autoComplete="off"
         autoCapitalize="characters"
         autoCorrect={false}

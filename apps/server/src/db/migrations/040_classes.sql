@@ -54,6 +54,7 @@ create type class_level as enum ('beginner', 'intermediate', 'advanced', 'all');
 create table classes (
   id entity_id primary key default gen_random_uuid(),
   instructor_id entity_id not null references users,
+  idempotency_key text,
   title text not null,
   style_id entity_id not null references styles,
   description text not null,
@@ -70,5 +71,6 @@ create table classes (
   deleted_at timestamptz
 );
 create index on classes (instructor_id);
+create unique index on classes (instructor_id, idempotency_key) where deleted_at is null;
 create index on classes (style_id);
 create index on classes (cover_photo_id) where cover_photo_id is not null;

@@ -1,4 +1,4 @@
-import type { ClassInput, DanceClass } from '@eightcount/contracts/classes';
+import type { ClassCreation, DanceClass } from '@eightcount/contracts/classes';
 import { MAX_CLASS_COUNT } from '@eightcount/domain/classLimits';
 import { ApiError } from '../../ApiError.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -10,7 +10,7 @@ import { assertStylesExist } from './styleQueries.ts';
 
 export function createClass(
   { database, clock, jobQueue }: Dependencies,
-  { actorId, ...fields }: ClassInput & { actorId: string },
+  { actorId, ...fields }: ClassCreation & { actorId: string },
 ): Promise<DanceClass> {
   return database.transaction().execute(async (transaction) => {
     // The lock keeps the profile's currency from changing before the class exists.
@@ -25,6 +25,12 @@ export function createClass(
     const row = await transaction
       .insertInto('classes')
       .values({ ...fields, instructorId: actorId, currency, createdAt: clock.now() })
+      .onConflict((conflict) =>
+        conflict
+          .columns(['instructorId', 'idempotencyKey'])
+          .where('deletedAt', 'is', null)
+          .doUpdateSet(fields),
+      )
       .returningAll()
       .executeTakeFirstOrThrow();
     await setCurrencyLocked(transaction, actorId);
