@@ -89,3 +89,13 @@ export async function createReviewedBooking(server, { stars = 5, text = 'I final
   );
   return reloadFixture({ ...fixture, review });
 }
+
+/** Creates `count` confirmed `bookings` between two parties, one a day from 1 February at 00:00 UTC. */
+export async function createDailyLessons(server, count) {
+  const fixture = await createBookableClass(server);
+  const bookings = [];
+  for (let day = 1; day <= count; day++) {
+    bookings.push(await addConfirmedBooking(fixture, new Date(Date.UTC(2027, 1, day)).toISOString()));
+  }
+  return { ...fixture, bookings };
+}

@@ -1,0 +1,154 @@
+// Random steps that act on the server and on the model of bookingModel.ts, and check that the two agree.
+import fc from 'fast-check';
+import { expect } from 'vitest';
+import { FAULT_MODES, GATEWAY_OPERATIONS } from '../../dev/fakes/faultInjectingGateway.ts';
+import { createClass, requestSlot } from './bookingFactories.ts';
+import { getModelRefundMinor, modelActions, runModelJobs } from './bookingModel.ts';
+import { cancelBooking, proposeReschedule } from './lifecycleFactories.ts';
+import { createDancer, createInstructor } from './userFactories.ts';
+
+const HOUR_MS = 3_600_000;
+
+/** Marcus both teaches and dances, and Lucía's two classes have overlapping slots. */
+const LESSONS = [
+  { dancer: 'hanna', instructor: 'lucia', className: 'salsa', duration: 1 },
+  { dancer: 'tom', instructor: 'lucia', className: 'bachata', duration: 1.5 },
+  { dancer: 'marcus', instructor: 'lucia', className: 'bachata', duration: 1.5 },
+  { dancer: 'hanna', instructor: 'marcus', className: 'house', duration: 1 },
+];
+
+const WEIGHT_BY_ACTION = {
+  request: 5,
+  confirm: 7,
+  decline: 1,
+  cancel: 2,
+  renewPayment: 2,
+  propose: 4,
+  accept: 4,
+  reject: 1,
+  advanceClock: 3,
+  runJobs: 1,
+};
+
+const faultArbitrary = fc.constantFrom(null, null, null, null, ...FAULT_MODES);
+
+/** Each action reads only the fields that it needs. */
+export const stepArbitrary = fc.record({
+  action: fc.oneof(
+    ...Object.entries(WEIGHT_BY_ACTION).map(([action, weight]) => ({
+      arbitrary: fc.constant(action),
+      weight,
+    })),
+  ),
+  lesson: fc.constantFrom(...LESSONS),
+  /** Counts back from the latest booking. */
+  bookingOffset: fc.constantFrom(0, 0, 0, 1, 1, 2, 3),
+  role: fc.constantFrom('dancer', 'instructor'),
+  dayOffset: fc.constantFrom(1, 2, 3, 5),
+  slotIndex: fc.nat(3),
+  hourCount: fc.constantFrom(0.5, 1, 2, 10, 12, 24, 72),
+  faults: fc.record(Object.fromEntries(GATEWAY_OPERATIONS.map((operation) => [operation, faultArbitrary]))),
+});
+
+export async function createMarketplace(server) {
+  const lucia = await createInstructor(server, { timeZone: 'UTC' });
+  const marcus = await createInstructor(server, { timeZone: 'UTC' });
+  return {
+    server,
+    users: { lucia, marcus, hanna: await createDancer(server), tom: await createDancer(server) },
+    classes: {
+      salsa: await createClass(lucia),
+      bachata: await createClass(lucia, { durationMin: 90 }),
+      house: await createClass(marcus),
+    },
+  };
+}
+
+function toDate(hours) {
+  return new Date(hours * HOUR_MS);
+}
+
+function getSlotStart(model, { dayOffset, slotIndex }, duration) {
+  return (Math.floor(model.now / 24) + dayOffset) * 24 + slotIndex * duration;
+}
+
+async function runRequestStep({ users, classes }, model, step, faults) {
+  const lesson = { ...step.lesson, start: getSlotStart(model, step, step.lesson.duration) };
+  const response = await requestSlot(users[lesson.dancer], classes[lesson.className], {
+    startUtc: toDate(lesson.start),
+  });
+
+  expect(response.status).toBe(modelActions.request(model, lesson, faults));
+  if (response.status === 200) model.bookings.at(-1).id = response.body.id;
+}
+
+async function runBookingStep({ users }, model, step, faults) {
+  const { action, role } = step;
+  const isAnswer = action === 'accept' || action === 'reject';
+  const candidates = isAnswer ? model.bookings.filter(({ proposal }) => proposal) : model.bookings;
+  if (candidates.length === 0) return;
+
+  const booking = candidates.at(-1 - (step.bookingOffset % candidates.length));
+  const actor = users[booking[role]];
+  const recipient = role === 'dancer' ? booking.instructor : booking.dancer;
+  const proposal = { recipient, start: getSlotStart(model, step, booking.duration) };
+  const response = await {
+    confirm: () => users[booking.instructor].post(`/v1/bookings/${booking.id}/confirm`),
+    decline: () => users[booking.instructor].post(`/v1/bookings/${booking.id}/decline`),
+    cancel: () => cancelBooking(actor, booking, getModelRefundMinor(model, booking, role)),
+    renewPayment: () => users[booking.dancer].post(`/v1/bookings/${booking.id}/renew-payment`),
+    propose: () => proposeReschedule(actor, booking, toDate(proposal.start)),
+    accept: () => users[booking.proposal.recipient].post(`/v1/reschedules/${booking.proposal.id}/accept`),
+    reject: () => actor.post(`/v1/reschedules/${booking.proposal.id}/reject`),
+  }[action]();
+
+  const argument = action === 'propose' ? { ...proposal, id: response.body.id } : role;
+  expect(response.status).toBe(modelActions[action](model, booking, faults, argument));
+}
+
+async function runUserStep(marketplace, model, step) {
+  const { paymentGateway } = marketplace.server;
+  const faults = new Map(Object.entries(step.faults).filter(([, mode]) => mode));
+  for (const [operation, mode] of faults) paymentGateway.failNextCall(operation, mode);
+  try {
+    await (step.action === 'request' ? runRequestStep : runBookingStep)(marketplace, model, step, faults);
+  } finally {
+    paymentGateway.clearFaults();
+  }
+}
+
+async function expectBookingsToMatch(server, model) {
+  const rows = await server.database
+    .selectFrom('bookings')
+    .select(['id', 'status', 'paymentStatus', 'paymentRenewalRequired', 'startUtc', 'rescheduleCount'])
+    .execute();
+  const expectedRows = model.bookings.map(
+    ({ id, status, paymentStatus, needsRenewal, start, rescheduleCount }) => ({
+      id,
+      status,
+      paymentStatus,
+      paymentRenewalRequired: needsRenewal,
+      startUtc: toDate(start),
+      rescheduleCount,
+    }),
+  );
+  expect(new Set(rows)).toEqual(new Set(expectedRows));
+}
+
+/** Runs `steps` from the clock's time, on a database without bookings. */
+export async function runSteps(marketplace, steps) {
+  const { server } = marketplace;
+  const model = { now: server.clock.now().getTime() / HOUR_MS, bookings: [] };
+  for (const step of steps) {
+    if (step.action === 'advanceClock') {
+      model.now += step.hourCount;
+      server.clock.freeze(toDate(model.now));
+    } else if (step.action === 'runJobs') {
+      runModelJobs(model);
+      await server.runJobs();
+    } else {
+      await runUserStep(marketplace, model, step);
+    }
+    await expectBookingsToMatch(server, model);
+  }
+}
