@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { createBookableClass, createConfirmedBooking, requestSlot } from '../support/bookingFactories.ts';
 import { getSuccessBody } from '../support/httpClient.ts';
-import { getPaymentState } from '../support/ledgerQueries.ts';
+import { CAPTURED_ONCE, getPaymentState } from '../support/ledgerQueries.ts';
 import {
   addConfirmedBooking,
   createProposedReschedule,

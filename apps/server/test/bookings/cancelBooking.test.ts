@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { createConfirmedBooking, createRequestedBooking } from '../support/bookingFactories.ts';
 import { getSuccessBody } from '../support/httpClient.ts';
-import { CAPTURED_ONCE, getPaymentState, REFUNDED_ONCE } from '../support/ledgerQueries.ts';
+import { CAPTURED_ONCE, getPaymentState, REFUNDED_ONCE, VOIDED_ONCE } from '../support/ledgerQueries.ts';
 import {
   cancelBooking,
   createCancelledBooking,

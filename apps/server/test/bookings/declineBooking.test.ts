@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { createConfirmedBooking, createRequestedBooking } from '../support/bookingFactories.ts';
-import { getPaymentState } from '../support/ledgerQueries.ts';
+import { getPaymentState, VOIDED_ONCE } from '../support/ledgerQueries.ts';
 import { createRenewableBooking } from '../support/lifecycleFactories.ts';
 import { startTestServer } from '../support/testServer.ts';
 

@@ -12,7 +12,7 @@ import {
   requestSlot,
 } from '../support/bookingFactories.ts';
 import { getSuccessBody } from '../support/httpClient.ts';
-import { AUTHORIZED_ONCE, getPaymentState, VOIDED_ONCE } from '../support/ledgerQueries.ts';
+import { AUTHORIZED_ONCE, CAPTURED_ONCE, getPaymentState, VOIDED_ONCE } from '../support/ledgerQueries.ts';
 import { createProposedReschedule, runJobsAt } from '../support/lifecycleFactories.ts';
 import { startTestServer } from '../support/testServer.ts';
 import { createDancer } from '../support/userFactories.ts';

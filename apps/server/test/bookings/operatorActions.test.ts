@@ -6,7 +6,7 @@ import {
 } from '../../src/modules/bookings/operatorActions.ts';
 import { createConfirmedBooking, createRequestedBooking } from '../support/bookingFactories.ts';
 import { getSuccessBody } from '../support/httpClient.ts';
-import { getPaymentState } from '../support/ledgerQueries.ts';
+import { CAPTURED_ONCE, getPaymentState, REFUNDED_ONCE, VOIDED_ONCE } from '../support/ledgerQueries.ts';
 import {
   cancelBooking,
   createCancelledBooking,

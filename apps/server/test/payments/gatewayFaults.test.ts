@@ -7,7 +7,14 @@ import {
   listPaymentStatuses,
   requestSlot,
 } from '../support/bookingFactories.ts';
-import { getPaymentState, listLedgerAmounts } from '../support/ledgerQueries.ts';
+import {
+  AUTHORIZED_ONCE,
+  CAPTURED_ONCE,
+  getPaymentState,
+  listLedgerAmounts,
+  REFUNDED_ONCE,
+  VOIDED_ONCE,
+} from '../support/ledgerQueries.ts';
 import { cancelBooking, reloadBooking, runJobsAt } from '../support/lifecycleFactories.ts';
 import { startTestServer } from '../support/testServer.ts';
 

@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { FAULT_MODES } from '../../dev/fakes/faultInjectingGateway.ts';
 import { expireRequests } from '../../src/modules/bookings/expireRequests.ts';
 import { createRequestedBooking, listPaymentStatuses } from '../support/bookingFactories.ts';
-import { getPaymentState } from '../support/ledgerQueries.ts';
+import { CAPTURED_ONCE, getPaymentState, REFUNDED_ONCE } from '../support/ledgerQueries.ts';
 import { cancelBooking, runJobsAt } from '../support/lifecycleFactories.ts';
 import { startTestServer } from '../support/testServer.ts';
 

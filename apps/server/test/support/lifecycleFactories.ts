@@ -1,6 +1,11 @@
 // These use the /dev routes, so that they also accept a server in another process.
 import { getCompletesAt } from '@eightcount/domain/bookingDeadlines';
-import { createConfirmedBooking, createRequestedBooking, requestSlot } from './bookingFactories.ts';
+import {
+  createBookableClass,
+  createConfirmedBooking,
+  createRequestedBooking,
+  requestSlot,
+} from './bookingFactories.ts';
 import { getSuccessBody } from './httpClient.ts';
 
 /** Wednesday 18:00 in New York. */
