@@ -53,10 +53,11 @@ export default defineConfig(({ mode }) => {
     // The preview and the server share an origin, so the server needs no CORS.
     server: {
       proxy: {
-        '^/(v1|photos|classes|instructors|static|calendars|account|terms|privacy|support|health)\\b': {
-          target: `http://${HOST}:${PORT}`,
-          ws: true,
-        },
+        '^/(v1|photos|classes|instructors|static|calendars|account|terms|privacy|support|health|dev/pushes)\\b':
+          {
+            target: `http://${HOST}:${PORT}`,
+            ws: true,
+          },
       },
     },
   };

@@ -16,6 +16,7 @@ import { createNativeVideoCall } from './adapters/nativeVideoCall';
 import { createNetInfoConnectivity } from './adapters/netInfoConnectivity';
 import { createSentryErrorReporter } from './adapters/sentryErrorReporter';
 import { App } from './app/App';
+import { registerBackgroundPushHandler } from './app/registerBackgroundPushHandler';
 import type { Ports } from './ports/Ports';
 
 const ports: Ports = {
@@ -34,4 +35,5 @@ const ports: Ports = {
   videoCall: createNativeVideoCall(),
 };
 
+registerBackgroundPushHandler(ports);
 AppRegistry.registerComponent(appName, () => () => <App ports={ports} />);

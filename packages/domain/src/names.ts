@@ -1,4 +1,7 @@
+export const DELETED_USER_NAME = 'Deleted user';
+
 export function getFirstName(displayName: string): string {
+  if (displayName === DELETED_USER_NAME) return displayName;
   return displayName.split(' ')[0] ?? displayName;
 }
 

@@ -25,13 +25,13 @@ export function App({ ports }: { ports: Ports }): ReactNode {
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <KeyboardProvider>
               <AppearanceProvider>
-                <ErrorBoundary ports={ports}>
-                  <DeepLinkProvider>
+                <DeepLinkProvider>
+                  <ErrorBoundary ports={ports}>
                     <AccountProvider>
                       <RootNavigator />
                     </AccountProvider>
-                  </DeepLinkProvider>
-                </ErrorBoundary>
+                  </ErrorBoundary>
+                </DeepLinkProvider>
               </AppearanceProvider>
             </KeyboardProvider>
           </SafeAreaProvider>

@@ -11,10 +11,11 @@ import { Touchable } from './Touchable';
 interface SwitchProps {
   label: string;
   value: boolean;
+  isDisabled?: boolean;
   onChange: (value: boolean) => void;
 }
 
-export function Switch({ label, value, onChange }: SwitchProps): ReactNode {
+export function Switch({ label, value, isDisabled, onChange }: SwitchProps): ReactNode {
   const colors = useColors();
   const slideStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(value ? 20 : 0, MOTION.standard) }],
@@ -24,10 +25,14 @@ export function Switch({ label, value, onChange }: SwitchProps): ReactNode {
       role="switch"
       aria-label={label}
       aria-checked={value}
+      disabled={isDisabled}
       haptic="selection"
       hitSlop={7}
       onPress={() => onChange(!value)}
-      style={[styles.track, { backgroundColor: value ? colors.inverseSurface : colors.borderStrong }]}
+      style={[
+        styles.track,
+        { backgroundColor: value && !isDisabled ? colors.inverseSurface : colors.borderStrong },
+      ]}
     >
       <Animated.View style={[styles.thumb, { backgroundColor: colors.onInverseSurface }, slideStyle]} />
     </Touchable>

@@ -19,6 +19,8 @@ export function createDatabase(databaseUrl: string, poolSize: number, logger: Lo
     connectionString: databaseUrl,
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
     types: typeParsers,
   });
   // Without these listeners, a connection that PostgreSQL terminates would crash the process.

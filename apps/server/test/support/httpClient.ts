@@ -1,3 +1,19 @@
+/** Returns a `sendRequest` over real HTTP, with the signature of Fastify's `inject`. */
+export function createFetchSender(origin) {
+  return async ({ method, url, payload, headers }) => {
+    const response = await fetch(`${origin}${url}`, {
+      method,
+      headers: payload ? { ...headers, 'content-type': 'application/json' } : headers,
+      body: payload && JSON.stringify(payload),
+    });
+    return {
+      statusCode: response.status,
+      headers: Object.fromEntries(response.headers),
+      body: await response.text(),
+    };
+  };
+}
+
 /** Returns `get`, `post`, `put`, `patch` and `delete`, which resolve to `{ status, headers, body }`. */
 export function createHttpClient(sendRequest, getAccessToken) {
   async function send(method, url, payload) {

@@ -1,6 +1,6 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
-import { createHttpClient, createUserClient, getSuccessBody } from './httpClient.ts';
+import { createFetchSender, createHttpClient, createUserClient, getSuccessBody } from './httpClient.ts';
 import { START_TIME } from './startTime.ts';
 
 /** Runs dev/temporaryServer.ts, at `entryPath`, as a child process. The factories accept the result as `server`. */
@@ -13,18 +13,7 @@ export async function startServerProcess(entryPath, args = []) {
   const [url] = await Promise.race([once(child, 'message'), exited]);
   if (child.exitCode !== null) throw new Error(`The dev server exited with code ${child.exitCode}`);
 
-  async function sendRequest({ method, url: path, payload, headers }) {
-    const response = await fetch(`${url}${path}`, {
-      method,
-      headers: payload ? { ...headers, 'content-type': 'application/json' } : headers,
-      body: payload && JSON.stringify(payload),
-    });
-    return {
-      statusCode: response.status,
-      headers: Object.fromEntries(response.headers),
-      body: await response.text(),
-    };
-  }
+  const sendRequest = createFetchSender(url);
   const anonymous = createHttpClient(sendRequest);
   const createSession = (email) => getSuccessBody(anonymous.post('/dev/sessions', { email }));
 

@@ -10,6 +10,7 @@ import Shield from 'lucide-react-native/icons/shield';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useLocale } from '../../data/locale';
+import { useNotificationPermission } from '../../data/notifications';
 import { useSavedClassIds } from '../../data/savedClasses';
 import { useActiveRole } from '../../data/session';
 import { useStackNavigation } from '../../navigation/params';
@@ -28,6 +29,7 @@ export function ProfileScreen(): ReactNode {
   const navigation = useStackNavigation();
   const isDancer = useActiveRole() === 'dancer';
   const { timeZone } = useLocale();
+  const notificationPermission = useNotificationPermission();
   const savedClassCount = useSavedClassIds().data?.length;
 
   return (
@@ -62,6 +64,7 @@ export function ProfileScreen(): ReactNode {
           <ListRow
             icon={Bell}
             label="Notifications"
+            value={notificationPermission === 'granted' ? 'On' : 'Off'}
             onPress={() => navigation.navigate('NotificationSettings')}
           />
           <ListRow
