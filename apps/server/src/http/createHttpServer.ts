@@ -24,6 +24,7 @@ import { registerRateLimits } from './rateLimits.ts';
 const MAX_BODY_BYTES = 128 * 1024;
 const REQUEST_RECEIVE_TIMEOUT_MS = 2 * MINUTE_MS;
 const SOCKET_OPTIONS = { maxPayload: 64 * 1024, closeTimeout: 5000 };
+const GOING_AWAY_CLOSE_CODE = 1001;
 
 function setCommonHeaders(reply: FastifyReply, clock: Clock): void {
   reply.header('X-Server-Time', clock.now().toISOString()).header('X-Request-Id', reply.request.id);
@@ -74,7 +75,12 @@ export async function createHttpServer({
 
   // The dev server's pages are served over HTTP.
   await app.register(helmet, { contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } });
-  await app.register(websocket, { options: SOCKET_OPTIONS });
+  await app.register(websocket, {
+    options: SOCKET_OPTIONS,
+    async preClose() {
+      for (const socket of app.websocketServer.clients) socket.close(GOING_AWAY_CLOSE_CODE);
+    },
+  });
   await app.register(compress, {
     encodings: ['gzip'],
     zlibOptions: { level: zlibConstants.Z_BEST_SPEED },

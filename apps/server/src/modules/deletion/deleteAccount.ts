@@ -4,6 +4,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import { deleteUserSessions, publishSessionsEnded } from '../auth/sessions.ts';
 import { getParticipantRole } from '../bookings/access.ts';
 import { transitionBooking } from '../bookings/transitionBooking.ts';
+import { refreshCatalog } from '../catalog/refreshCatalog.ts';
 import { getUser, lockUsers } from '../users/queries.ts';
 import { eraseIdentity } from './eraseIdentity.ts';
 import { eraseInstructorData } from './eraseInstructorData.ts';
@@ -70,5 +71,7 @@ export async function deleteAccount(
   if (!endedSessionIds) return deleteAccount(dependencies, { actorId });
 
   await publishSessionsEnded(pubSub, endedSessionIds);
+  // Remove the name from the search index now. The queued job does it if the process dies here.
+  await refreshCatalog(dependencies, { instructorId: actorId });
   return getUser(database, actorId);
 }

@@ -20,6 +20,7 @@ async function eraseText(database: Database, userId: string): Promise<void> {
 export async function eraseUserContent(database: Database, userId: string): Promise<void> {
   await eraseText(database, userId);
   await database.deleteFrom('photos').where('ownerId', '=', userId).execute();
+  await database.deleteFrom('savedClasses').where('userId', '=', userId).execute();
   await database.deleteFrom('notificationOptOuts').where('userId', '=', userId).execute();
   await database
     .deleteFrom('blocks')

@@ -17,6 +17,12 @@ async function getAccountSections(database: Database, userId: string): Promise<S
       .select(['platform', 'registeredAt'])
       .where('userId', '=', userId)
       .execute(),
+    savedClasses: await database
+      .selectFrom('savedClasses')
+      .innerJoin('classes', 'classes.id', 'savedClasses.classId')
+      .select(['classId', 'title', 'savedAt'])
+      .where('userId', '=', userId)
+      .execute(),
     blockedUsers: await database
       .selectFrom('blocks')
       .innerJoin('users', 'users.id', 'blocks.blockedId')
