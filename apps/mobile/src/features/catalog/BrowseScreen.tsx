@@ -1,7 +1,7 @@
 import type { DanceStyle } from '@eightcount/contracts/classes';
 import Heart from 'lucide-react-native/icons/heart';
 import { useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDebounce } from 'use-debounce';
 import { useLocale } from '../../data/locale';
 import { useStackNavigation } from '../../navigation/params';
@@ -19,10 +19,12 @@ import { FilterSheet } from './FilterSheet';
 import { StyleChips } from './StyleChips';
 
 const SEARCH_DEBOUNCE_MS = 200;
+const FULL_TITLE_MIN_WIDTH = 360;
 
 export function BrowseScreen(): ReactNode {
   const navigation = useStackNavigation();
   const { timeZone } = useLocale();
+  const isNarrow = useWindowDimensions().width < FULL_TITLE_MIN_WIDTH;
   const [style, setStyle] = useState<DanceStyle>();
   const [searchText, setSearchText] = useState('');
   const [selection, setSelection] = useState<FilterSelection>({});
@@ -46,7 +48,7 @@ export function BrowseScreen(): ReactNode {
 
   return (
     <Screen>
-      <LargeHeader title="Find your next move">
+      <LargeHeader title={isNarrow ? 'Find a class' : 'Find your next move'}>
         <View style={styles.savedButton}>
           <IconButton
             icon={Heart}

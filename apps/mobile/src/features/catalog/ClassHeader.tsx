@@ -18,14 +18,14 @@ export function ClassHeader({ listing, isOwner }: { listing: ClassListing; isOwn
     <Column gap={4}>
       <View style={styles.coverFrame}>
         <Cover styleId={listing.styleId} coverUrl={listing.coverUrl} style={styles.cover} />
-        <Row justify="space-between" style={styles.buttons}>
+        <Row justify="space-between" align="stretch" style={styles.buttons}>
           <IconButton icon={ArrowLeft} label="Back" tone="overlay" onPress={() => navigation.goBack()} />
-          <Row gap={8}>
+          <Column justify="space-between">
+            {!isOwner && <SaveClassButton classId={listing.id} overlaySize={MIN_TARGET_SIZE} />}
             {listing.active && (
               <ShareButton path={`/classes/${listing.id}`} title={listing.title} tone="overlay" />
             )}
-            {!isOwner && <SaveClassButton classId={listing.id} overlaySize={MIN_TARGET_SIZE} />}
-          </Row>
+          </Column>
         </Row>
       </View>
       <Text variant="label" color="primary">
@@ -41,5 +41,5 @@ export function ClassHeader({ listing, isOwner }: { listing: ClassListing; isOwn
 const styles = StyleSheet.create({
   coverFrame: { marginHorizontal: -12, marginBottom: 16 },
   cover: { aspectRatio: 374 / 299, borderRadius: RADII.extraLarge },
-  buttons: { position: 'absolute', top: 12, left: 12, right: 12 },
+  buttons: { position: 'absolute', top: 12, bottom: 12, left: 12, right: 12 },
 });

@@ -81,7 +81,8 @@ export function renderClassPage(listing: ClassListing, publicUrl: string): PageC
         <div class="row action-bar">
           <p>
             <span class="title">${formatPrice(listing.priceMinor, listing.currency)}</span>
-            <small>${listing.currency} per lesson</small>
+            <span class="secondary">${listing.currency}</span>
+            <small>per lesson</small>
           </p>
           ${renderAppButton(`/classes/${listing.id}`)}
         </div>

@@ -66,7 +66,7 @@ export function renderInstructorPage(instructor: InstructorPage, publicUrl: stri
         </div>
         <div class="tags">${instructor.styles.map((style) => html`<span>${style.name}</span>`)}</div>
         <p class="user-text" dir="auto">${instructor.bio}</p>
-        <small>${details.filter(Boolean).join(' · ')}</small>
+        <div>${details.filter(Boolean).map((detail) => html`<small>${detail}</small>`)}</div>
         ${renderAppButton(`/instructors/${instructor.id}`)}
       </div>
       <section class="stack">

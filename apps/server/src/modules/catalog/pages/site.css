@@ -84,6 +84,7 @@ h2,
 h1 {
   font-size: clamp(1.875rem, 4vw, 2.75rem);
   line-height: 1.12;
+  text-wrap: balance;
   letter-spacing: -0.028em;
 }
 strong,
