@@ -1,0 +1,143 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { createLessonAt } from '../../../server/test/support/callSockets';
+import { pressButton } from '../support/actions';
+import { advanceClocks, joinFromLobby, pressJoin } from '../support/lessonActions';
+import { joinAsRemoteParty } from '../support/remoteParty';
+import { renderApp } from '../support/renderApp';
+import { setUpTestServer } from '../support/testServer';
+
+const server = setUpTestServer();
+
+async function openLesson(time, videoCallFields = {}) {
+  const fixture = await createLessonAt(server, time);
+  const device = await renderApp(server, fixture.dancer);
+  Object.assign(device.videoCall, videoCallFields);
+  await pressJoin();
+  return { ...fixture, device };
+}
+
+async function openLobby(videoCallFields) {
+  const fixture = await openLesson('22:54:10', videoCallFields);
+  await screen.findByText('Lucía isn’t here yet');
+  return fixture;
+}
+
+describe('countdown', () => {
+  test('says when the room opens', async () => {
+    await openLesson('22:30:10');
+
+    expect(await screen.findByText('You can join from Mon 18 Jan, 23:50 your time.')).toBeOnTheScreen();
+  });
+
+  test('opens the lobby by itself ten minutes before the start', async () => {
+    await openLesson('22:30:10');
+    await screen.findByText('The room opens in');
+
+    await advanceClocks(server, 20);
+
+    expect(await screen.findByText('Camera check')).toBeOnTheScreen();
+  });
+});
+
+describe('lobby', () => {
+  test('says when the other party enters the room', async () => {
+    const { instructor, booking } = await openLobby();
+
+    await joinAsRemoteParty(server, instructor, booking);
+
+    expect(await screen.findByText('Lucía is in the room')).toBeOnTheScreen();
+  });
+
+  test('confirms the microphone once it picks up sound', async () => {
+    const { device } = await openLobby();
+    await screen.findByText('Say hello');
+
+    device.videoCall.connections[0].stats = [{ type: 'media-source', kind: 'audio', audioLevel: 0.2 }];
+
+    expect(await screen.findByText('Mic works')).toBeOnTheScreen();
+  });
+
+  test('says that speech filtering stays on where the platform cannot turn it off', async () => {
+    await openLobby({ unfilteredAudioConstraints: null });
+
+    expect(screen.getByText(/still filters for speech/)).toBeOnTheScreen();
+  });
+
+  test('disables Join while offline', async () => {
+    const { device } = await openLobby();
+
+    device.network.setOnline(false);
+
+    await screen.findByText('You’re offline. Connect to join the lesson.');
+    expect(screen.getByRole('button', { name: 'Join lesson' })).toBeDisabled();
+  });
+
+  test('releases the camera and microphone when it is closed', async () => {
+    const { device } = await openLobby();
+
+    await pressButton('Close');
+
+    await waitFor(() => expect(device.videoCall.openStreams.size).toBe(0));
+  });
+});
+
+describe('denied permission', () => {
+  const DENIED_MICROPHONE = { permissions: { isCameraGranted: true, isMicrophoneGranted: false } };
+
+  test('names what is missing', async () => {
+    await openLesson('22:54', DENIED_MICROPHONE);
+
+    expect(await screen.findByText('Lucía can’t hear you yet')).toBeOnTheScreen();
+  });
+
+  test('offers the Settings shortcut', async () => {
+    const { device } = await openLesson('22:54', DENIED_MICROPHONE);
+
+    await pressButton('Open Settings');
+
+    expect(device.videoCall.hasOpenedSettings).toBe(true);
+  });
+
+  test('continues to the lobby after the user grants it in Settings', async () => {
+    const { device } = await openLesson('22:54', DENIED_MICROPHONE);
+    await screen.findByText('Lucía can’t hear you yet');
+    device.videoCall.permissions = { isCameraGranted: true, isMicrophoneGranted: true };
+
+    device.appLifecycle.setForeground(true);
+
+    expect(await screen.findByText('Camera check')).toBeOnTheScreen();
+  });
+});
+
+describe('failure', () => {
+  async function failToJoin() {
+    const fixture = await openLobby();
+    const clearFault = fixture.device.network.injectFault(/\/join$/, 'fail');
+    await pressButton('Mute');
+    await joinFromLobby();
+    await screen.findByText('Can’t start the call');
+    clearFault();
+    return fixture;
+  }
+
+  test('reports a failed token request with the booking id', async () => {
+    const { device, booking } = await failToJoin();
+
+    expect(device.errorReporter.reports).toMatchObject([{ tags: { bookingId: booking.id } }]);
+  });
+
+  test('enters the call on Retry, still muted', async () => {
+    await failToJoin();
+
+    await pressButton('Retry');
+
+    await screen.findByText('Waiting for Lucía');
+    expect(screen.getByRole('button', { name: 'Muted' })).toBeOnTheScreen();
+  });
+
+  test('says so when the camera cannot be opened', async () => {
+    await openLesson('22:54', { getUserMedia: () => Promise.reject(new Error('Camera in use')) });
+
+    expect(await screen.findByText('Can’t start the call')).toBeOnTheScreen();
+  });
+});
