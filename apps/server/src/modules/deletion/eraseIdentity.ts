@@ -1,7 +1,6 @@
+import { DELETED_USER_NAME } from '@eightcount/domain/names';
 import type { Transaction } from '../../db/database.ts';
 import { getUser } from '../users/queries.ts';
-
-const DELETED_USER_NAME = 'Deleted user';
 
 /** Removes everything that identifies the user. The row stays, because bookings and threads reference it. */
 export async function eraseIdentity(transaction: Transaction, userId: string, now: Date): Promise<void> {
