@@ -3,6 +3,7 @@ import type { DevServer } from '../devServer.ts';
 import { seedBookings } from './seedBookings.ts';
 import { seedCatalog } from './seedCatalog.ts';
 import { seedConversations } from './seedConversations.ts';
+import { seedSavedClasses } from './seedSavedClasses.ts';
 
 const MARKETPLACE_AGE_MS = 150 * DAY_MS;
 
@@ -17,6 +18,7 @@ export async function seedDemoData(server: DevServer): Promise<void> {
   await seedBookings(server, classes, now);
   server.clock.freeze(now);
   await seedConversations(server);
+  await seedSavedClasses(server, classes);
   server.clock.freeze(now);
   await server.runJobs();
 }

@@ -1,16 +1,10 @@
 import { expect, test } from 'vitest';
 import { createConfirmedBooking, createRequestedBooking, requestSlot } from '../support/bookingFactories.ts';
-import { getSuccessBody } from '../support/httpClient.ts';
 import { createProposedReschedule, proposeReschedule, reloadBooking } from '../support/lifecycleFactories.ts';
 import { startTestServer } from '../support/testServer.ts';
 import { createDancer } from '../support/userFactories.ts';
 
 const server = await startTestServer();
-
-async function rescheduleBooking({ instructor, dancer, booking }, newStartUtc) {
-  const reschedule = await getSuccessBody(proposeReschedule(dancer, booking, newStartUtc));
-  await getSuccessBody(instructor.post(`/v1/reschedules/${reschedule.id}/accept`));
-}
 
 test.each(['dancer', 'instructor'])('shows the %s’s proposal on the booking', async (role) => {
   const fixture = await createConfirmedBooking(server);

@@ -1,5 +1,5 @@
 // Random steps that act on the server and on the model of bookingModel.ts, and check that the two agree.
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect } from 'vitest';
 import { FAULT_MODES, GATEWAY_OPERATIONS } from '../../dev/fakes/faultInjectingGateway.ts';
 import { createClass, requestSlot } from './bookingFactories.ts';

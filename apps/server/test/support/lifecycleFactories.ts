@@ -29,6 +29,12 @@ export function proposeReschedule(user, booking, newStartUtc = PROPOSED_START) {
   return user.post(`/v1/bookings/${booking.id}/reschedules`, { newStartUtc });
 }
 
+/** The dancer proposes `newStartUtc`, and the instructor accepts. */
+export async function rescheduleBooking({ instructor, dancer, booking }, newStartUtc) {
+  const reschedule = await getSuccessBody(proposeReschedule(dancer, booking, newStartUtc));
+  await getSuccessBody(instructor.post(`/v1/reschedules/${reschedule.id}/accept`));
+}
+
 /** Returns another confirmed booking between the parties of a fixture. */
 export async function addConfirmedBooking({ instructor, dancer, danceClass }, startUtc) {
   const request = await getSuccessBody(requestSlot(dancer, danceClass, { startUtc }));
