@@ -10,7 +10,7 @@ export async function deleteAllData({ database, jobQueue }: Dependencies): Promi
       set local lock_timeout = '100ms';
       loop
         begin
-          truncate users, challenges, password_attempts cascade;
+          truncate users, challenges, password_attempts, vocabulary cascade;
           return;
         exception when lock_not_available then null;
         end;

@@ -11,10 +11,12 @@ interface ChipProps {
   /** `checkbox` where several chips can be selected. */
   role?: 'radio' | 'checkbox';
   isSelected: boolean;
+  /** Shares the width of a row with its siblings. */
+  isStretched?: boolean;
   onPress: () => void;
 }
 
-export function Chip({ label, role = 'radio', isSelected, onPress }: ChipProps): ReactNode {
+export function Chip({ label, role = 'radio', isSelected, isStretched, onPress }: ChipProps): ReactNode {
   const colors = useColors();
   // Paper's own press handling cannot report a checked state.
   return (
@@ -25,6 +27,7 @@ export function Chip({ label, role = 'radio', isSelected, onPress }: ChipProps):
       haptic="selection"
       hitSlop={3}
       onPress={onPress}
+      style={isStretched && styles.stretched}
     >
       <View aria-hidden style={styles.content}>
         <PaperChip
@@ -37,7 +40,11 @@ export function Chip({ label, role = 'radio', isSelected, onPress }: ChipProps):
               ? { backgroundColor: colors.inverseSurface, borderColor: colors.inverseSurface }
               : { borderColor: colors.border },
           ]}
-          textStyle={[styles.label, { color: isSelected ? colors.onInverseSurface : colors.textPrimary }]}
+          textStyle={[
+            styles.label,
+            isStretched && styles.stretchedLabel,
+            { color: isSelected ? colors.onInverseSurface : colors.textPrimary },
+          ]}
         >
           {label}
         </PaperChip>
@@ -50,4 +57,6 @@ const styles = StyleSheet.create({
   content: { pointerEvents: 'none' },
   chip: { borderRadius: RADII.full, backgroundColor: 'transparent' },
   label: { flexGrow: 1, textAlign: 'center', marginVertical: 8, marginLeft: 15, marginRight: 15 },
+  stretched: { flexGrow: 1 },
+  stretchedLabel: { marginLeft: 6, marginRight: 6 },
 });

@@ -8,6 +8,7 @@ import { SecondaryText, Text } from '../../ui/Text';
 import { RADII } from '../../ui/theme/metrics';
 import { useColors } from '../../ui/theme/useColors';
 import { Touchable } from '../../ui/Touchable';
+import { useIsNarrowScreen } from '../../ui/useIsNarrowScreen';
 
 const CONTENT_BY_ROLE = {
   dancer: {
@@ -45,7 +46,7 @@ export function RoleOption({
         { borderColor: isSelected ? colors.textPrimary : colors.border },
       ]}
     >
-      <Cover styleId={styleId} size={108} />
+      <Cover styleId={styleId} size={useIsNarrowScreen() ? 56 : 108} />
       <Column flex={1} gap={4}>
         <Text variant="title">{title}</Text>
         <SecondaryText>{detail}</SecondaryText>

@@ -1,21 +1,24 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Cover } from '../../components/Cover';
 import { Column, Row } from '../../ui/Stack';
 import { RADII } from '../../ui/theme/metrics';
 
-/** Shrinks on a short screen, so that the buttons below it stay visible. */
+const TALL_SCREEN_HEIGHT = 700;
+
+/** Drops its last row on a short screen, so that the buttons below it stay visible. */
 export function WelcomeCollage(): ReactNode {
+  const hasLastRow = useWindowDimensions().height >= TALL_SCREEN_HEIGHT;
   return (
     <Row gap={8} align="stretch" style={styles.collage}>
       <Column flex={224} gap={8}>
         <Cover styleId="salsa" style={styles.large} />
-        <Cover styleId="hip-hop" style={styles.medium} />
+        {hasLastRow && <Cover styleId="hip-hop" style={styles.medium} />}
       </Column>
       <Column flex={118} gap={8}>
         <Cover styleId="contemporary" style={styles.round} />
         <Cover styleId="ballet" style={styles.round} />
-        <Cover styleId="breaking" style={styles.small} />
+        {hasLastRow && <Cover styleId="breaking" style={styles.small} />}
       </Column>
     </Row>
   );

@@ -7,6 +7,7 @@ import { useStackNavigation } from '../../navigation/params';
 import { Button } from '../../ui/Button';
 import { Column, Row } from '../../ui/Stack';
 import { SecondaryText, Text } from '../../ui/Text';
+import { useIsNarrowScreen } from '../../ui/useIsNarrowScreen';
 
 export function ProfileHeader(): ReactNode {
   const navigation = useStackNavigation();
@@ -14,7 +15,7 @@ export function ProfileHeader(): ReactNode {
   const summary = useLessonSummary(useActiveRole()).data;
   return (
     <Row gap={16}>
-      <Avatar user={user} size={72} />
+      <Avatar user={user} size={useIsNarrowScreen() ? 48 : 72} />
       <Column flex={1} gap={2}>
         <Text variant="title" numberOfLines={2}>
           {user.displayName}
