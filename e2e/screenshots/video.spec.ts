@@ -1,3 +1,5 @@
+import { join } from 'node:path';
+import sharp from 'sharp';
 import { createLessonAt, enterRoom, toLessonDayInstant } from '../../apps/server/test/support/callSockets.ts';
 import { findText, pressButton } from '../support/actions.ts';
 import { joinCall, joinFromLobby, pressJoin } from '../support/calls.ts';
@@ -5,6 +7,7 @@ import { captureScreen } from '../support/captureScreen.ts';
 import { installDrawnCamera } from '../support/drawnCamera.ts';
 import { test } from '../support/fixtures.ts';
 
+const AVATAR_DIRECTORY = join(import.meta.dirname, '../../apps/server/dev/demo/avatars');
 const LANDSCAPE = { isLandscape: true };
 
 test.use({ hasDemoData: false });
@@ -14,6 +17,33 @@ async function captureText(page, text, name, options) {
   await captureScreen(page, `video/${name}`, options);
 }
 
+async function uploadPortrait(server, user, avatarName) {
+  const response = await fetch(`${server.url}/v1/photos`, {
+    method: 'POST',
+    headers: { authorization: `Bearer ${await user.getAccessToken()}`, 'content-type': 'image/png' },
+    body: await sharp(join(AVATAR_DIRECTORY, `${avatarName}.svg`))
+      .resize(320)
+      .png()
+      .toBuffer(),
+  });
+  await user.patch('/v1/me', { photoId: (await response.json()).id });
+}
+
+async function createLessonWithPortraits(server, time) {
+  const fixture = await createLessonAt(server, time);
+  await uploadPortrait(server, fixture.dancer, 'avatar-09');
+  await uploadPortrait(server, fixture.instructor, 'avatar-01');
+  return fixture;
+}
+
+/** Runs in the page. Taps each notification as soon as it is shown. */
+function tapNotifications() {
+  window.Notification = class {
+    static permission = 'granted';
+    addEventListener = (_type, handleClick) => handleClick();
+  };
+}
+
 /** Runs in the page. Makes its statistics report a round trip of one second. */
 function simulateSlowRoute() {
   const entry = { type: 'remote-inbound-rtp', kind: 'audio', roundTripTime: 1 };
@@ -21,7 +51,7 @@ function simulateSlowRoute() {
 }
 
 test('before the call', async ({ server, openApp }) => {
-  const { dancer, instructor, booking } = await createLessonAt(server, '22:30:10');
+  const { dancer, instructor, booking } = await createLessonWithPortraits(server, '22:30:10');
   const page = await installDrawnCamera(await openApp(dancer), 'jazz');
   await pressJoin(page);
   await captureText(page, 'The room opens in', 'countdown-sheet');
@@ -49,15 +79,33 @@ test('before the call', async ({ server, openApp }) => {
   await captureText(page, 'The room opens in', 'countdown-screen');
 });
 
+test('a reminder of a booking that is not cached', async ({ server, openApp }) => {
+  const { dancer } = await createLessonAt(server, '22:50');
+  const page = await openApp(dancer);
+  const data = { type: 'lesson_starting', bookingId: 'uncached', userId: dancer.id, role: 'dancer' };
+  const { promise: bookingRoute, resolve } = Promise.withResolvers();
+  await page.route('**/v1/bookings/uncached', resolve);
+  await page.route('**/dev/pushes*', (route) =>
+    route.fulfill({ json: { items: [{ title: 'Lesson', body: 'Starts soon', data }] } }),
+  );
+  await page.getByRole('tab', { name: 'Bookings' }).waitFor();
+  await page.evaluate(tapNotifications);
+  await captureText(page, 'Video lesson', 'lesson-loading');
+
+  await page.route('**/v1/bookings/uncached', (route) => route.abort());
+  await (await bookingRoute).abort();
+  await captureText(page, 'This didn’t load', 'lesson-error');
+});
+
 test('denied permissions', async ({ server, openApp }) => {
-  const { dancer } = await createLessonAt(server, '22:53');
+  const { dancer } = await createLessonWithPortraits(server, '22:53');
   const page = await openApp(dancer, { permissions: [] });
   await pressJoin(page);
   await captureText(page, 'Lucía can’t see or hear you yet', 'permission-denied');
 });
 
 test('in the call', async ({ server, openApp }) => {
-  const { dancer, instructor } = await createLessonAt(server, '23:18:10');
+  const { dancer, instructor } = await createLessonWithPortraits(server, '23:18:10');
   const page = await joinCall(await installDrawnCamera(await openApp(dancer), 'jazz'));
   await captureText(page, 'Waiting for Lucía', 'call-waiting');
 
@@ -69,7 +117,12 @@ test('in the call', async ({ server, openApp }) => {
   await captureScreen(instructorPage, 'video/tempo-landscape', LANDSCAPE);
   await pressButton(instructorPage, 'Close');
   await captureText(page, '8', 'call-portrait');
+  await instructorPage.setViewportSize({ width: 844, height: 390 });
+  const showControlsTimer = await page.evaluate(() =>
+    setInterval(() => document.querySelector('[aria-label="Show controls"]')?.click(), 10),
+  );
   await captureScreen(page, 'video/call-landscape', LANDSCAPE);
+  await page.evaluate((timer) => clearInterval(timer), showControlsTimer);
 
   await pressButton(page, 'Mute');
   await page.setViewportSize({ width: 844, height: 390 });
@@ -101,17 +154,17 @@ test('an instructor with the longest name does not come', async ({ server, openA
   await findText(page, /^Waiting for/).waitFor();
   await server.freezeClock(toLessonDayInstant('23:16:10'));
   await page.clock.setSystemTime(Date.now() + 16 * 60_000);
-  await captureText(page, 'Get refund', 'call-no-show');
+  await captureText(page, 'Get $48.00 back', 'call-no-show');
   await captureScreen(page, 'video/call-no-show-landscape', LANDSCAPE);
 
-  await pressButton(page, 'Get refund');
+  await pressButton(page, 'Get $48.00 back');
   await captureText(page, 'Get a full refund?', 'no-show-sheet');
   await pressButton(page, 'Refund $48.00');
   await captureText(page, 'This lesson was cancelled', 'lesson-cancelled');
 });
 
 test('after the call', async ({ server, openApp }) => {
-  const { dancer, booking } = await createLessonAt(server, '23:30');
+  const { dancer, booking } = await createLessonWithPortraits(server, '23:30');
   const page = await joinCall(await openApp(dancer));
   await findText(page, 'Waiting for Lucía').waitFor();
   await enterRoom(server.url, dancer, booking);

@@ -5,7 +5,9 @@ import { getFirstName } from '@eightcount/domain/names';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useState, type ReactNode } from 'react';
 import { useClaimNoShow, useIsNoShowClaimable } from '../data/noShow';
+import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
+import { Column } from '../ui/Stack';
 import { ConfirmationSheet } from './ConfirmationSheet';
 
 /** Offers the dancer a refund while the no-show rule allows one. Renders nothing otherwise. */
@@ -18,13 +20,13 @@ export function NoShowNotice({ booking }: { booking: Booking }): ReactNode {
   const name = getFirstName(booking.instructor.displayName);
   const amount = formatMoney(booking.priceMinor, booking.currency);
   return (
-    <>
-      <Notice
-        tone="warning"
-        icon={UserX}
-        title={`${name} missed the start`}
-        detail={`You can get ${amount} back.`}
-        action={{ label: 'Get refund', onPress: () => setIsSheetOpen(true) }}
+    <Column gap={8}>
+      <Notice tone="warning" icon={UserX} title={`${name} missed the start`} />
+      <Button
+        label={`Get ${amount} back`}
+        variant="outlined"
+        isCompact
+        onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
         <ConfirmationSheet
@@ -36,6 +38,6 @@ export function NoShowNotice({ booking }: { booking: Booking }): ReactNode {
           onClose={() => setIsSheetOpen(false)}
         />
       )}
-    </>
+    </Column>
   );
 }

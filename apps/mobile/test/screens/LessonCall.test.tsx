@@ -126,7 +126,7 @@ describe('connection', () => {
 describe('count', () => {
   test('starts for the other party when the user taps the tempo', async () => {
     const { remoteParty } = await joinWithInstructor();
-    await pressButton('Count');
+    await pressButton(/^Count/);
 
     await pressButton(/Tap the beat/);
     await pressButton(/Tap the beat/);
@@ -137,7 +137,7 @@ describe('count', () => {
   test('can be made faster by the party who did not start it', async () => {
     const { remoteParty } = await joinWithInstructor();
     remoteParty.metronome.start({ bpm: 96, firstBeatAtMs: 0 });
-    await pressButton('Count');
+    await pressButton(/^Count/);
 
     await pressButton('Faster');
 
@@ -147,7 +147,7 @@ describe('count', () => {
   test('stops for both parties', async () => {
     const { remoteParty } = await joinWithInstructor();
     remoteParty.metronome.start({ bpm: 96, firstBeatAtMs: 0 });
-    await pressButton('Count');
+    await pressButton(/^Count/);
 
     await pressButton('Stop');
 
@@ -211,7 +211,7 @@ describe('ending', () => {
   test('refunds a dancer who waited 15 minutes alone', async () => {
     const { dancer, booking } = await joinAlone();
     await advanceClocks(server, 15);
-    await pressButton('Get refund');
+    await pressButton('Get $48.00 back');
 
     await pressButton('Refund $48.00');
 

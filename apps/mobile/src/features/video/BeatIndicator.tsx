@@ -69,7 +69,7 @@ export function PortraitBeatIndicator({ metronome, onPress }: BeatIndicatorProps
   const beatIndex = useBeatIndex(metronome);
   return (
     <Touchable
-      aria-label="Count"
+      aria-label={beatIndex === null ? 'Count' : 'Count 1 2 3 4 5 6 7 8'}
       onPress={onPress}
       style={beatIndex === null && [styles.stopped, { backgroundColor }]}
     >
@@ -86,7 +86,7 @@ export function LandscapeBeatIndicator({
   const colors = useColors();
   const beatIndex = useBeatIndex(metronome);
   return (
-    <Touchable aria-label="Count" onPress={onPress}>
+    <Touchable aria-label={beatIndex === null ? 'Count' : `Count ${beatIndex + 1}`} onPress={onPress}>
       {beatIndex === null ? (
         <StoppedLabel />
       ) : (

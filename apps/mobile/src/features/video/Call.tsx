@@ -15,7 +15,7 @@ import { LandscapeCall } from './LandscapeCall';
 import { PortraitCall } from './PortraitCall';
 import { TempoSheet } from './TempoSheet';
 import { useCall } from './useCall';
-import { useIsLandscape } from './useIsLandscape';
+import { useIsLandscape } from './windowLayout';
 
 interface CallProps {
   booking: Booking;

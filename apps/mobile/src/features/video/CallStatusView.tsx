@@ -1,7 +1,7 @@
 import type { Booking } from '@eightcount/contracts/bookings';
 import { getFirstName } from '@eightcount/domain/names';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
 import { hasRemotePicture, type CallState, type CallStatus } from '../../call/call';
 import { Avatar } from '../../components/Avatar';
 import { NoShowNotice } from '../../components/NoShowNotice';
@@ -10,8 +10,7 @@ import { Column } from '../../ui/Stack';
 import { SecondaryText, Text } from '../../ui/Text';
 import { useColors } from '../../ui/theme/useColors';
 import { useAnnouncement } from '../../ui/useAnnouncement';
-
-const MIN_HEIGHT_FOR_AVATAR = 640;
+import { useIsCompact, useIsLandscape } from './windowLayout';
 
 function getStatusText(status: CallStatus, name: string): { title: string; message: string } {
   switch (status) {
@@ -32,7 +31,8 @@ function getStatusText(status: CallStatus, name: string): { title: string; messa
 export function CallStatusView({ booking, call }: { booking: Booking; call: CallState }): ReactNode {
   const colors = useColors();
   const { otherParty } = useParticipants(booking);
-  const isTall = useWindowDimensions().height >= MIN_HEIGHT_FOR_AVATAR;
+  const isCompact = useIsCompact();
+  const isLandscape = useIsLandscape();
   const { status } = call;
   const { title, message } = getStatusText(status, getFirstName(otherParty.displayName));
   const hasPicture = hasRemotePicture(call);
@@ -42,13 +42,13 @@ export function CallStatusView({ booking, call }: { booking: Booking; call: Call
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
       <Column gap={16} align="center">
-        {isTall && <Avatar user={otherParty} size={96} />}
+        {!isCompact && !isLandscape && <Avatar user={otherParty} size={96} />}
         {(status === 'connecting' || status === 'reconnecting') && (
           <ActivityIndicator aria-hidden color={colors.primary} />
         )}
       </Column>
       <Column gap={4}>
-        <Text role="heading" variant="headline" align="center" numberOfLines={2}>
+        <Text role="heading" variant={isCompact ? 'title' : 'headline'} align="center" numberOfLines={2}>
           {title}
         </Text>
         <SecondaryText align="center">{message}</SecondaryText>

@@ -33,7 +33,14 @@ export function FramingGuide(): ReactNode {
 
 const styles = StyleSheet.create({
   container: { paddingTop: 28, paddingBottom: 12, paddingHorizontal: 8 },
-  outline: { flex: 1, width: '60%', borderWidth: 1, borderStyle: 'dashed', borderRadius: RADII.medium },
+  outline: {
+    flex: 1,
+    aspectRatio: 0.6,
+    maxWidth: '64%',
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderRadius: RADII.medium,
+  },
   corner: {
     position: 'absolute',
     width: 38,

@@ -2,7 +2,7 @@ import type { Booking } from '@eightcount/contracts/bookings';
 import { SECOND_MS } from '@eightcount/domain/durations';
 import MicOff from 'lucide-react-native/icons/mic-off';
 import { useEffect, useState, type ReactNode } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDebouncedCallback } from 'use-debounce';
 import { useStore } from 'zustand';
@@ -21,10 +21,10 @@ import { CallWarnings } from './CallWarnings';
 import { RemoteVideo } from './RemoteVideo';
 import { SelfView } from './SelfView';
 import { useTimeLeft } from './useTimeLeft';
+import { useIsCompact } from './windowLayout';
 
 const CONTROLS_TIMEOUT_MS = 5 * SECOND_MS;
 const EDGE_MARGIN = 16;
-const MIN_REGULAR_HEIGHT = 380;
 
 // This layout is read from three metres away and is already as large as the screen allows, so its text does not scale.
 function TimeLeft({ booking }: { booking: Booking }): ReactNode {
@@ -42,10 +42,11 @@ function TimeLeft({ booking }: { booking: Booking }): ReactNode {
 }
 
 function MutedBadge(): ReactNode {
+  const isCompact = useIsCompact();
   return (
     <Row gap={12} style={[styles.mutedBadge, { backgroundColor: useColors().imageOverlay }]}>
-      <Icon icon={MicOff} size={44} color="onImageOverlay" />
-      <Text variant="callStatus" color="onImageOverlay" allowFontScaling={false}>
+      <Icon icon={MicOff} size={isCompact ? 34 : 44} color="onImageOverlay" />
+      <Text variant={isCompact ? 'callLabel' : 'callStatus'} color="onImageOverlay" allowFontScaling={false}>
         Muted
       </Text>
     </Row>
@@ -72,7 +73,7 @@ export function LandscapeCall(props: CallLayoutProps): ReactNode {
   const { booking, media, call, metronome, peerName, controls, isMirrored, onCountPress } = props;
   const insets = useSafeAreaInsets();
   const backgroundColor = useColors().background;
-  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+  const isCompact = useIsCompact();
   const isMicrophoneOn = useStore(media.store, (state) => state.isMicrophoneOn);
   const { isIdle, reportTouch } = useIdleState();
   const areControlsHidden = isIdle && hasRemotePicture(call);
@@ -112,7 +113,7 @@ export function LandscapeCall(props: CallLayoutProps): ReactNode {
           justify="space-between"
           style={[styles.overlay, styles.passive, { paddingRight }]}
         >
-          <SelfView media={media} width={188} height={120} />
+          <SelfView media={media} width={isCompact ? 148 : 188} height={isCompact ? 86 : 120} />
           {!isMicrophoneOn && <MutedBadge />}
         </Column>
       ) : (

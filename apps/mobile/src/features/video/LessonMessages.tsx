@@ -7,13 +7,16 @@ import VideoOff from 'lucide-react-native/icons/video-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { Avatar } from '../../components/Avatar';
+import { Cover } from '../../components/Cover';
 import { JoinCountdown } from '../../components/JoinCountdown';
+import { LessonTime } from '../../components/LessonTime';
 import { NoShowNotice } from '../../components/NoShowNotice';
 import { OfflineNotice } from '../../components/OfflineNotice';
 import { useParticipants } from '../../data/participants';
 import { useStackNavigation } from '../../navigation/params';
+import { Divider } from '../../ui/Divider';
 import { ScreenBody } from '../../ui/Screen';
-import { Column } from '../../ui/Stack';
+import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { LessonPage } from './LessonPage';
 import { StatusPage } from './StatusPage';
@@ -22,6 +25,21 @@ import { StepList } from './StepList';
 function useOpenBookingAction({ id }: Booking): { label: string; onPress: () => void } {
   const navigation = useStackNavigation();
   return { label: 'See booking', onPress: () => navigation.popTo('Booking', { bookingId: id }) };
+}
+
+function LessonSummary({ booking }: { booking: Booking }): ReactNode {
+  return (
+    <>
+      <Divider />
+      <Row gap={14}>
+        <Cover styleId={booking.styleId} coverUrl={booking.coverUrl} size={72} />
+        <Column flex={1} gap={2}>
+          <Text variant="bodyStrong">{booking.classTitle}</Text>
+          <LessonTime booking={booking} />
+        </Column>
+      </Row>
+    </>
+  );
 }
 
 export function LessonCountdown({ booking }: { booking: Booking }): ReactNode {
@@ -58,6 +76,7 @@ export function LessonEnded({ booking }: { booking: Booking }): ReactNode {
       action={useOpenBookingAction(booking)}
     >
       <NoShowNotice booking={booking} />
+      <LessonSummary booking={booking} />
     </StatusPage>
   );
 }
@@ -70,7 +89,9 @@ export function LessonCancelled({ booking }: { booking: Booking }): ReactNode {
       title="This lesson was cancelled"
       message="The room is closed. The booking shows what happened to the payment."
       action={useOpenBookingAction(booking)}
-    />
+    >
+      <LessonSummary booking={booking} />
+    </StatusPage>
   );
 }
 
@@ -82,7 +103,9 @@ export function CallReplaced({ booking, onRejoin }: { booking: Booking; onRejoin
       title="You joined on another device"
       message="The lesson continues there. You can bring it back to this phone."
       action={{ label: 'Continue here', onPress: onRejoin }}
-    />
+    >
+      <LessonSummary booking={booking} />
+    </StatusPage>
   );
 }
 

@@ -21,7 +21,7 @@ import { LessonPage } from './LessonPage';
 import { MicrophoneStatus } from './MicrophoneStatus';
 import { RoomPresence } from './RoomPresence';
 import { CameraPicture } from './SelfView';
-import { useIsLandscape } from './useIsLandscape';
+import { useIsCompact, useIsLandscape } from './windowLayout';
 
 interface LobbyProps {
   booking: Booking;
@@ -44,13 +44,15 @@ export function Lobby({ booking, media, controls, isJoining, onJoin }: LobbyProp
   const { isCameraOn, isMusicMode } = useStore(media.store);
   const isOnline = useIsOnline();
   const isLandscape = useIsLandscape();
+  // Filling the short preview of a small phone would crop the head and the feet.
+  const fit = useIsCompact() && !isLandscape ? 'contain' : 'cover';
   const now = useNow();
   const startUtc = new Date(booking.startUtc);
-  const timing = now < startUtc ? `Starts in ${formatCountdown(startUtc, now)}` : 'Started';
+  const timing = now < startUtc ? `Starts in ${formatCountdown(startUtc, now)}` : 'In progress';
 
   const preview = (
     <View style={[styles.preview, isLandscape && styles.landscapePreview]}>
-      <CameraPicture media={media} />
+      <CameraPicture media={media} fit={fit} />
       {isCameraOn && <FramingGuide />}
     </View>
   );

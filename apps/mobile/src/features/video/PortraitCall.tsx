@@ -16,6 +16,7 @@ import { CallWarnings } from './CallWarnings';
 import { RemoteVideo } from './RemoteVideo';
 import { SelfView } from './SelfView';
 import { useTimeLeft } from './useTimeLeft';
+import { useIsCompact } from './windowLayout';
 
 const EDGE_MARGIN = 16;
 
@@ -40,6 +41,7 @@ function LessonBadge({ booking }: { booking: Booking }): ReactNode {
 export function PortraitCall(props: CallLayoutProps): ReactNode {
   const { booking, media, call, metronome, peerName, controls, isMirrored, onCountPress } = props;
   const insets = useSafeAreaInsets();
+  const isCompact = useIsCompact();
   const colors = useColors();
   const backgroundColor = colors.background;
   return (
@@ -56,7 +58,7 @@ export function PortraitCall(props: CallLayoutProps): ReactNode {
             <LessonBadge booking={booking} />
             <CallWarnings call={call} peerName={peerName} />
           </Column>
-          <SelfView media={media} width={88} height={136} />
+          <SelfView media={media} width={isCompact ? 64 : 88} height={isCompact ? 100 : 136} />
         </Row>
         <Column flex={1}>
           <CallStatusView booking={booking} call={call} />

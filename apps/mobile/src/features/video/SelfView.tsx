@@ -4,13 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { LocalMedia } from '../../call/localMedia';
 import { usePorts } from '../../ports/Ports';
+import type { VideoViewProps } from '../../ports/VideoCall';
 import { Icon } from '../../ui/Icon';
 import { Column } from '../../ui/Stack';
 import { RADII } from '../../ui/theme/metrics';
 import { useColors } from '../../ui/theme/useColors';
 
 /** The user's own picture, which fills its parent. The front camera is shown as in a mirror. */
-export function CameraPicture({ media }: { media: LocalMedia }): ReactNode {
+export function CameraPicture({ media, fit }: { media: LocalMedia; fit: VideoViewProps['fit'] }): ReactNode {
   const { VideoView } = usePorts().videoCall;
   const { streams, isCameraOn, isFrontCamera } = useStore(media.store);
   return (
@@ -23,7 +24,7 @@ export function CameraPicture({ media }: { media: LocalMedia }): ReactNode {
       style={[StyleSheet.absoluteFill, { backgroundColor: useColors().surfaceVariant }]}
     >
       {streams && isCameraOn && (
-        <VideoView stream={streams.camera} isMirrored={isFrontCamera} fit="cover" isOverlay />
+        <VideoView stream={streams.camera} isMirrored={isFrontCamera} fit={fit} isOverlay />
       )}
       {!isCameraOn && <Icon icon={VideoOff} size={32} color="textSecondary" />}
     </Column>
@@ -40,7 +41,7 @@ export function SelfView({
 }): ReactNode {
   return (
     <View style={[styles.frame, size, { borderColor: useColors().imageOverlay }]}>
-      <CameraPicture media={media} />
+      <CameraPicture media={media} fit="cover" />
     </View>
   );
 }

@@ -16,7 +16,7 @@ import { RADII } from '../../ui/theme/metrics';
 import { useColors } from '../../ui/theme/useColors';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 import { LessonPage } from './LessonPage';
-import { useIsLandscape } from './useIsLandscape';
+import { useIsLandscape } from './windowLayout';
 
 interface StatusPageProps {
   booking: Booking;
@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
   iconCircle: {
     width: ARTWORK_SIZE + 2 * RING_WIDTH,
     height: ARTWORK_SIZE + 2 * RING_WIDTH,
-    marginLeft: -16,
+    marginLeft: -12,
     borderWidth: RING_WIDTH,
     borderRadius: RADII.full,
     alignItems: 'center',

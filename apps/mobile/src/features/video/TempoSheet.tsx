@@ -15,7 +15,7 @@ import { RADII } from '../../ui/theme/metrics';
 import { useColors } from '../../ui/theme/useColors';
 import { BeatNumbers } from './BeatIndicator';
 import { useBeatIndex } from './useBeatIndex';
-import { useIsLandscape } from './useIsLandscape';
+import { useIsLandscape } from './windowLayout';
 
 interface TempoSheetProps {
   metronome: Metronome;
