@@ -58,7 +58,7 @@ function InstructorPrompt(): ReactNode {
       <Text color="textSecondary">Dancers can find you now. Hear from them the moment they reach out.</Text>
       <InfoRow icon={Hourglass} title="New requests" detail="Answer before they expire." />
       <InfoRow icon={MessageCircle} title="Messages" detail="Reply while they’re deciding." />
-      <InfoRow icon={AlarmClock} title="Lesson reminders" detail="1 hour and 10 minutes before." />
+      <InfoRow icon={AlarmClock} title="Lesson reminders" detail="An hour ahead, and when it opens." />
     </BottomSheet>
   );
 }

@@ -5,8 +5,12 @@ import {
   createRequestedBooking,
 } from '../support/bookingFactories.ts';
 import { getSuccessBody } from '../support/httpClient.ts';
-import { addConfirmedBooking, cancelBooking, createCompletedBooking } from '../support/lifecycleFactories.ts';
-import { rescheduleBooking } from '../support/notificationFactories.ts';
+import {
+  addConfirmedBooking,
+  cancelBooking,
+  createCompletedBooking,
+  rescheduleBooking,
+} from '../support/lifecycleFactories.ts';
 import { parseCalendarEvents } from '../support/parseCalendar.ts';
 import { startTestServer } from '../support/testServer.ts';
 import { createDancer } from '../support/userFactories.ts';

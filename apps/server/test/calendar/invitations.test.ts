@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { createConfirmedBooking, createRequestedBooking } from '../support/bookingFactories.ts';
-import { cancelBooking } from '../support/lifecycleFactories.ts';
-import { listDeliveredMails, rescheduleBooking } from '../support/notificationFactories.ts';
+import { cancelBooking, rescheduleBooking } from '../support/lifecycleFactories.ts';
+import { listDeliveredMails } from '../support/notificationFactories.ts';
 import { parseCalendarEvents } from '../support/parseCalendar.ts';
 import { startTestServer } from '../support/testServer.ts';
 

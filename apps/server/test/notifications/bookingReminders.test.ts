@@ -1,13 +1,17 @@
 import { describe, expect, test } from 'vitest';
 import { enqueueBookingReminders } from '../../src/modules/delivery/enqueueBookingReminders.ts';
 import { createConfirmedBooking, createRequestedBooking } from '../support/bookingFactories.ts';
-import { createCancelledBooking, createRenewableBooking, runJobsAt } from '../support/lifecycleFactories.ts';
+import {
+  createCancelledBooking,
+  createRenewableBooking,
+  rescheduleBooking,
+  runJobsAt,
+} from '../support/lifecycleFactories.ts';
 import {
   disableNotifications,
   getLatestMail,
   listDeliveredPushTypes,
   registerDevice,
-  rescheduleBooking,
 } from '../support/notificationFactories.ts';
 import { startTestServer } from '../support/testServer.ts';
 

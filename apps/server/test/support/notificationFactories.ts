@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { getSuccessBody } from './httpClient.ts';
-import { proposeReschedule } from './lifecycleFactories.ts';
 
 /** Runs the jobs of the set-up so far, then registers a device for `user` and returns its token. */
 export async function registerDevice(server, user, fields = {}) {
@@ -32,10 +31,4 @@ export async function getLatestMail(server, user) {
 
 export function disableNotifications(user, category, channel) {
   return getSuccessBody(user.patch('/v1/me/notification-settings', { category, channel, isEnabled: false }));
-}
-
-/** The dancer proposes `newStartUtc`, and the instructor accepts. */
-export async function rescheduleBooking({ dancer, instructor, booking }, newStartUtc) {
-  const reschedule = await getSuccessBody(proposeReschedule(dancer, booking, newStartUtc));
-  await getSuccessBody(instructor.post(`/v1/reschedules/${reschedule.id}/accept`));
 }

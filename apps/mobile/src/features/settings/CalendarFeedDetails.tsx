@@ -3,11 +3,13 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, RefreshControl, StyleSheet } from 'react-native';
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { OfflineBanner } from '../../components/OfflineBanner';
+import { usePullToRefresh } from '../../components/usePullToRefresh';
 import { useCreateCalendarFeed, useDeleteCalendarFeed } from '../../data/calendar';
+import { useIsOnline } from '../../data/connectivity';
 import { usePorts } from '../../ports/Ports';
 import { BottomBar } from '../../ui/BottomBar';
 import { Button } from '../../ui/Button';
@@ -39,8 +41,16 @@ function FeedUrlRow({ url }: { url: string }): ReactNode {
   );
 }
 
-export function CalendarFeedDetails({ url }: { url: string }): ReactNode {
+export function CalendarFeedDetails({
+  url,
+  refetch,
+}: {
+  url: string;
+  refetch: () => Promise<unknown>;
+}): ReactNode {
   const { links } = usePorts();
+  const isOnline = useIsOnline();
+  const pullToRefresh = usePullToRefresh(refetch);
   const [openSheet, setOpenSheet] = useState<'reset' | 'delete'>();
   const { mutateAsync: createFeed } = useCreateCalendarFeed();
   const { mutateAsync: deleteFeed } = useDeleteCalendarFeed();
@@ -57,11 +67,12 @@ export function CalendarFeedDetails({ url }: { url: string }): ReactNode {
 
   return (
     <>
-      <OfflineBanner detail="Connect to add or change your link." />
+      <OfflineBanner detail="Connect to use your link." />
       <ScreenBody
+        refreshControl={<RefreshControl {...pullToRefresh} />}
         footer={
           <BottomBar notice={<ErrorNotice error={error} />}>
-            <Button {...(hasAppleCalendar ? appleAction : googleAction)} />
+            <Button {...(hasAppleCalendar ? appleAction : googleAction)} isDisabled={!isOnline} />
           </BottomBar>
         }
       >

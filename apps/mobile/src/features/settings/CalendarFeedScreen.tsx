@@ -71,7 +71,9 @@ export function CalendarFeedScreen(): ReactNode {
   return (
     <Screen header={<AppBar title="Calendar feed" />}>
       <QueryView query={query} skeleton={<CalendarFeedSkeleton />}>
-        {({ url }) => (url ? <CalendarFeedDetails url={url} /> : <CalendarFeedOffer />)}
+        {({ url }) =>
+          url ? <CalendarFeedDetails url={url} refetch={query.refetch} /> : <CalendarFeedOffer />
+        }
       </QueryView>
     </Screen>
   );

@@ -16,6 +16,7 @@ import { ErrorNotice } from '../../components/ErrorNotice';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryView } from '../../components/QueryView';
 import { usePullToRefresh } from '../../components/usePullToRefresh';
+import { useIsOnline } from '../../data/connectivity';
 import {
   useNotificationPermission,
   useNotificationSettings,
@@ -78,6 +79,7 @@ interface CategorySectionProps {
 
 function CategorySection({ category, settings, onChange }: CategorySectionProps): ReactNode {
   const { title, detail } = CATEGORY_COPY[category];
+  const isOnline = useIsOnline();
   return (
     <Column gap={2}>
       <SectionHeading title={title} />
@@ -90,6 +92,7 @@ function CategorySection({ category, settings, onChange }: CategorySectionProps)
             <Switch
               label={`${title}: ${CHANNEL_ROWS[channel].label}`}
               value={settings[category][channel]}
+              isDisabled={!isOnline}
               onChange={(isEnabled) => onChange({ category, channel, isEnabled })}
             />
           </Row>
@@ -132,7 +135,7 @@ export function NotificationSettingsScreen(): ReactNode {
       <QueryView query={query} skeleton={<SettingsSkeleton />}>
         {(settings) => (
           <>
-            <OfflineBanner detail="Connect to change these settings." />
+            <OfflineBanner detail="Connect to make changes." />
             <ScreenBody
               refreshControl={<RefreshControl {...pullToRefresh} />}
               footer={
