@@ -13,6 +13,11 @@ const HEALTH_CHECK_INTERVAL_MS = 1000;
  */
 function limitActiveRequests(app: FastifyInstance, maxActiveRequestCount: number): void {
   const activeRequests = new Set<FastifyRequest>();
+  // Created once, so that a refusal does not pay for a stack trace.
+  const overloadError = new ApiError(
+    'service_unavailable',
+    `${maxActiveRequestCount} requests are already in progress`,
+  );
 
   function markActive(request: FastifyRequest, _reply: FastifyReply, done: () => void): void {
     // A WebSocket upgrade never reaches onSend.
@@ -34,7 +39,7 @@ function limitActiveRequests(app: FastifyInstance, maxActiveRequestCount: number
     if (activeRequests.size < maxActiveRequestCount || request.url === HEALTH_PATH) {
       markActive(request, reply, done);
     } else {
-      done(new ApiError('service_unavailable', `${maxActiveRequestCount} requests are already in progress`));
+      done(overloadError);
     }
   });
   app.addHook('preParsing', markInactive);

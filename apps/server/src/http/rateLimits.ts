@@ -6,6 +6,9 @@ import { findCaller, type RouteLimits } from './router.ts';
 
 const MAX_TRACKED_KEY_COUNT = 50_000;
 
+/** The rate limit, in requests a minute, of a route that costs much more CPU time and memory than the others. */
+export const EXPENSIVE_ROUTE_LIMITS: RouteLimits = { config: { rateLimit: { max: 20 } } };
+
 /** Counts a signed-in request for its user, so that users who share an IP address do not share a limit. */
 export async function registerRateLimits(app: FastifyInstance, limits: RequestLimits): Promise<void> {
   await app.register(rateLimit, {

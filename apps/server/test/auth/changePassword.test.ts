@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { listConcurrentStatuses, signInWithPassword } from '../support/authRequests.ts';
+import { holdLock, waitForBlockedQueries } from '../support/databaseLocks.ts';
 import { startTestServer } from '../support/testServer.ts';
 import { PASSWORD, signUpUser } from '../support/userFactories.ts';
 
@@ -58,4 +59,19 @@ test('counts toward the limit on wrong passwords', async () => {
   const response = await changePassword(user);
 
   expect(response.body.error.code).toBe('rate_limited');
+});
+
+test('is refused when its session ends while the password is being verified', async () => {
+  const user = await signUpUser(server);
+  const commitSessionEnd = await holdLock(
+    server.databaseUrl,
+    'delete from sessions where user_id = (select id from users where id = $1 for no key update)',
+    [user.id],
+  );
+  const responsePromise = changePassword(user);
+  await waitForBlockedQueries(server.database);
+
+  await commitSessionEnd();
+
+  expect((await responsePromise).body.error.code).toBe('unauthenticated');
 });

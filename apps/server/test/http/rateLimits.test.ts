@@ -26,6 +26,16 @@ describe('per user', () => {
     expect(response.json().error.code).toBe('rate_limited');
   });
 
+  test.each(['/v1/photos', '/v1/me/export'])('refuses the 21st request to %s in a minute', async (url) => {
+    const app = await createLimitedApp(server);
+    const request = { method: 'POST', url, headers: getAuthorizationHeaders(await createDancer(server)) };
+    await Promise.all(Array.from({ length: 20 }, () => app.inject(request)));
+
+    const response = await app.inject(request);
+
+    expect(response.statusCode).toBe(429);
+  });
+
   test('counts users who share an IP address separately', async () => {
     const app = await createLimitedApp(server, { userRequestsPerMinute: 1, ipRequestsPerMinute: 1 });
     await getMe(app, await createDancer(server));

@@ -2,9 +2,9 @@ import type { PasswordChange } from '@eightcount/contracts/account';
 import { hash } from '@node-rs/argon2';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Caller } from '../../http/router.ts';
-import { lockActiveUsers } from '../users/queries.ts';
+import { lockUsers } from '../users/queries.ts';
 import { savePasswordHash } from './queries.ts';
-import { deleteUserSessions, publishSessionsEnded } from './sessions.ts';
+import { deleteUserSessions, getSessionUserId, publishSessionsEnded } from './sessions.ts';
 import { assertPassword } from './verifyPassword.ts';
 
 export async function changePassword(
@@ -15,7 +15,9 @@ export async function changePassword(
   const passwordHash = await hash(newPassword);
 
   const endedSessionIds = await dependencies.database.transaction().execute(async (transaction) => {
-    await lockActiveUsers(transaction, [actorId]);
+    await lockUsers(transaction, [actorId]);
+    // A password reset that committed during the verification has ended this session, and must not be undone.
+    await getSessionUserId(transaction, sessionId);
     await savePasswordHash(transaction, actorId, passwordHash);
     return deleteUserSessions(transaction, actorId, sessionId);
   });

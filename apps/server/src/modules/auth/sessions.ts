@@ -2,7 +2,7 @@ import type { Session } from '@eightcount/contracts/auth';
 import { ACCESS_TOKEN_LIFETIME_MS } from '@eightcount/domain/accountLimits';
 import { hash, randomBytes } from 'node:crypto';
 import { ApiError } from '../../ApiError.ts';
-import type { Transaction } from '../../db/database.ts';
+import type { Database, Transaction } from '../../db/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { PubSub } from '../../realtime/pubSub.ts';
 import { getSessionEndedTopic } from '../../realtime/userEvents.ts';
@@ -46,6 +46,17 @@ export async function createSession(
     .returning(['id', 'userId'])
     .executeTakeFirstOrThrow();
   return issueTokens(dependencies, transaction, session, null);
+}
+
+/** Throws `unauthenticated` if the session has ended. */
+export async function getSessionUserId(database: Database, sessionId: string): Promise<string> {
+  const session = await database
+    .selectFrom('sessions')
+    .select('userId')
+    .where('id', '=', sessionId)
+    .executeTakeFirst();
+  if (!session) throw new ApiError('unauthenticated', 'The session of this access token has ended');
+  return session.userId;
 }
 
 /** Returns the ids of the deleted sessions, to pass to `publishSessionsEnded` after the commit. */

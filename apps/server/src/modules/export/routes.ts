@@ -3,6 +3,7 @@ import { EXPORT_LINK_LIFETIME_MS } from '@eightcount/domain/accountLimits';
 import { MINUTE_MS } from '@eightcount/domain/durations';
 import { html } from 'hono/html';
 import type { Dependencies } from '../../dependencies.ts';
+import { EXPENSIVE_ROUTE_LIMITS } from '../../http/rateLimits.ts';
 import type { Router } from '../../http/router.ts';
 import { sendPage, type PageContent } from '../catalog/pages/layout.ts';
 import { consumeExportLink, createExportLink, EXPORT_PATH } from './exportLinks.ts';
@@ -20,7 +21,11 @@ const EXPIRED_LINK_PAGE: PageContent = {
 };
 
 export function registerExportRoutes(router: Router, dependencies: Dependencies): void {
-  router.add(routes.createExportLink, ({ sessionId }) => createExportLink(dependencies, { sessionId }));
+  router.add(
+    routes.createExportLink,
+    ({ sessionId }) => createExportLink(dependencies, { sessionId }),
+    EXPENSIVE_ROUTE_LIMITS,
+  );
 
   // A browser's HEAD request must not use up the link.
   const options = { exposeHeadRoute: false, schema: { hide: true } };

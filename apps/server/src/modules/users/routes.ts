@@ -4,6 +4,7 @@ import { MAX_PHOTO_BYTES } from '@eightcount/domain/photoLimits';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import type { Dependencies } from '../../dependencies.ts';
+import { EXPENSIVE_ROUTE_LIMITS } from '../../http/rateLimits.ts';
 import type { Router } from '../../http/router.ts';
 import { getPhotoImage } from './photos.ts';
 import { getUser } from './queries.ts';
@@ -14,6 +15,7 @@ const photoQuerySchema = z.object({ size: z.enum(['list', 'page']).default('page
 
 function registerPhotoRoutes(router: Router, dependencies: Dependencies): void {
   router.add(routes.uploadPhoto, ({ actorId, body }) => uploadPhoto(dependencies, { actorId, image: body }), {
+    ...EXPENSIVE_ROUTE_LIMITS,
     bodyLimit: MAX_PHOTO_BYTES,
   });
 
