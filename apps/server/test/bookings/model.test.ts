@@ -71,6 +71,6 @@ test(
       },
     );
 
-    await fc.assert(property, { seed: SEED, numRuns: RUN_COUNT, unbiased: true });
+    await fc.assert(property, { seed: SEED, numRuns: RUN_COUNT, plugins: [fc.unbiased()] });
   },
 );

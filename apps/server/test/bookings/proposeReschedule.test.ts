@@ -1,6 +1,11 @@
 import { expect, test } from 'vitest';
 import { createConfirmedBooking, createRequestedBooking, requestSlot } from '../support/bookingFactories.ts';
-import { createProposedReschedule, proposeReschedule, reloadBooking } from '../support/lifecycleFactories.ts';
+import {
+  createProposedReschedule,
+  proposeReschedule,
+  reloadBooking,
+  rescheduleBooking,
+} from '../support/lifecycleFactories.ts';
 import { startTestServer } from '../support/testServer.ts';
 import { createDancer } from '../support/userFactories.ts';
 

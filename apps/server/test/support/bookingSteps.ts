@@ -18,7 +18,7 @@ const LESSONS = [
 ];
 
 const WEIGHT_BY_ACTION = {
-  request: 5,
+  request: 7,
   confirm: 7,
   decline: 1,
   cancel: 2,
@@ -28,6 +28,17 @@ const WEIGHT_BY_ACTION = {
   reject: 1,
   advanceClock: 3,
   runJobs: 1,
+};
+
+/** The bookings on which each action can succeed. Without this preference, most steps would be refusals. */
+const TARGET_FILTER_BY_ACTION = {
+  confirm: ({ status }) => status === 'requested',
+  decline: ({ status }) => status === 'requested',
+  cancel: ({ status }) => status === 'requested' || status === 'confirmed',
+  renewPayment: ({ needsRenewal }) => needsRenewal,
+  propose: ({ status }) => status === 'confirmed',
+  accept: ({ proposal }) => proposal,
+  reject: ({ proposal }) => proposal,
 };
 
 const faultArbitrary = fc.constantFrom(null, null, null, null, ...FAULT_MODES);
@@ -43,6 +54,7 @@ export const stepArbitrary = fc.record({
   lesson: fc.constantFrom(...LESSONS),
   /** Counts back from the latest booking. */
   bookingOffset: fc.constantFrom(0, 0, 0, 1, 1, 2, 3),
+  targetsAnyBooking: fc.constantFrom(false, false, false, true),
   role: fc.constantFrom('dancer', 'instructor'),
   dayOffset: fc.constantFrom(1, 2, 3, 5),
   slotIndex: fc.nat(3),
@@ -84,8 +96,11 @@ async function runRequestStep({ users, classes }, model, step, faults) {
 
 async function runBookingStep({ users }, model, step, faults) {
   const { action, role } = step;
-  const isAnswer = action === 'accept' || action === 'reject';
-  const candidates = isAnswer ? model.bookings.filter(({ proposal }) => proposal) : model.bookings;
+  const needsProposal = action === 'accept' || action === 'reject';
+  const candidates =
+    step.targetsAnyBooking && !needsProposal
+      ? model.bookings
+      : model.bookings.filter(TARGET_FILTER_BY_ACTION[action]);
   if (candidates.length === 0) return;
 
   const booking = candidates.at(-1 - (step.bookingOffset % candidates.length));
