@@ -1,13 +1,14 @@
 import { expect } from '@playwright/test';
+import { createConfirmedBooking } from '../../apps/server/test/support/bookingFactories.ts';
 import { createLessonAt, toLessonDayInstant } from '../../apps/server/test/support/callSockets.ts';
 import { findText, pressButton } from '../support/actions.ts';
 import { expectVideoToPlay, joinCall, joinFromLobby, listStats, pressJoin } from '../support/calls.ts';
 import { test } from '../support/fixtures.ts';
 
-async function startCall(server, openApp, extraConfiguration) {
+async function startCall(server, openApp) {
   const { dancer, instructor } = await createLessonAt(server, '23:00');
-  const dancerPage = await joinCall(await openApp(dancer), extraConfiguration);
-  const instructorPage = await joinCall(await openApp(instructor), extraConfiguration);
+  const dancerPage = await joinCall(await openApp(dancer));
+  const instructorPage = await joinCall(await openApp(instructor));
   await expectVideoToPlay(dancerPage);
   return { dancerPage, instructorPage };
 }
@@ -86,9 +87,16 @@ test('music mode sets the audio bitrate', async ({ server, openApp }) => {
 
 test('a relay-only call works through the TURN server', async ({ server, openApp }) => {
   test.skip(!process.env.TURN_URLS, 'Needs TURN_URLS and TURN_SECRET of a running coturn: see docs/video.md');
+  // coturn checks the credentials against the real time, so this lesson lies in the real future.
+  const startUtc = new Date(new Date().setUTCHours(48, 0, 0, 0)).toISOString();
+  await server.freezeClock(new Date().toISOString());
+  const { dancer, instructor } = await createConfirmedBooking(server, { startUtc });
+  await server.freezeClock(startUtc);
 
-  const { dancerPage, instructorPage } = await startCall(server, openApp, { iceTransportPolicy: 'relay' });
+  const dancerPage = await joinCall(await openApp(dancer), { iceTransportPolicy: 'relay' });
+  const instructorPage = await joinCall(await openApp(instructor), { iceTransportPolicy: 'relay' });
 
+  await expectVideoToPlay(dancerPage);
   await expectVideoToPlay(instructorPage);
   const candidates = await listStats(dancerPage, 'local-candidate');
   expect(new Set(candidates.map((candidate) => candidate.candidateType))).toEqual(new Set(['relay']));
