@@ -54,8 +54,10 @@ export function useSetClassSaved(classId: string): UseMutationResult<void, Error
         const otherIds = classIds.filter((id) => id !== classId);
         return isSaved ? [classId, ...otherIds] : otherIds;
       });
-      void queryClient.invalidateQueries({ queryKey: savedClassKeys.ids });
-      void queryClient.invalidateQueries({ queryKey: savedClassKeys.list });
+      for (const queryKey of [savedClassKeys.ids, savedClassKeys.list]) {
+        // Invalidation alone would not restart a first load that is in flight.
+        void queryClient.cancelQueries({ queryKey }).then(() => queryClient.invalidateQueries({ queryKey }));
+      }
     },
   });
 }

@@ -22,7 +22,7 @@ function describeEmptyResult({ danceStyle, query, hasFilters }: Criteria): {
   if (query) {
     const message =
       danceStyle || hasFilters
-        ? 'Try another word, or search all classes.'
+        ? 'Try another word, or fewer filters.'
         : 'Try a style, a class or an instructor’s name.';
     return { title: `No results for “${query}”`, message };
   }

@@ -20,6 +20,9 @@ import { SecondaryText, Text } from '../../ui/Text';
 import { RADII } from '../../ui/theme/metrics';
 import { ClassDetails } from './ClassDetails';
 
+/** A longer price would wrap between its digits on a small phone. */
+const MAX_LARGE_PRICE_LENGTH = 11;
+
 function ClassSkeleton(): ReactNode {
   return (
     <Skeleton>
@@ -34,10 +37,11 @@ function ClassSkeleton(): ReactNode {
 
 function ClassBottomBar({ listing, isOwner }: { listing: ClassListing; isOwner: boolean }): ReactNode {
   const navigation = useStackNavigation();
+  const price = formatPrice(listing.priceMinor, listing.currency);
   const summary = (
     <>
-      <Text variant="title">
-        {formatPrice(listing.priceMinor, listing.currency)} <SecondaryText>{listing.currency}</SecondaryText>
+      <Text variant={price.length > MAX_LARGE_PRICE_LENGTH ? 'bodyStrong' : 'title'}>
+        {price} <SecondaryText>{listing.currency}</SecondaryText>
       </Text>
       <NextOpenTime nextStartUtc={listing.nextStartUtc} />
     </>

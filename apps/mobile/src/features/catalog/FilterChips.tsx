@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../ui/Chip';
 import type { Option } from '../../ui/OptionSheet';
 import { Row } from '../../ui/Stack';
@@ -22,17 +21,15 @@ export function FilterChips<Value extends string | number>({
   return (
     <Row gap={8} isWrapping>
       {options.map(({ value, label }) => (
-        <View key={value} style={isStretched && styles.stretched}>
-          <Chip
-            role="checkbox"
-            label={label}
-            isSelected={values.includes(value)}
-            onPress={() => onChange(toggleValue(values, value))}
-          />
-        </View>
+        <Chip
+          key={value}
+          isStretched={isStretched}
+          role="checkbox"
+          label={label}
+          isSelected={values.includes(value)}
+          onPress={() => onChange(toggleValue(values, value))}
+        />
       ))}
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ stretched: { flexGrow: 1 } });

@@ -12,10 +12,12 @@ import { useNow } from '../../data/clock';
 import { useLocale } from '../../data/locale';
 import { formatZoneDifference } from '../../format/zoneDifferences';
 import { IconLine } from '../../ui/IconLine';
-import { Column, Row } from '../../ui/Stack';
+import { Column, Row, useIsLargeText } from '../../ui/Stack';
 import { Tag } from '../../ui/Tag';
 import { Strong, Text } from '../../ui/Text';
 import { ExpandableText } from './ExpandableText';
+
+const MAX_NAME_LENGTH_BESIDE_AVATAR = 16;
 
 function LocalTimeLine({ timeZone }: { timeZone: string }): ReactNode {
   const now = useNow();
@@ -31,10 +33,11 @@ function LocalTimeLine({ timeZone }: { timeZone: string }): ReactNode {
 }
 
 export function InstructorIntroduction({ instructor }: { instructor: InstructorPage }): ReactNode {
+  const isStacked = useIsLargeText() || instructor.displayName.length > MAX_NAME_LENGTH_BESIDE_AVATAR;
   return (
     <Column gap={14}>
-      <Row gap={16} align="flex-start" style={styles.header}>
-        <Column flex={1} gap={4}>
+      <Row gap={16} align="flex-start" style={[styles.header, isStacked && styles.stacked]}>
+        <Column flex={isStacked ? undefined : 1} gap={4}>
           <Text role="heading" variant="headline">
             {instructor.displayName}
           </Text>
@@ -59,4 +62,8 @@ export function InstructorIntroduction({ instructor }: { instructor: InstructorP
   );
 }
 
-const styles = StyleSheet.create({ header: { marginTop: -6, marginBottom: 6 }, tags: { marginTop: 4 } });
+const styles = StyleSheet.create({
+  header: { marginBottom: 6 },
+  stacked: { flexDirection: 'column-reverse', alignItems: 'stretch' },
+  tags: { marginTop: 4 },
+});

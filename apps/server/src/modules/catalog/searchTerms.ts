@@ -1,6 +1,9 @@
 import { sql } from 'kysely';
 import type { Database } from '../../db/database.ts';
 
+/** Bounds the size of a long word's suffixes. */
+const MAX_TERM_LENGTH = 32;
+
 const WORD_PATTERN = /[\p{L}\p{N}][\p{L}\p{N}\p{M}]*/gu;
 const ASCII_PATTERN = /^\p{ASCII}*$/u;
 
@@ -19,9 +22,17 @@ export async function foldText(database: Database, text: string): Promise<string
   return unaccentedText.toLowerCase();
 }
 
-/** Returns the distinct runs of letters and digits. */
-export function splitWords(foldedText: string): string[] {
+function splitWords(foldedText: string): string[] {
   return [...new Set(foldedText.match(WORD_PATTERN))];
+}
+
+function truncateTerm(term: string): string {
+  return [...term].slice(0, MAX_TERM_LENGTH).join('');
+}
+
+/** Returns the distinct runs of letters and digits in a search. */
+export function listQueryWords(foldedText: string): string[] {
+  return splitWords(foldedText).map(truncateTerm);
 }
 
 export function hasUnspacedScript(word: string): boolean {
@@ -37,5 +48,5 @@ export function listSearchTerms(foldedText: string): string[] {
   // "k-pop" is also indexed as "kpop".
   const words = splitWords(`${foldedText} ${foldedText.replace(/['-]/g, '')}`);
   // A prefix of a suffix is a substring.
-  return words.flatMap((word) => (hasUnspacedScript(word) ? listSuffixes(word) : word));
+  return words.flatMap((word) => (hasUnspacedScript(word) ? listSuffixes(word) : word)).map(truncateTerm);
 }

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Database, Transaction } from '../../db/database.ts';
-import { foldText, splitWords } from './searchTerms.ts';
+import { foldText, listQueryWords } from './searchTerms.ts';
 import { listClosestTerms, listVariants } from './spelling.ts';
 
 /** A prefix with more completions than this is searched as a prefix, which is slower than a list of terms. */
@@ -63,7 +63,7 @@ function toWordQuery({ word, completions, similarTerms }: WordCandidates): strin
 
 /** Returns a `tsquery` that requires each word of `text`, completed or corrected. It is empty if `text` has no word. */
 export async function buildTextQuery(database: Database, text: string): Promise<string> {
-  const words = splitWords(await foldText(database, text));
+  const words = listQueryWords(await foldText(database, text));
   if (words.length === 0) return '';
   return (await listWordCandidates(database, words)).map(toWordQuery).join(' & ');
 }
