@@ -15,25 +15,28 @@ import { UserLine } from './UserLine';
 export const BookingRow = memo(function BookingRow({ booking }: { booking: Booking }): ReactNode {
   const navigation = useStackNavigation();
   const { otherParty } = useParticipants(booking);
-  const coverSize = useIsNarrowScreen() ? 64 : 108;
+  const isNarrowScreen = useIsNarrowScreen();
+  const partyLine = (
+    <Row gap={8} justify="space-between" style={styles.partyLine}>
+      <UserLine user={otherParty} />
+      <StatusBadge status={booking.status} />
+    </Row>
+  );
   return (
     <Touchable onPress={() => navigation.navigate('Booking', { bookingId: booking.id })} style={styles.row}>
-      <Cover styleId={booking.styleId} coverUrl={booking.coverUrl} size={coverSize} />
-      <Column flex={1} gap={6}>
-        <Text variant="subtitle" numberOfLines={1}>
-          {booking.classTitle}
-        </Text>
-        <LessonTime booking={booking} />
-        <Row gap={8} justify="space-between" style={styles.lastLine}>
-          <UserLine user={otherParty} />
-          <StatusBadge status={booking.status} />
-        </Row>
-      </Column>
+      <Row gap={16} align="flex-start">
+        <Cover styleId={booking.styleId} coverUrl={booking.coverUrl} size={isNarrowScreen ? 68 : 108} />
+        <Column flex={1} gap={6}>
+          <Text variant="subtitle" numberOfLines={1}>
+            {booking.classTitle}
+          </Text>
+          <LessonTime booking={booking} />
+          {!isNarrowScreen && partyLine}
+        </Column>
+      </Row>
+      {isNarrowScreen && partyLine}
     </Touchable>
   );
 });
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 16, paddingVertical: 16 },
-  lastLine: { marginTop: 6 },
-});
+const styles = StyleSheet.create({ row: { gap: 6, paddingVertical: 16 }, partyLine: { marginTop: 6 } });

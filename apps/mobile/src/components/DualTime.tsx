@@ -8,10 +8,11 @@ import { Column, EqualColumns, Row, useIsLargeText } from '../ui/Stack';
 import { Tag } from '../ui/Tag';
 import { SecondaryText, Text } from '../ui/Text';
 import { useColors } from '../ui/theme/useColors';
+import { useIsNarrowScreen } from '../ui/useIsNarrowScreen';
 
 interface Zone {
   timeZone: string;
-  /** Precedes the city: `Your time`, `Tom`. */
+  /** Precedes the city: `Your time`, `Tom’s time`. */
   label?: string;
 }
 
@@ -25,13 +26,17 @@ function ZoneTime({
   dayDifference?: number;
 }): ReactNode {
   const { uses24HourClock } = useLocale();
+  const isNarrowScreen = useIsNarrowScreen();
   const { timeZone, label } = zone;
+  const names = label ? [label, formatCity(timeZone)] : [formatCity(timeZone)];
   return (
     <>
-      <SecondaryText numberOfLines={1}>
-        {label ? `${label} · ${formatCity(timeZone)}` : formatCity(timeZone)}
+      <SecondaryText numberOfLines={1} style={styles.zone}>
+        {isNarrowScreen ? names[0] : names.join(' · ')}
       </SecondaryText>
-      <Text variant="headline">{formatTime(instant, { timeZone, uses24HourClock })}</Text>
+      <Text variant={isNarrowScreen ? 'title' : 'headline'}>
+        {formatTime(instant, { timeZone, uses24HourClock })}
+      </Text>
       <Row isWrapping style={styles.dateLine}>
         <Text variant="label" style={styles.date}>
           {formatShortDate(toLocalDateTime(instant, timeZone).date)}
@@ -73,6 +78,7 @@ export function DualTime({
 const styles = StyleSheet.create({
   container: { paddingVertical: 16, borderTopWidth: 1, borderBottomWidth: 1 },
   secondColumn: { marginLeft: -8, paddingLeft: 20, borderLeftWidth: 1 },
+  zone: { marginRight: 12 },
   dateLine: { columnGap: 8 },
   date: { paddingVertical: 3 },
 });

@@ -43,7 +43,11 @@ export function BookingHeader({ booking }: { booking: Booking }): ReactNode {
       <DualTime
         instant={new Date(booking.startUtc)}
         instructorZone={role === 'instructor' ? readerZone : { timeZone: otherParty.timeZone }}
-        dancerZone={role === 'dancer' ? readerZone : { timeZone: otherParty.timeZone, label: otherFirstName }}
+        dancerZone={
+          role === 'dancer'
+            ? readerZone
+            : { timeZone: otherParty.timeZone, label: `${otherFirstName}’s time` }
+        }
       />
     </>
   );

@@ -63,7 +63,7 @@ function PendingAnswerNotice({ booking }: { booking: Booking }): ReactNode {
     const title = formatRenewalTitle(participants);
     return <Notice tone="warning" icon={CreditCard} title={title} action={isDancer ? action : undefined} />;
   }
-  const title = formatTimeToConfirm(booking, now);
+  const title = formatTimeToConfirm(booking, participants, now);
   return <Notice tone="muted" icon={Hourglass} title={title} action={isDancer ? undefined : action} />;
 }
 

@@ -5,6 +5,7 @@ import { TextEntrySheet } from '../../components/TextEntrySheet';
 import { useBookingActions } from '../../data/bookingActions';
 import { useSaveInstructorNote } from '../../data/bookings';
 import { useParticipants } from '../../data/participants';
+import { Divider } from '../../ui/Divider';
 import { InfoRow } from '../../ui/InfoRow';
 import { Quote } from '../../ui/Quote';
 import { Column } from '../../ui/Stack';
@@ -20,40 +21,43 @@ export function BookingNotes({ booking }: { booking: Booking }): ReactNode {
   if (!dancerNote && !instructorNote && !canWriteNote) return null;
 
   return (
-    <Column gap={12}>
-      {dancerNote !== null && (
-        <Quote
-          label={role === 'dancer' ? 'You want to work on' : `${otherFirstName} wants to work on`}
-          text={dancerNote}
-        />
-      )}
-      {instructorNote !== null && (
-        <Quote
-          label={instructorNoteLabel}
-          text={instructorNote}
-          action={canWriteNote ? { label: 'Edit', onPress: () => setIsEditing(true) } : undefined}
-        />
-      )}
-      {instructorNote === null && canWriteNote && (
-        <InfoRow
-          icon={NotebookPen}
-          title={instructorNoteLabel}
-          detail="What to practise next"
-          action={{ label: 'Add notes', onPress: () => setIsEditing(true) }}
-        />
-      )}
-      {isEditing && (
-        <TextEntrySheet
-          title={instructorNoteLabel}
-          label="What went well, and what to practise"
-          helper={`Only ${otherFirstName} sees this.`}
-          submitLabel="Save notes"
-          schema={instructorNoteSchema}
-          initialText={instructorNote ?? ''}
-          onSave={saveNote.mutateAsync}
-          onClose={() => setIsEditing(false)}
-        />
-      )}
-    </Column>
+    <>
+      <Column gap={12}>
+        {dancerNote !== null && (
+          <Quote
+            label={role === 'dancer' ? 'You want to work on' : `${otherFirstName} wants to work on`}
+            text={dancerNote}
+          />
+        )}
+        {instructorNote !== null && (
+          <Quote
+            label={instructorNoteLabel}
+            text={instructorNote}
+            action={canWriteNote ? { label: 'Edit', onPress: () => setIsEditing(true) } : undefined}
+          />
+        )}
+        {instructorNote === null && canWriteNote && (
+          <InfoRow
+            icon={NotebookPen}
+            title={instructorNoteLabel}
+            detail="What to practise next"
+            action={{ label: 'Add notes', onPress: () => setIsEditing(true) }}
+          />
+        )}
+        {isEditing && (
+          <TextEntrySheet
+            title={instructorNoteLabel}
+            label="What went well, and what to practise"
+            helper={`Only ${otherFirstName} sees this.`}
+            submitLabel="Save notes"
+            schema={instructorNoteSchema}
+            initialText={instructorNote ?? ''}
+            onSave={saveNote.mutateAsync}
+            onClose={() => setIsEditing(false)}
+          />
+        )}
+      </Column>
+      <Divider />
+    </>
   );
 }

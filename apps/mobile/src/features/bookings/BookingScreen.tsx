@@ -1,6 +1,7 @@
 import type { Booking } from '@eightcount/contracts/bookings';
 import type { ReactNode } from 'react';
 import { RefreshControl } from 'react-native';
+import { NoShowNotice } from '../../components/NoShowNotice';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryView } from '../../components/QueryView';
 import { usePullToRefresh } from '../../components/usePullToRefresh';
@@ -54,7 +55,7 @@ export function BookingScreen({ route }: ScreenProps<'Booking'>): ReactNode {
       <QueryView query={query} skeleton={<BookingSkeleton />}>
         {(booking) => (
           <>
-            <OfflineBanner detail="Connect to change this booking." />
+            <OfflineBanner detail="Connect to make changes." />
             {/* A link can replace the booking while this screen is open; the key resets its sheets. */}
             <ScreenBody
               key={booking.id}
@@ -69,6 +70,7 @@ export function BookingScreen({ route }: ScreenProps<'Booking'>): ReactNode {
                   proposal={booking.pendingReschedule}
                 />
               )}
+              <NoShowNotice booking={booking} />
               <BookingNotes booking={booking} />
               <BookingTimeline booking={booking} eventsQuery={eventsQuery} />
               <ChangeActions booking={booking} />

@@ -53,7 +53,6 @@ export function BookingsScreen({ navigation, route }: TabScreenProps<'Bookings'>
         estimatedItemSize={160}
         skeleton={<ListSkeleton imageSize={108} imageRadius={RADII.medium} />}
         emptyState={<BookingsEmptyState view={view} role={role} pendingCount={pendingCount} />}
-        offlineDetail="These bookings may be out of date."
       />
     </Screen>
   );

@@ -11,6 +11,7 @@ import { useLocale } from '../../data/locale';
 import { useParticipants } from '../../data/participants';
 import { usePorts } from '../../ports/Ports';
 import { Button } from '../../ui/Button';
+import { Divider } from '../../ui/Divider';
 import { Notice } from '../../ui/Notice';
 import { Column, EqualColumns } from '../../ui/Stack';
 import { SecondaryText } from '../../ui/Text';
@@ -37,38 +38,41 @@ export function ProposalPanel({ booking, proposal }: { booking: Booking; proposa
   const isExpired = useNow() > deadline;
 
   return (
-    <Column gap={10}>
-      <Notice
-        tone="warning"
-        icon={CalendarClock}
-        title={formatProposalTitle(isRecipient ? otherFirstName : 'You')}
-        detail={`${formatDateTime(newStartUtc, locale)} your time\n${otherTime} ${formatCity(otherParty.timeZone)}`}
-      />
-      <ErrorNotice error={error} />
-      <EqualColumns>
-        <Button
-          label={isRecipient ? 'Keep old time' : 'Withdraw proposal'}
-          variant="tonal"
-          isCompact
-          isDisabled={!isOnline}
-          isLoading={rejectReschedule.isPending}
-          onPress={() => submit(rejectReschedule)}
+    <>
+      <Column gap={10}>
+        <Notice
+          tone="warning"
+          icon={CalendarClock}
+          title={formatProposalTitle(isRecipient ? otherFirstName : 'You')}
+          detail={`${formatDateTime(newStartUtc, locale)} your time\n${otherTime} ${formatCity(otherParty.timeZone)}`}
         />
-        {isRecipient && (
+        <ErrorNotice error={error} />
+        <EqualColumns>
           <Button
-            label="Accept"
+            label={isRecipient ? 'Keep old time' : 'Withdraw proposal'}
+            variant="tonal"
             isCompact
-            isDisabled={!isOnline || isExpired}
-            isLoading={acceptReschedule.isPending}
-            onPress={() => submit(acceptReschedule)}
+            isDisabled={!isOnline}
+            isLoading={rejectReschedule.isPending}
+            onPress={() => submit(rejectReschedule)}
           />
-        )}
-      </EqualColumns>
-      <SecondaryText>
-        {isExpired
-          ? 'This proposal has expired, so the lesson stays as it is.'
-          : `With no answer by ${formatDeadline(deadline, locale)} your time, the lesson stays as it is.`}
-      </SecondaryText>
-    </Column>
+          {isRecipient && (
+            <Button
+              label="Accept"
+              isCompact
+              isDisabled={!isOnline || isExpired}
+              isLoading={acceptReschedule.isPending}
+              onPress={() => submit(acceptReschedule)}
+            />
+          )}
+        </EqualColumns>
+        <SecondaryText>
+          {isExpired
+            ? 'This proposal has expired, so the lesson stays as it is.'
+            : `With no answer by ${formatDeadline(deadline, locale)} your time, the lesson stays as it is.`}
+        </SecondaryText>
+      </Column>
+      <Divider />
+    </>
   );
 }

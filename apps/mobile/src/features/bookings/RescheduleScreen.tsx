@@ -9,6 +9,7 @@ import { QueryView } from '../../components/QueryView';
 import { SlotCalendarSkeleton } from '../../components/SlotCalendar';
 import { SlotPicker } from '../../components/SlotPicker';
 import { useBooking, useProposeReschedule } from '../../data/bookings';
+import { useIsOnline } from '../../data/connectivity';
 import { useLocale } from '../../data/locale';
 import { useParticipants } from '../../data/participants';
 import { useRescheduleSlots } from '../../data/slots';
@@ -23,6 +24,7 @@ import { useMessageAction } from './useMessageAction';
 
 function RescheduleForm({ booking, onProposed }: { booking: Booking; onProposed: () => void }): ReactNode {
   const { haptics } = usePorts();
+  const isOnline = useIsOnline();
   const { role, otherFirstName } = useParticipants(booking);
   const messageAction = useMessageAction(booking);
   const slotsQuery = useRescheduleSlots(booking.id);
@@ -48,9 +50,11 @@ function RescheduleForm({ booking, onProposed }: { booking: Booking; onProposed:
         <>
           <OfflineNotice action="propose this time" />
           <ErrorNotice error={error} />
-          <IconLine icon={Info} isCentered>
-            The lesson moves once {otherFirstName} accepts
-          </IconLine>
+          {isOnline && !error && (
+            <IconLine icon={Info} isCentered>
+              The lesson moves once {otherFirstName} accepts
+            </IconLine>
+          )}
         </>
       }
       submitLabel="Propose this time"
@@ -63,7 +67,7 @@ function RescheduleForm({ booking, onProposed }: { booking: Booking; onProposed:
 export function RescheduleScreen({ navigation, route }: ScreenProps<'Reschedule'>): ReactNode {
   const locale = useLocale();
   const query = useBooking(route.params.bookingId);
-  const subtitle = query.data && `Now ${formatDateTime(new Date(query.data.startUtc), locale)} your time`;
+  const subtitle = query.data && `From ${formatDateTime(new Date(query.data.startUtc), locale)} your time`;
   return (
     <Screen header={<AppBar title="Reschedule" subtitle={subtitle} />}>
       <QueryView query={query} skeleton={<SlotCalendarSkeleton />}>

@@ -14,9 +14,15 @@ export function formatPaymentLine({ status, paymentStatus, priceMinor, currency 
   }[paymentStatus];
 }
 
-export function formatTimeToConfirm(booking: Booking, now: Date): string {
+export function formatTimeToConfirm(
+  booking: Booking,
+  { role, otherFirstName }: Participants,
+  now: Date,
+): string {
   const expiresAt = new Date(booking.expiresAt);
-  return now < expiresAt ? `${formatCountdown(expiresAt, now)} left to confirm` : 'Not confirmed in time';
+  if (now >= expiresAt) return 'Not confirmed in time';
+  const countdown = formatCountdown(expiresAt, now);
+  return role === 'dancer' ? `${otherFirstName} has ${countdown} to confirm` : `${countdown} left`;
 }
 
 export function formatProposalTitle(proposerName: string): string {

@@ -71,13 +71,14 @@ function getLessonStep(booking: Booking, now: Date): TimelineStep {
   };
 }
 
-function getAnswerStep(booking: Booking, { role, otherFirstName }: Participants, now: Date): TimelineStep {
+function getAnswerStep(booking: Booking, participants: Participants, now: Date): TimelineStep {
+  const { role, otherFirstName } = participants;
   const awaitedRole = booking.paymentRenewalRequired ? 'dancer' : 'instructor';
   return {
     id: 'answer',
     state: 'current',
     title: `Waiting for ${awaitedRole === role ? 'you' : otherFirstName}`,
-    detail: formatTimeToConfirm(booking, now),
+    detail: formatTimeToConfirm(booking, participants, now),
   };
 }
 

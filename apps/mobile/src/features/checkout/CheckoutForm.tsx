@@ -4,12 +4,9 @@ import { hasErrorCode } from '@eightcount/contracts/requestError';
 import { formatMoney } from '@eightcount/domain/money';
 import { getFirstName } from '@eightcount/domain/names';
 import { zodResolver } from '@hookform/resolvers/zod';
-import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { DiscardGuard } from '../../components/DiscardGuard';
-import { ErrorNotice } from '../../components/ErrorNotice';
-import { OfflineNotice } from '../../components/OfflineNotice';
 import { useRequestBooking } from '../../data/bookings';
 import { useIsOnline } from '../../data/connectivity';
 import { createClientId } from '../../data/createClientId';
@@ -17,11 +14,10 @@ import { useStackNavigation } from '../../navigation/params';
 import { usePorts } from '../../ports/Ports';
 import { BottomBar } from '../../ui/BottomBar';
 import { Button } from '../../ui/Button';
-import { IconLine } from '../../ui/IconLine';
 import { ScreenBody } from '../../ui/Screen';
 import { useFormSubmit } from '../../ui/useSubmit';
-import { ChangedTermsNotice } from './ChangedTermsNotice';
 import { CheckoutNoteField } from './CheckoutNoteField';
+import { CheckoutNotice } from './CheckoutNotice';
 import { CheckoutSummary } from './CheckoutSummary';
 import { SlotTakenSheet } from './SlotTakenSheet';
 
@@ -72,14 +68,7 @@ export function CheckoutForm({ listing, startUtc, onChangeSlot }: CheckoutFormPr
   return (
     <ScreenBody
       footer={
-        <BottomBar notice={<ErrorNotice error={error} />}>
-          <ChangedTermsNotice listing={listing} />
-          <OfflineNotice action="request this time" />
-          {isOnline && !error && (
-            <IconLine icon={Lock} isCentered>
-              You’re only charged when {instructorName} confirms
-            </IconLine>
-          )}
+        <BottomBar notice={<CheckoutNotice listing={listing} error={error} />}>
           <Button
             label={`Approve ${formatMoney(listing.priceMinor, listing.currency)} hold`}
             isDisabled={!isOnline}

@@ -1,4 +1,4 @@
-import { getFirstName } from '@eightcount/domain/names';
+import { getFirstName, getInitials } from '@eightcount/domain/names';
 import { toLocalDateTime } from '@eightcount/domain/timeZones';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Layers from 'lucide-react-native/icons/layers';
@@ -34,7 +34,7 @@ function DashboardHeader(): ReactNode {
   return (
     <LargeHeader title={`${formatDayPeriod(minuteOfDay)}, ${getFirstName(user.displayName)}`}>
       <Touchable
-        aria-label="Open your profile"
+        aria-label={`${getInitials(user.displayName)}, your profile`}
         hitSlop={2}
         onPress={() => navigation.navigate('Tabs', { screen: 'Profile' })}
       >

@@ -17,7 +17,7 @@ interface EarningsBalancesProps {
 }
 
 const BALANCES = [
-  { field: 'pendingMinor', label: 'Pending', detail: 'From confirmed lessons still to complete' },
+  { field: 'pendingMinor', label: 'Pending', detail: 'From your upcoming lessons' },
   { field: 'availableMinor', label: 'Available', detail: 'Earned, and due in your next payout' },
   { field: 'paidMinor', label: 'Paid', detail: 'Sent to your payout account' },
 ] as const;

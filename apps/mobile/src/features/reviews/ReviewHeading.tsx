@@ -15,7 +15,8 @@ import { useIsNarrowScreen } from '../../ui/useIsNarrowScreen';
 
 export function ReviewHeading({ booking }: { booking: Booking }): ReactNode {
   const colors = useColors();
-  const coverWidth = useIsNarrowScreen() ? 168 : 240;
+  const isNarrowScreen = useIsNarrowScreen();
+  const coverWidth = isNarrowScreen ? 168 : 240;
   const { date } = toLocalDateTime(new Date(booking.startUtc), useLocale().timeZone);
   return (
     <Column gap={8}>
@@ -29,7 +30,7 @@ export function ReviewHeading({ booking }: { booking: Booking }): ReactNode {
           <Avatar user={booking.instructor} size={52} />
         </View>
       </View>
-      <Text role="heading" variant="headline" align="center">
+      <Text role="heading" variant={isNarrowScreen ? 'title' : 'headline'} align="center">
         How was your lesson{'\n'}with {getFirstName(booking.instructor.displayName)}?
       </Text>
       <SecondaryText align="center">
