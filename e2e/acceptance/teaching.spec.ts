@@ -4,6 +4,7 @@ import { createNewInstructor } from '../../apps/server/test/support/teachingFact
 import { createEmail, getLatestCode, PASSWORD } from '../../apps/server/test/support/userFactories.ts';
 import { fillField, findText, pressButton } from '../support/actions.ts';
 import { test } from '../support/fixtures.ts';
+import { swipeLeft } from '../support/swipeLeft.ts';
 
 async function verifyNewAccount(server, page) {
   const email = createEmail();
@@ -30,15 +31,16 @@ test('a new instructor’s My classes is empty, with a Create class button', asy
   await expect(page.getByRole('button', { name: 'Create class' })).toBeVisible();
 });
 
-test('swiping a class to the left reveals Delete', async ({ server, openApp }) => {
+test('a class is deleted with its swipe action', async ({ server, openApp }) => {
   const { instructor } = await createBookableClass(server);
-  const page = await openApp(instructor);
+  const page = await openApp(instructor, { hasTouch: true });
   await pressButton(page, 'My classes');
-
-  await findText(page, '$48').dragTo(findText(page, 'Beginner · 60 min'), { steps: 10 });
-
+  await swipeLeft(page, findText(page, '$48'));
   await pressButton(page, 'Delete');
-  await expect(findText(page, 'Delete this class?')).toBeVisible();
+
+  await pressButton(page, 'Delete class');
+
+  await expect(page.getByRole('heading', { name: 'What will you teach first?' })).toBeVisible();
 });
 
 test('a new instructor is paid for a lesson that a new dancer requests', async ({ server, openApp }) => {

@@ -161,6 +161,8 @@ test('longest text, on a 12-hour clock', async ({ server, openApp }) => {
     priceMinor: 1_000_000_000,
     rules: WEEKLY_RULES,
   });
+  // Classes are listed oldest first.
+  await server.freezeClock('2027-01-12T14:01:00Z');
   await createClass(instructor);
   const page = await openApp(instructor, { locale: 'en-US' });
   await pressButton(page, 'Availability');

@@ -2,9 +2,11 @@ import type { PayoutAccount } from '@eightcount/contracts/instructors';
 import Check from 'lucide-react-native/icons/check';
 import Landmark from 'lucide-react-native/icons/landmark';
 import { useState, type ReactNode } from 'react';
+import { RefreshControl } from 'react-native';
 import { FormSkeleton } from '../../components/FormSkeleton';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryView } from '../../components/QueryView';
+import { usePullToRefresh } from '../../components/usePullToRefresh';
 import { useInstructorAccount } from '../../data/instructorAccount';
 import type { ScreenProps } from '../../navigation/params';
 import { AppBar } from '../../ui/AppBar';
@@ -21,10 +23,12 @@ import { PayoutSetupForm } from './PayoutSetupForm';
 import { PayoutSetupTerms } from './PayoutSetupTerms';
 
 function LinkedAccount({ account, onReplace }: { account: PayoutAccount; onReplace: () => void }): ReactNode {
+  const pullToRefresh = usePullToRefresh(useInstructorAccount().refetch);
   return (
     <>
       <OfflineBanner />
       <ScreenBody
+        refreshControl={<RefreshControl {...pullToRefresh} />}
         footer={
           <BottomBar>
             <Button label="Replace account" variant="outlined" onPress={onReplace} />
