@@ -14,6 +14,11 @@ import { test } from '../support/fixtures.ts';
 test.use({ hasDemoData: false });
 
 async function captureLatestMail(page, server, user, name) {
+  // The e-mails name the default public URL, not this server's port.
+  await page.route('**/static/*', async (route) => {
+    const url = server.url + new URL(route.request().url()).pathname;
+    await route.fulfill({ response: await route.fetch({ url }) });
+  });
   await page.setContent((await getLatestMail(server, user)).html);
   await captureScreen(page, `mails/${name}`);
 }

@@ -9,6 +9,7 @@ import {
 } from '@eightcount/domain/timeLabels';
 import { toLocalDateTime } from '@eightcount/domain/timeZones';
 import type { Settings } from '../../dependencies.ts';
+import { getStyleCoverUrl } from '../catalog/pages/staticFiles.ts';
 import type { LessonBlock, MailBlock, MailTemplate, MailTime } from '../notifications/mailTemplate.ts';
 import type { BookingContext, BookingCopy } from './bookingCopy.ts';
 
@@ -20,12 +21,16 @@ function createMailTime(zoneLabel: string, instant: Date, format: TimeFormat): M
   };
 }
 
-function createLessonBlock({ booking, startUtc, role, timeFormat }: BookingContext): LessonBlock {
+function createLessonBlock(
+  publicUrl: string,
+  { booking, startUtc, role, timeFormat }: BookingContext,
+): LessonBlock {
   const { displayName, timeZone } = booking[getOtherRole(role)];
   const readerTime = createMailTime(`Your time · ${formatCity(timeFormat.timeZone)}`, startUtc, timeFormat);
   const otherTime = createMailTime(formatCity(timeZone), startUtc, { ...timeFormat, timeZone });
   return {
     type: 'lesson',
+    coverUrl: publicUrl + getStyleCoverUrl(booking.styleId),
     title: booking.classTitle,
     subtitle: `${displayName} · ${booking.durationMin} min`,
     times: timeZone === timeFormat.timeZone ? [readerTime] : [readerTime, otherTime],
@@ -49,7 +54,7 @@ export function createBookingMail(
     heading: title,
     blocks: [
       { type: 'paragraph', text: detail },
-      createLessonBlock(context),
+      createLessonBlock(publicUrl, context),
       ...createNoteBlocks(context),
       { type: 'button', label: buttonLabel, url: `${publicUrl}/bookings/${context.booking.id}` },
     ],

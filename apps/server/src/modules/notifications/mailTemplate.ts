@@ -11,6 +11,7 @@ export interface MailTime {
 
 export interface LessonBlock {
   type: 'lesson';
+  coverUrl: string;
   title: string;
   subtitle: string;
   times: MailTime[];

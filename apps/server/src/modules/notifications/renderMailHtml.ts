@@ -23,13 +23,15 @@ const STYLES = {
   body: `font:400 16px/24px ${SANS_SERIF};color:${COLORS.textPrimary}`,
   label: `font:600 14px/20px ${SANS_SERIF};color:${COLORS.textPrimary}`,
   secondary: `font:400 14px/20px ${SANS_SERIF};color:${COLORS.textSecondary}`,
+  caption: `font:400 12px/16px ${SANS_SERIF};color:${COLORS.textSecondary}`,
+  time: `font:600 24px/32px ${SERIF};letter-spacing:-0.4px;color:${COLORS.textPrimary}`,
   code: `font:700 34px/40px ${SANS_SERIF};letter-spacing:8px;text-align:center;color:${COLORS.textPrimary}`,
   logo: `font:600 24px/34px ${SERIF};border-radius:9px;background:${COLORS.primary};color:${COLORS.surface}`,
   button: `font:600 17px/22px ${SANS_SERIF};display:block;padding:16px 26px;text-decoration:none;color:${COLORS.surface}`,
   fill: `padding:16px;border-radius:14px;background:${COLORS.page}`,
 };
 
-function renderTable(rows: Html | Html[]): Html {
+function renderTable(row: Html): Html {
   return html`<table
     role="presentation"
     width="100%"
@@ -37,29 +39,34 @@ function renderTable(rows: Html | Html[]): Html {
     cellspacing="0"
     style="table-layout:fixed"
   >
-    ${rows}
+    ${row}
   </table>`;
 }
 
 function renderTime({ zoneLabel, time, date }: MailTime, isCancelled: boolean): Html {
   const decoration = isCancelled ? 'line-through' : 'none';
   return html`<td valign="bottom">
-    <div class="secondary" style="${STYLES.secondary}">${zoneLabel}</div>
-    <div class="primary" style="${STYLES.headline};text-decoration:${decoration}">${time}</div>
+    <div class="secondary" style="${STYLES.caption}">${zoneLabel}</div>
+    <div class="primary" style="${STYLES.time};text-decoration:${decoration}">${time}</div>
     <div class="primary" style="${STYLES.label}">${date}</div>
   </td>`;
 }
 
-function renderLesson({ title, subtitle, times, isCancelled }: LessonBlock): Html {
+function renderLesson({ coverUrl, title, subtitle, times, isCancelled }: LessonBlock): Html {
+  const classRow = html`<tr>
+    <td width="84"><img src="${coverUrl}" alt="" width="72" style="display:block;border-radius:14px" /></td>
+    <td>
+      <div class="primary" style="${STYLES.subtitle}">${title}</div>
+      <div class="secondary" style="${STYLES.secondary};padding-top:2px">${subtitle}</div>
+    </td>
+  </tr>`;
+  const timeRow = html`<tr>
+    ${times.map((time) => renderTime(time, isCancelled))}
+  </tr>`;
   return html`<div class="border" style="padding:16px;border:1px solid ${COLORS.border};border-radius:20px">
-    <div class="primary" style="${STYLES.subtitle}">${title}</div>
-    <div class="secondary" style="${STYLES.secondary};padding:2px 0 14px">${subtitle}</div>
-    <div class="border" style="padding-top:14px;border-top:1px solid ${COLORS.border}">
-      ${renderTable(
-        html`<tr>
-          ${times.map((time) => renderTime(time, isCancelled))}
-        </tr>`,
-      )}
+    ${renderTable(classRow)}
+    <div class="border" style="margin-top:14px;padding-top:14px;border-top:1px solid ${COLORS.border}">
+      ${renderTable(timeRow)}
     </div>
   </div>`;
 }
