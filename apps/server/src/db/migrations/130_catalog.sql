@@ -77,11 +77,15 @@ create table catalog_refreshes (
 create index on catalog_refreshes (due_at);
 
 -- The search terms of all listed classes, against which typing errors are corrected.
-create table vocabulary (
-  term text collate "C" primary key,
-  variants text[] not null
+create table vocabulary (term text collate "C" primary key);
+
+-- Not an array column: the planner underestimates the cost of `&&`, and would scan a small vocabulary.
+create table term_variants (
+  variant text collate "C" not null,
+  term text collate "C" not null references vocabulary on delete cascade,
+  primary key (variant, term)
 );
-create index on vocabulary using gin (variants) with (fastupdate = off);
+create index on term_variants (term);
 
 create table instructor_terms (
   instructor_id entity_id not null references users,

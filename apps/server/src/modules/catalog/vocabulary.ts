@@ -6,13 +6,22 @@ import { listClosestTerms, listVariants } from './spelling.ts';
 /** A prefix with more completions than this is searched as a prefix, which is slower than a list of terms. */
 const MAX_COMPLETION_COUNT = 8;
 
+async function addTerms(transaction: Transaction, terms: string[]): Promise<void> {
+  const { rows: newTerms } = await sql<{ term: string }>`
+    insert into vocabulary select unnest(${terms}::text[]) on conflict do nothing returning term
+  `.execute(transaction);
+  const variants = newTerms.flatMap(({ term }) => listVariants(term).map((variant) => ({ variant, term })));
+  await sql`
+    insert into term_variants select * from json_populate_recordset(null::term_variants, ${JSON.stringify(variants)})
+  `.execute(transaction);
+}
+
 /** Makes `terms` an instructor's share of the vocabulary. A term that no other instructor uses is deleted with it. */
 export async function replaceInstructorTerms(
   transaction: Transaction,
   instructorId: string,
   terms: string[],
 ): Promise<void> {
-  const rows = terms.map((term) => ({ term, variants: listVariants(term) }));
   await sql`
     with removed as (
       delete from instructor_terms where instructor_id = ${instructorId} and term <> all(${terms}) returning term
@@ -25,10 +34,7 @@ export async function replaceInstructorTerms(
     insert into instructor_terms (instructor_id, term) select ${instructorId}, unnest(${terms}::text[])
     on conflict do nothing
   `.execute(transaction);
-  await sql`
-    insert into vocabulary select * from json_populate_recordset(null::vocabulary, ${JSON.stringify(rows)})
-    on conflict do nothing
-  `.execute(transaction);
+  await addTerms(transaction, terms);
 }
 
 interface WordCandidates {
@@ -43,7 +49,7 @@ async function listWordCandidates(database: Database, words: string[]): Promise<
   const selections = words.map(
     (word) => sql`
       select ${word}::text as word, completions, array(
-        select term from vocabulary where completions = '{}' and variants && ${listVariants(word)}
+        select distinct term from term_variants where completions = '{}' and variant = any(${listVariants(word)})
       ) as similar_terms
       from coalesce(array(
         select term from vocabulary where starts_with(term, ${word}) order by term limit ${MAX_COMPLETION_COUNT + 1}
