@@ -7,4 +7,4 @@ export type SocketEvent =
   | { type: 'booking_changed'; bookingId: string }
   /** `message` is null if it is too large for an event. The client then fetches it. */
   | { type: 'message_created'; conversationId: string; message: Message | null }
-  | { type: 'conversation_read'; conversationId: string; userId: string; sequence: number };
+  | { type: 'conversation_read'; conversationId: string; userId: string };

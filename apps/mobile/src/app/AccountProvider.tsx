@@ -1,6 +1,8 @@
 import { QueryClientProvider } from '@tanstack/react-query';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useState, type ReactNode } from 'react';
 import { ApiContext, createAccountApi } from '../data/api';
+import { createOfflineCacheOptions } from '../data/offlineCache';
 import { OutboxContext } from '../data/outbox';
 import { createOutboxStore } from '../data/outboxStore';
 import { createQueryClient } from '../data/queryClient';
@@ -8,24 +10,48 @@ import { useServices } from '../data/services';
 import { useOptionalUser } from '../data/session';
 import { usePorts } from '../ports/Ports';
 
+function SignedOutData({ children }: { children: ReactNode }): ReactNode {
+  const [queryClient] = useState(createQueryClient);
+  return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
+}
+
+function SignedInData({ userId, children }: { userId: string; children: ReactNode }): ReactNode {
+  const { storage } = usePorts();
+  const { sessionStore } = useServices();
+  const [queryClient] = useState(createQueryClient);
+  const [cacheOptions] = useState(() => createOfflineCacheOptions(storage, userId));
+  const [outboxStore] = useState(() => createOutboxStore(storage, userId));
+
+  // The stored cache ends with the session. The outbox does not: it outlives a rejected refresh.
+  useEffect(
+    () => () => {
+      if (sessionStore.getState().session?.user.id !== userId) void cacheOptions.persister.removeClient();
+    },
+    [sessionStore, userId, cacheOptions],
+  );
+
+  return (
+    <PersistQueryClientProvider client={queryClient} persistOptions={cacheOptions}>
+      <OutboxContext value={outboxStore}>{children}</OutboxContext>
+    </PersistQueryClientProvider>
+  );
+}
+
 function AccountScope({ userId, children }: { userId: string | undefined; children: ReactNode }): ReactNode {
   const services = useServices();
   const [api] = useState(() => createAccountApi(services, userId));
-  const [queryClient] = useState(createQueryClient);
-  const { storage } = usePorts();
-  const [outboxStore] = useState(() => (userId ? createOutboxStore(storage, userId) : null));
-  useEffect(() => () => queryClient.clear(), [queryClient]);
-
   return (
     <ApiContext value={api}>
-      <QueryClientProvider client={queryClient}>
-        <OutboxContext value={outboxStore}>{children}</OutboxContext>
-      </QueryClientProvider>
+      {userId ? (
+        <SignedInData userId={userId}>{children}</SignedInData>
+      ) : (
+        <SignedOutData>{children}</SignedOutData>
+      )}
     </ApiContext>
   );
 }
 
-/** Gives each account its own API client, cache and screens, so that nothing passes from one to the next. */
+/** Gives each account its own API client, cache, outbox and screens, so that nothing passes from one to the next. */
 export function AccountProvider({ children }: { children: ReactNode }): ReactNode {
   const userId = useOptionalUser()?.id;
   return (

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
+import { useUnreadMessageCount } from '../data/conversations';
 import { useActiveRole } from '../data/session';
 import { BookingsScreen } from '../features/bookings/BookingsScreen';
 import { BrowseScreen } from '../features/catalog/BrowseScreen';
@@ -13,6 +14,7 @@ const Tab = createBottomTabNavigator<TabParams>();
 
 export function TabNavigator(): ReactNode {
   const role = useActiveRole();
+  const unreadMessageCount = useUnreadMessageCount();
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       {role === 'dancer' ? (
@@ -21,7 +23,7 @@ export function TabNavigator(): ReactNode {
         <Tab.Screen name="Dashboard" component={DashboardScreen} />
       )}
       <Tab.Screen name="Bookings" component={BookingsScreen} />
-      <Tab.Screen name="Messages" component={MessagesScreen} />
+      <Tab.Screen name="Messages" component={MessagesScreen} options={{ tabBarBadge: unreadMessageCount }} />
       <Tab.Screen name="Profile" component={ProfileScreen} />
     </Tab.Navigator>
   );

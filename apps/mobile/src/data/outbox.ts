@@ -14,12 +14,11 @@ export function useOutboxStore(): OutboxStore {
   return store;
 }
 
-export function useQueuedMessages(pair: MemberPair): QueuedMessage[] {
+export function useQueuedMessages(pair: MemberPair | undefined): QueuedMessage[] {
+  const pairKey = pair && getPairKey(pair);
   return useStore(
     useOutboxStore(),
-    useShallow(({ messages }) =>
-      messages.filter(({ destination }) => getPairKey(destination) === getPairKey(pair)),
-    ),
+    useShallow(({ messages }) => messages.filter(({ destination }) => getPairKey(destination) === pairKey)),
   );
 }
 

@@ -52,12 +52,20 @@ export function saveDraft(store: OutboxStore, pair: MemberPair, draft: Draft): v
   }));
 }
 
-/** Queues `draft` and clears the stored draft, in one write. */
-export function enqueueMessage(store: OutboxStore, destination: MessageDestination, draft: Draft): void {
-  store.setState(({ messages, drafts }) => ({
-    messages: [...messages, { ...draft, clientMessageId: createClientId(), destination, refusalCode: null }],
-    drafts: { ...drafts, [getPairKey(destination)]: undefined },
-  }));
+/** Moves the draft into the queue, in one write. A double tap finds no draft the second time. */
+export function enqueueDraft(store: OutboxStore, destination: MessageDestination): void {
+  const { messages, drafts } = store.getState();
+  const { [getPairKey(destination)]: draft, ...otherDrafts } = drafts;
+  if (!draft) return;
+
+  const message: QueuedMessage = {
+    clientMessageId: createClientId(),
+    text: draft.text.trim(),
+    attachment: draft.attachment,
+    destination,
+    refusalCode: null,
+  };
+  store.setState({ messages: [...messages, message], drafts: otherDrafts });
 }
 
 function omitMessage(messages: QueuedMessage[], { clientMessageId }: QueuedMessage): QueuedMessage[] {

@@ -1,12 +1,14 @@
 import { isTransientError } from '@eightcount/contracts/requestError';
 import { SECOND_MS } from '@eightcount/domain/durations';
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type QueryKey } from '@tanstack/react-query';
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
       queries: {
         staleTime: 30 * SECOND_MS,
+        // A query that is garbage-collected would also leave the offline cache.
+        gcTime: Infinity,
         retry: (failureCount, error) => failureCount < 1 && isTransientError(error),
         retryDelay: 500,
       },
@@ -14,4 +16,19 @@ export function createQueryClient(): QueryClient {
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
+}
+
+async function refreshQuery(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
+  const filters = { queryKey, exact: true };
+  await queryClient.refetchQueries({ ...filters, fetchStatus: 'fetching' }, { cancelRefetch: false });
+  await queryClient.invalidateQueries(filters, { cancelRefetch: false });
+}
+
+/**
+ * Invalidates the queries under `queryKeys` after a change on the server. Unlike `invalidateQueries`, it first waits
+ * for a request in flight, whose response may predate the change. A burst of calls thus shares one further request.
+ */
+export function refreshQueries(queryClient: QueryClient, ...queryKeys: QueryKey[]): void {
+  const queries = queryKeys.flatMap((queryKey) => queryClient.getQueryCache().findAll({ queryKey }));
+  for (const { queryKey } of queries) void refreshQuery(queryClient, queryKey);
 }

@@ -1,5 +1,4 @@
 import { sql } from 'kysely';
-import { EventEmitter } from 'node:events';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Database } from '../db/database.ts';
@@ -13,40 +12,81 @@ export interface PubSub {
   stop(): Promise<void>;
 }
 
+interface Envelope {
+  topics: string[];
+  message: unknown;
+}
+
+type Listener = (message: unknown) => void;
+
 /** Receives a message when this instance's LISTEN connection is restored, after which subscribers must resynchronize. */
 export const RECONNECTED_TOPIC = 'reconnected';
 
 const CHANNEL = 'eightcount';
 const RECONNECT_DELAY_MS = 500;
+const CLIENT_OPTIONS: pg.ClientConfig = {
+  connectionTimeoutMillis: 5000,
+  query_timeout: 5000,
+  // The connection sends nothing, so only keep-alive probes detect a dead peer. By default they start after 2 hours.
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
+};
 
 export async function startPubSub(databaseUrl: string, database: Database, logger: Logger): Promise<PubSub> {
-  const emitter = new EventEmitter().setMaxListeners(0);
+  const listenersByTopic = new Map<string, Set<Listener>>();
   let client: pg.Client;
   let reconnectTimer: NodeJS.Timeout | undefined;
 
-  function logConnectionError(error: Error): void {
-    logger.warn(`LISTEN connection failed: ${error.message}`);
+  function dispatchMessage({ topics, message }: Envelope): void {
+    for (const listener of topics.flatMap((topic) => [...(listenersByTopic.get(topic) ?? [])])) {
+      try {
+        listener(message);
+      } catch (error) {
+        logger.error({ err: error }, 'Subscriber failed');
+      }
+    }
   }
 
-  function scheduleReconnect(): void {
-    reconnectTimer = setTimeout(() => {
-      openConnection().then(() => emitter.emit(RECONNECTED_TOPIC), logConnectionError);
-    }, RECONNECT_DELAY_MS);
+  function logConnectionError(error: unknown): void {
+    logger.warn(`LISTEN connection failed: ${String(error)}`);
   }
 
   async function openConnection(): Promise<void> {
-    client = new pg.Client({ connectionString: databaseUrl, keepAlive: true });
+    client = new pg.Client({ ...CLIENT_OPTIONS, connectionString: databaseUrl });
     client.on('error', logConnectionError);
     client.once('end', scheduleReconnect);
-    client.on('notification', ({ payload = '' }) => {
-      const { topics, message } = JSON.parse(payload) as { topics: string[]; message: unknown };
-      for (const topic of topics) emitter.emit(topic, message);
-    });
+    client.on('notification', ({ payload = '' }) => dispatchMessage(JSON.parse(payload) as Envelope));
     await client.connect();
     await client.query(`listen ${CHANNEL}`);
   }
 
-  await openConnection();
+  async function reconnect(): Promise<void> {
+    try {
+      await openConnection();
+      dispatchMessage({ topics: [RECONNECTED_TOPIC], message: null });
+    } catch (error) {
+      logConnectionError(error);
+      // A standby refuses LISTEN but keeps the connection open. Its `end` event schedules the next attempt.
+      await client.end();
+    }
+  }
+
+  function scheduleReconnect(): void {
+    reconnectTimer = setTimeout(() => void reconnect(), RECONNECT_DELAY_MS);
+  }
+
+  async function stop(): Promise<void> {
+    clearTimeout(reconnectTimer);
+    client.off('end', scheduleReconnect);
+    await client.end();
+  }
+
+  try {
+    await openConnection();
+  } catch (error) {
+    await stop();
+    throw error;
+  }
 
   return {
     async publish(topics, message) {
@@ -57,13 +97,12 @@ export async function startPubSub(databaseUrl: string, database: Database, logge
       }
     },
     subscribe(topic, listener) {
-      emitter.on(topic, listener);
-      return () => emitter.off(topic, listener);
+      const listeners = listenersByTopic.get(topic) ?? new Set();
+      listenersByTopic.set(topic, listeners.add(listener as Listener));
+      return () => {
+        if (listeners.delete(listener as Listener) && listeners.size === 0) listenersByTopic.delete(topic);
+      };
     },
-    async stop() {
-      clearTimeout(reconnectTimer);
-      client.off('end', scheduleReconnect);
-      await client.end();
-    },
+    stop,
   };
 }

@@ -1,4 +1,79 @@
-// SCAFFOLD
-export function ConversationScreen(): null {
-  return null;
+import type { Conversation } from '@eightcount/contracts/messaging';
+import { isTransientError } from '@eightcount/contracts/requestError';
+import { getFirstName } from '@eightcount/domain/names';
+import type { LegendListRef } from '@legendapp/list/react-native';
+import { useRef, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { useConversation } from '../../data/conversations';
+import type { MessageDestination } from '../../data/outboxStore';
+import { useIsReconnecting } from '../../data/reconnection';
+import type { ScreenProps, StackParams } from '../../navigation/params';
+import { AppBar } from '../../ui/AppBar';
+import { BOTTOM_BAR_PADDING } from '../../ui/BottomBar';
+import { Divider } from '../../ui/Divider';
+import { Screen } from '../../ui/Screen';
+import { ClosedComposer } from './ClosedComposer';
+import { Composer } from './Composer';
+import { ConnectionBar } from './ConnectionBar';
+import { ConversationHeader } from './ConversationHeader';
+import { Thread } from './Thread';
+import { UnloadedThread } from './UnloadedThread';
+
+/** A pair of members is enough to queue a message, so a first one can be written offline. */
+function findDestination(
+  params: StackParams['Conversation'],
+  conversation: Conversation | undefined,
+): MessageDestination | undefined {
+  if (conversation) {
+    const { id: conversationId, dancerId, instructorId } = conversation;
+    return { conversationId, dancerId, instructorId };
+  }
+  return 'conversationId' in params ? undefined : { ...params, conversationId: null };
 }
+
+export function ConversationScreen({ route: { params } }: ScreenProps<'Conversation'>): ReactNode {
+  const query = useConversation(params);
+  const isReconnecting = useIsReconnecting();
+  const insets = useSafeAreaInsets();
+  const listRef = useRef<LegendListRef>(null);
+
+  const { data: conversation, error } = query;
+  const otherMember = conversation?.otherMember;
+  const destination = findDestination(params, conversation);
+  const isClosed = otherMember && (otherMember.isBlocked || otherMember.isDeleted);
+  const isRefused = !conversation && error !== null && !isTransientError(error);
+
+  return (
+    <Screen
+      header={conversation ? <ConversationHeader conversation={conversation} /> : <AppBar title="Messages" />}
+    >
+      {isReconnecting ? <ConnectionBar /> : <Divider />}
+      {conversation && !isReconnecting && <OfflineBanner detail="Messages send when you’re back online." />}
+      {/* The keyboard covers the bottom inset, which the composer's padding already includes. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={Math.min(0, BOTTOM_BAR_PADDING - insets.bottom)}
+        style={styles.fill}
+      >
+        {conversation ? (
+          <Thread key={conversation.id} conversation={conversation} listRef={listRef} />
+        ) : (
+          <UnloadedThread query={query} pair={destination} />
+        )}
+        {isClosed && <ClosedComposer otherMember={otherMember} />}
+        {destination && !isClosed && !isRefused && (
+          <Composer
+            destination={destination}
+            placeholder={otherMember ? `Message ${getFirstName(otherMember.displayName)}` : 'Write a message'}
+            onSend={() => void listRef.current?.scrollToEnd()}
+          />
+        )}
+      </KeyboardAvoidingView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

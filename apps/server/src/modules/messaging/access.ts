@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { throwNotFound } from '../../ApiError.ts';
 import type { Database, Transaction } from '../../db/database.ts';
 
@@ -10,7 +11,7 @@ export interface LockedConversation {
   lastSequence: number;
   lastReadSequence: number;
   otherUserId: string;
-  otherUserDeletedAt: Date | null;
+  isOtherUserActive: boolean;
 }
 
 /** Throws `not_found` unless `actorId` is a member. */
@@ -41,7 +42,7 @@ export async function lockConversation(
       'conversations.lastSequence',
       'member.lastReadSequence',
       'member.otherUserId',
-      'otherUser.deletedAt as otherUserDeletedAt',
+      sql<boolean>`other_user.deleted_at is null and other_user.suspended_at is null`.as('isOtherUserActive'),
     ])
     .where('conversations.id', '=', conversationId)
     .where('actor.id', '=', actorId)

@@ -8,7 +8,7 @@ export async function markConversationRead(
   input: ConversationInput & { sequence: number },
 ): Promise<void> {
   const { actorId, conversationId } = input;
-  const { otherUserId, sequence } = await database.transaction().execute(async (transaction) => {
+  const otherUserId = await database.transaction().execute(async (transaction) => {
     const conversation = await lockConversation(transaction, input);
     const lastReadSequence = Math.max(
       conversation.lastReadSequence,
@@ -27,13 +27,12 @@ export async function markConversationRead(
       .where('conversationId', '=', conversationId)
       .where('userId', '=', actorId)
       .execute();
-    return { otherUserId: conversation.otherUserId, sequence: lastReadSequence };
+    return conversation.otherUserId;
   });
 
   await publishUserEvent(pubSub, [actorId, otherUserId], {
     type: 'conversation_read',
     conversationId,
     userId: actorId,
-    sequence,
   });
 }

@@ -29,10 +29,10 @@ async function findMessageByClientId(
 
 async function assertCanSend(
   transaction: Transaction,
-  { otherUserId, otherUserDeletedAt }: LockedConversation,
+  { otherUserId, isOtherUserActive }: LockedConversation,
   { actorId, attachment }: SendMessageInput,
 ): Promise<void> {
-  if (otherUserDeletedAt) throwNotFound('User', otherUserId);
+  if (!isOtherUserActive) throwNotFound('User', otherUserId);
   await assertNotBlocked(transaction, actorId, otherUserId);
   if (!attachment) return;
 

@@ -1,0 +1,79 @@
+import type { Conversation, Message } from '@eightcount/contracts/messaging';
+import { routes } from '@eightcount/contracts/routes';
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type DefinedUseQueryResult,
+  type QueryClient,
+  type UseMutationResult,
+  type UseQueryOptions,
+} from '@tanstack/react-query';
+import type { ApiClient } from '../api/apiClient';
+import { useApi } from './api';
+import { conversationKeys } from './conversations';
+import { refreshQueries } from './queryClient';
+import { dropMessagesBeforeGap, getOldestSequence, hasGap, mergeMessages } from './threadMessages';
+
+export const threadKeys = {
+  all: ['threads'],
+  detail: (conversationId: string) => ['threads', conversationId] as const,
+};
+
+function getCachedThread(queryClient: QueryClient, conversationId: string): Message[] {
+  return queryClient.getQueryData(threadKeys.detail(conversationId)) ?? [];
+}
+
+/** A refetch loads the latest page only, however many pages the thread holds. */
+export function createThreadQueryOptions(api: ApiClient, conversationId: string): UseQueryOptions<Message[]> {
+  return {
+    queryKey: threadKeys.detail(conversationId),
+    async queryFn({ client }) {
+      const { items } = await api.request(routes.listMessages, { params: { id: conversationId }, query: {} });
+      const thread = mergeMessages(getCachedThread(client, conversationId), items);
+      return dropMessagesBeforeGap(thread, items.at(-1)?.sequence ?? 1);
+    },
+    staleTime: 0,
+    // It compares by index, so it would copy every message when older ones are prepended.
+    structuralSharing: false,
+  };
+}
+
+/** Adds a new message, from the socket or from the outbox, to its thread and to the conversation list. */
+export function cacheMessage(queryClient: QueryClient, message: Message): void {
+  const queryKey = threadKeys.detail(message.conversationId);
+  const thread = mergeMessages(getCachedThread(queryClient, message.conversationId), [message]);
+  queryClient.setQueryData(queryKey, thread);
+  if (hasGap(thread)) refreshQueries(queryClient, queryKey);
+  refreshQueries(queryClient, conversationKeys.lists);
+}
+
+/** Returns the loaded messages, oldest first. The conversation's latest message is there before any response. */
+export function useThread({ id, lastMessage }: Conversation): DefinedUseQueryResult<Message[]> {
+  return useQuery({
+    ...createThreadQueryOptions(useApi(), id),
+    initialData: lastMessage ? [lastMessage] : [],
+  });
+}
+
+export async function loadOlderMessages(
+  api: ApiClient,
+  queryClient: QueryClient,
+  conversationId: string,
+): Promise<void> {
+  const { items } = await api.request(routes.listMessages, {
+    params: { id: conversationId },
+    query: { beforeSequence: getOldestSequence(getCachedThread(queryClient, conversationId)) },
+  });
+  const thread = getCachedThread(queryClient, conversationId);
+  queryClient.setQueryData(
+    threadKeys.detail(conversationId),
+    dropMessagesBeforeGap(mergeMessages(thread, items), getOldestSequence(thread)),
+  );
+}
+
+export function useLoadOlderMessages(conversationId: string): UseMutationResult<void, Error, void> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({ mutationFn: () => loadOlderMessages(api, queryClient, conversationId) });
+}
