@@ -61,13 +61,27 @@ function serializeCache(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
 }
 
+function deserializeCache(json: string): PersistedClient {
+  const client = JSON.parse(json) as PersistedClient;
+  for (const { queryType, state } of client.clientState.queries) {
+    // JSON turned the first page's undefined cursor into null, which a refetch would send as `cursor=null`.
+    if (queryType === 'infinite') (state.data as InfiniteData<unknown>).pageParams[0] = undefined;
+  }
+  return client;
+}
+
 /** Returns the options that store the query cache of `userId`. A new app version discards it. */
 export function createOfflineCacheOptions(
   storage: Storage,
   userId: string,
 ): Omit<PersistQueryClientOptions, 'queryClient'> {
   return {
-    persister: createAsyncStoragePersister({ storage, key: `cache:${userId}`, serialize: serializeCache }),
+    persister: createAsyncStoragePersister({
+      storage,
+      key: `cache:${userId}`,
+      serialize: serializeCache,
+      deserialize: deserializeCache,
+    }),
     buster: appVersion,
     maxAge: 30 * DAY_MS,
     dehydrateOptions: {

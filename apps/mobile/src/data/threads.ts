@@ -6,8 +6,8 @@ import {
   useQueryClient,
   type DefinedUseQueryResult,
   type QueryClient,
+  type UnusedSkipTokenOptions,
   type UseMutationResult,
-  type UseQueryOptions,
 } from '@tanstack/react-query';
 import type { ApiClient } from '../api/apiClient';
 import { useApi } from './api';
@@ -25,7 +25,10 @@ function getCachedThread(queryClient: QueryClient, conversationId: string): Mess
 }
 
 /** A refetch loads the latest page only, however many pages the thread holds. */
-export function createThreadQueryOptions(api: ApiClient, conversationId: string): UseQueryOptions<Message[]> {
+export function createThreadQueryOptions(
+  api: ApiClient,
+  conversationId: string,
+): UnusedSkipTokenOptions<Message[]> {
   return {
     queryKey: threadKeys.detail(conversationId),
     async queryFn({ client }) {

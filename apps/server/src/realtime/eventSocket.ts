@@ -1,7 +1,7 @@
 import { EVENT_SOCKET_PATH, type SocketEvent } from '@eightcount/contracts/socketEvents';
 import type { ControlFrame } from '@eightcount/contracts/socketProtocol';
 import { ACCESS_TOKEN_LIFETIME_MS } from '@eightcount/domain/accountLimits';
-import type { WebSocket } from '@fastify/websocket';
+import type { WebSocket } from 'ws';
 import { ApiError } from '../ApiError.ts';
 import type { Dependencies } from '../dependencies.ts';
 import type { Router } from '../http/router.ts';

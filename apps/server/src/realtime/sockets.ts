@@ -5,7 +5,7 @@ import {
   HEARTBEAT_INTERVAL_MS,
   type ControlFrame,
 } from '@eightcount/contracts/socketProtocol';
-import type { WebSocket } from '@fastify/websocket';
+import type { WebSocket } from 'ws';
 import { ApiError } from '../ApiError.ts';
 
 /** Close codes from 4000 are for applications. Ours add the HTTP status of the error. */

@@ -1,13 +1,10 @@
 import type { ConversationListQuery, ConversationPage } from '@eightcount/contracts/messaging';
-import { idSchema, instantSchema } from '@eightcount/contracts/primitives';
 import { sql } from 'kysely';
-import { z } from 'zod';
 import type { Database } from '../../db/database.ts';
-import { createPage, PAGE_SIZE, parseCursor } from '../../db/pagination.ts';
+import { pageByInstant } from '../../db/pageByInstant.ts';
+import { createPage } from '../../db/pagination.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { loadConversations } from './conversationResponses.ts';
-
-const sortKeySchema = z.tuple([instantSchema, idSchema]);
 
 async function countUnreadMessages(database: Database, userId: string): Promise<number> {
   const { unreadCount } = await database
@@ -26,10 +23,7 @@ export async function listConversations(
   let query = database
     .selectFrom('conversationMembers')
     .where('conversationMembers.userId', '=', actorId)
-    .where('conversationMembers.lastMessageAt', 'is not', null)
-    .orderBy('conversationMembers.lastMessageAt', 'desc')
-    .orderBy('conversationMembers.conversationId', 'desc')
-    .limit(PAGE_SIZE + 1);
+    .where('conversationMembers.lastMessageAt', 'is not', null);
   if (searchText) {
     query = query.where('conversationMembers.otherUserId', 'in', (eb) =>
       eb
@@ -38,16 +32,12 @@ export async function listConversations(
         .where(sql<boolean>`strpos(lower(unaccent(users.display_name)), lower(unaccent(${searchText}))) > 0`),
     );
   }
-  if (cursor) {
-    const [lastMessageAt, id] = parseCursor(cursor, sortKeySchema);
-    query = query.where((eb) =>
-      eb(
-        eb.refTuple('conversationMembers.lastMessageAt', 'conversationMembers.conversationId'),
-        '<',
-        eb.tuple(new Date(lastMessageAt), id),
-      ),
-    );
-  }
+  query = pageByInstant(
+    query,
+    ['conversationMembers.lastMessageAt', 'conversationMembers.conversationId'],
+    'desc',
+    cursor,
+  );
 
   const [conversations, totalUnreadCount] = await Promise.all([
     loadConversations(query, clock.now()),
