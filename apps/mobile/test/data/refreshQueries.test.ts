@@ -1,0 +1,20 @@
+import { QueryObserver } from '@tanstack/react-query';
+import { waitFor } from '@testing-library/react-native';
+import { createQueryClient, refreshQueries } from '../../src/data/queryClient';
+
+test('follows a request in flight with one more for a burst of changes', async () => {
+  const queryClient = createQueryClient();
+  let requestCount = 0;
+  const observer = new QueryObserver(queryClient, {
+    queryKey: ['bookings'],
+    queryFn: async () => ++requestCount,
+  });
+  const unsubscribe = observer.subscribe(() => {});
+
+  refreshQueries(queryClient, ['bookings']);
+  refreshQueries(queryClient, ['bookings']);
+  refreshQueries(queryClient, ['bookings']);
+
+  await waitFor(() => expect(observer.getCurrentResult()).toMatchObject({ data: 2, isFetching: false }));
+  unsubscribe();
+});
