@@ -4,6 +4,7 @@ import type { ApiClient } from '../api/apiClient';
 import { openSocketClient } from '../api/socketClient';
 import type { Network } from '../ports/Network';
 import { bookingKeys } from './bookings';
+import { catalogKeys } from './catalog';
 import { conversationKeys } from './conversations';
 import { refreshQueries } from './queryClient';
 import { slotKeys } from './slots';
@@ -20,7 +21,13 @@ interface EventSyncOptions {
 function applyEvent(queryClient: QueryClient, userId: string, event: SocketEvent): void {
   switch (event.type) {
     case 'booking_changed':
-      return refreshQueries(queryClient, bookingKeys.all, slotKeys.all, conversationKeys.lists);
+      return refreshQueries(
+        queryClient,
+        bookingKeys.all,
+        slotKeys.all,
+        catalogKeys.all,
+        conversationKeys.lists,
+      );
     case 'message_created':
       return event.message
         ? cacheMessage(queryClient, event.message)

@@ -271,7 +271,7 @@ describe('safety', () => {
     await pressButton('More options');
     await pressButton('Block Lucía');
 
-    await pressButton('Block Lucía');
+    await pressButton('Block');
 
     expect(await screen.findByText('You blocked Lucía')).toBeOnTheScreen();
   });

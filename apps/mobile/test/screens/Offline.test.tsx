@@ -283,7 +283,7 @@ describe('end of a session', () => {
   }
 
   async function signIn({ email }) {
-    await pressButton(/^(Sign in|I already have an account)$/);
+    await pressButton('Sign in');
     await fillField('E-mail', email);
     await fillField('Password', PASSWORD);
     await pressButton('Sign in');
@@ -299,7 +299,7 @@ describe('end of a session', () => {
     await pressButton('Back');
     await pressControl('tab', 'Profile');
     await pressButton('Sign out');
-    await pressButton(/^Sign out and|and sign out$/);
+    await pressButton('Sign out anyway');
     return { ...fixture, releaseRequest };
   }
 

@@ -5,11 +5,11 @@ import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Flag from 'lucide-react-native/icons/flag';
 import { useState, type ReactNode } from 'react';
+import { BlockSheet } from '../../components/BlockSheet';
 import { ReportSheet } from '../../components/ReportSheet';
 import { useStackNavigation } from '../../navigation/params';
 import { IconButton } from '../../ui/IconButton';
 import { MenuSheet } from '../../ui/MenuSheet';
-import { BlockSheet } from './BlockSheet';
 
 /** The "…" button of a thread, with the sheets that it opens. */
 export function ConversationMenu({ conversation }: { conversation: Conversation }): ReactNode {
