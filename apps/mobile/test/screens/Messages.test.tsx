@@ -16,8 +16,10 @@ import { fillField, pressButton, pressControl } from '../support/actions';
 import { openMessagesTab, openThread, restartApp, sendText } from '../support/messagingActions';
 import { createDevice, launchApp, renderApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/testServer';
+import { setUpThreadEnvironment } from '../support/threadEnvironment';
 
 const server = setUpTestServer();
+setUpThreadEnvironment();
 
 async function renderConversation(fields) {
   const fixture = await createUnreadConversation(server, fields);

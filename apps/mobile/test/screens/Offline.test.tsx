@@ -22,8 +22,10 @@ import {
 } from '../support/messagingActions';
 import { createDevice, launchApp, renderApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/testServer';
+import { setUpThreadEnvironment } from '../support/threadEnvironment';
 
 const server = setUpTestServer();
+setUpThreadEnvironment();
 
 const SEND_PATTERN = /^POST .*\/messages/;
 const QUEUED_CAPTION = 'Sends when you’re back online';
