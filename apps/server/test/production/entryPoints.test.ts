@@ -1,8 +1,5 @@
-import { EVENT_SOCKET_PATH } from '@eightcount/contracts/socketEvents';
-import { once } from 'node:events';
 import { pino } from 'pino';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
-import { WebSocket } from 'ws';
 import { createTemporaryDatabase, dropDatabase } from '../../dev/databases.ts';
 import { createDatabase } from '../../src/db/database.ts';
 import { createClass, requestSlot } from '../support/bookingFactories.ts';
@@ -10,6 +7,7 @@ import { holdLock, waitForBlockedQueries } from '../support/databaseLocks.ts';
 import { getSuccessBody } from '../support/httpClient.ts';
 import { REQUIRED_VARIABLES, spawnEntryPoint, startProductionServer } from '../support/productionProcess.ts';
 import { startSentryServer } from '../support/sentryServer.ts';
+import { openSessionSocket } from '../support/sessionSocket.ts';
 import { REJECTED_RECIPIENT, startSmtpServer } from '../support/smtpServer.ts';
 import { createDancer, createEmail, createInstructor, PASSWORD } from '../support/userFactories.ts';
 
@@ -60,14 +58,6 @@ async function startOwnServer(variables = {}) {
   return ownServer;
 }
 
-async function openSocket({ url }, user) {
-  const socket = new WebSocket(url + EVENT_SOCKET_PATH);
-  await once(socket, 'open');
-  socket.send(JSON.stringify({ type: 'authenticate', token: user.session.accessToken }));
-  await once(socket, 'message');
-  return { socket, closeCode: once(socket, 'close').then(([code]) => code) };
-}
-
 describe('the production server', () => {
   test('books a lesson between users who signed up with delivered codes', async () => {
     const { booking } = await bookLesson();
@@ -108,7 +98,10 @@ describe('the production server', () => {
   });
 
   test('closes a socket that sends a frame above 64 KiB', async () => {
-    const { socket, closeCode } = await openSocket(server, await signUpWithDeliveredCode(createEmail()));
+    const { socket, closeCode } = await openSessionSocket(
+      server.url,
+      await signUpWithDeliveredCode(createEmail()),
+    );
 
     socket.send('x'.repeat(65_537));
 
@@ -145,7 +138,7 @@ describe('on SIGTERM, the server', () => {
   async function stopServerDuringRequest() {
     const ownServer = await startOwnServer();
     const user = ownServer.createClient((await signUpWithDeliveredCode(createEmail())).session);
-    const { closeCode } = await openSocket(ownServer, user);
+    const { closeCode } = await openSessionSocket(ownServer.url, user);
     const releaseLock = await holdLock(databaseUrl, 'lock table calendar_feeds');
     const response = user.get('/v1/me/calendar-feed');
     await waitForBlockedQueries(database);
@@ -190,7 +183,7 @@ describe('the operator’s entry point', () => {
 
   test('closes the socket of a user whom it suspends', async () => {
     const user = await signUpWithDeliveredCode(createEmail());
-    const { closeCode } = await openSocket(secondServer, user);
+    const { closeCode } = await openSessionSocket(secondServer.url, user);
 
     await spawnEntryPoint('admin.ts', env, ['suspend-user', user.id]).exited;
 
