@@ -11,6 +11,7 @@ import {
 } from '../../apps/server/test/support/teachingFactories.ts';
 import { createInstructor } from '../../apps/server/test/support/userFactories.ts';
 import { fillField, findText, openTab, pressButton } from '../support/actions.ts';
+import { captureLoadingAndError, captureOffline } from '../support/captureQueryStates.ts';
 import { captureScreen } from '../support/captureScreen.ts';
 import { test } from '../support/fixtures.ts';
 
@@ -188,37 +189,37 @@ test('longest text, on a 12-hour clock', async ({ server, openApp }) => {
   await captureScreen(page, 'teaching/instructor-profile-longest-text');
 });
 
-async function captureEachScreen(page, state) {
-  await pressButton(page, 'My classes');
-  await captureScreen(page, `teaching/my-classes-${state}`);
-  await pressButton(page, 'Back');
-  await pressButton(page, 'Availability');
-  await captureScreen(page, `teaching/availability-${state}`);
-  await pressButton(page, 'Back');
-  await openTab(page, 'Profile');
-  await pressButton(page, 'Instructor profile');
-  await captureScreen(page, `teaching/instructor-profile-${state}`);
-  await pressButton(page, 'Back');
-  await pressButton(page, 'Payout account');
-  await captureScreen(page, `teaching/payout-${state}`);
+function clearStorageExceptSession() {
+  const session = sessionStorage.getItem('session');
+  sessionStorage.clear();
+  sessionStorage.setItem('session', session);
 }
 
-/** Opens the app with an empty cache, and passes the requests for the instructor's data to `handleRoute`. */
-async function openWithInterceptedRequests({ server, openApp }, handleRoute) {
-  const page = await openApp(await createInstructor(server));
-  await page.route(/\/v1\/me\/(instructor|classes)$/, handleRoute);
+/** The Dashboard loads the account and the classes, so their screens wait for them only after a start without a cache. */
+async function openAfterRestart(page, tabName, buttonName) {
+  await page.addInitScript(clearStorageExceptSession);
   await page.reload();
-  return page;
+  await openTab(page, tabName);
+  await pressButton(page, buttonName);
 }
 
-test('loading', async ({ server, openApp }) => {
-  await captureEachScreen(await openWithInterceptedRequests({ server, openApp }, () => undefined), 'loading');
-});
-
-test('error', async ({ server, openApp }) => {
-  await captureEachScreen(
-    await openWithInterceptedRequests({ server, openApp }, (route) => route.abort()),
-    'error',
+test('loading and errors', async ({ server, openApp }) => {
+  const page = await openApp(await createInstructor(server));
+  await captureLoadingAndError(page, 'teaching/class-editor', '**/me/styles', () =>
+    pressButton(page, /Create a class/),
+  );
+  await pressButton(page, 'Close');
+  await captureLoadingAndError(page, 'teaching/availability', '**/me/blackouts', () =>
+    pressButton(page, 'Availability'),
+  );
+  await captureLoadingAndError(page, 'teaching/my-classes', '**/me/classes', () =>
+    openAfterRestart(page, 'Dashboard', 'My classes'),
+  );
+  await captureLoadingAndError(page, 'teaching/instructor-profile', '**/me/instructor', () =>
+    openAfterRestart(page, 'Profile', 'Instructor profile'),
+  );
+  await captureLoadingAndError(page, 'teaching/payout', '**/me/instructor', () =>
+    openAfterRestart(page, 'Profile', 'Payout account'),
   );
 });
 
@@ -226,15 +227,22 @@ test('offline', async ({ server, openApp }) => {
   const { instructor } = await createBookableClass(server, { rules: WEEKLY_RULES });
   const page = await openApp(instructor);
   await pressButton(page, 'My classes');
+  await findText(page, 'Live').waitFor();
+  await captureOffline(page, 'teaching/my-classes');
   await pressButton(page, 'Edit hours');
   await findText(page, 'Every week').waitFor();
+  await captureOffline(page, 'teaching/availability');
   await pressButton(page, 'Back');
   await pressButton(page, /^Salsa On2/);
   await findText(page, 'Salsa artwork').waitFor();
-
-  await page.context().setOffline(true);
-  await captureScreen(page, 'teaching/class-editor-offline');
+  await captureOffline(page, 'teaching/class-editor');
   await pressButton(page, 'Close');
   await pressButton(page, 'Back');
-  await captureEachScreen(page, 'offline');
+
+  await openTab(page, 'Profile');
+  await pressButton(page, 'Instructor profile');
+  await captureOffline(page, 'teaching/instructor-profile');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Payout account');
+  await captureOffline(page, 'teaching/payout');
 });
