@@ -1,13 +1,19 @@
 import { addMs } from '@eightcount/domain/durations';
 import { errors, jwtVerify, SignJWT, type JWTPayload } from 'jose';
 import { ApiError } from './ApiError.ts';
-import type { Dependencies } from './dependencies.ts';
+import type { Settings } from './dependencies.ts';
+import type { Clock } from './ports/Clock.ts';
 
 /** The JWT audience, which keeps a token of one kind from being accepted as another. */
 type TokenKind = 'access' | 'join';
 
+interface TokenDependencies {
+  settings: Pick<Settings, 'tokenSecret'>;
+  clock: Clock;
+}
+
 export function signToken(
-  { settings, clock }: Dependencies,
+  { settings, clock }: TokenDependencies,
   kind: TokenKind,
   claims: JWTPayload,
   lifetimeMs: number,
@@ -20,7 +26,7 @@ export function signToken(
 }
 
 export async function verifyToken<Claims>(
-  { settings, clock }: Dependencies,
+  { settings, clock }: TokenDependencies,
   kind: TokenKind,
   token: string,
 ): Promise<Claims> {
