@@ -18,8 +18,8 @@ const MAX_LENGTH_BY_RESOURCE = {
   threads: 400_000,
   conversations: 200_000,
   slots: 400_000,
-  reviews: 50_000,
-  teaching: 50_000,
+  teaching: 100_000,
+  operator: 2000,
 };
 const MAX_PAGE_COUNT = 2;
 const MAX_THREAD_MESSAGE_COUNT = 60;

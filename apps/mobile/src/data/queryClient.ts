@@ -12,8 +12,12 @@ export function createQueryClient(): QueryClient {
         retry: (failureCount, error) => failureCount < 1 && isTransientError(error),
         retryDelay: 500,
       },
-      // The default would pause an offline mutation and send it later.
-      mutations: { networkMode: 'always', gcTime: 0 },
+      mutations: {
+        // The default would pause an offline mutation and send it later.
+        networkMode: 'always',
+        // Short, since variables hold passwords. Not 0: a pending mutation without observers is polled at this interval.
+        gcTime: 500,
+      },
     },
   });
 }

@@ -222,7 +222,7 @@ describe('stored cache', () => {
 
   test('shows Browse before any response', async () => {
     const { device } = await cacheBrowse();
-    device.network.injectFault(/./, 'stall');
+    device.network.injectFault(/^GET/, 'stall');
 
     await restartApp(device);
 
