@@ -4,12 +4,16 @@ import { ApiError } from '../ApiError.ts';
 
 export const PAGE_SIZE = 20;
 
+export function encodeCursor(sortKey: (string | number)[]): string {
+  return Buffer.from(JSON.stringify(sortKey)).toString('base64url');
+}
+
 /** Builds a page from the result of a query with `limit(PAGE_SIZE + 1)`. */
 export function createPage<Item>(items: Item[], getSortKey: (item: Item) => (string | number)[]): Page<Item> {
   const lastItem = items.length > PAGE_SIZE ? items[PAGE_SIZE - 1] : undefined;
   return {
     items: items.slice(0, PAGE_SIZE),
-    nextCursor: lastItem ? Buffer.from(JSON.stringify(getSortKey(lastItem))).toString('base64url') : null,
+    nextCursor: lastItem ? encodeCursor(getSortKey(lastItem)) : null,
   };
 }
 

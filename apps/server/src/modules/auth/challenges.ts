@@ -24,7 +24,7 @@ export interface CodeInput {
 }
 
 // Keyed, because a million codes are too few for a plain hash to protect.
-function hashCode(tokenSecret: string, { challengeId, code }: CodeInput): string {
+export function hashCode(tokenSecret: string, { challengeId, code }: CodeInput): string {
   return createHmac('sha256', tokenSecret).update(`${challengeId}:${code}`).digest('hex');
 }
 

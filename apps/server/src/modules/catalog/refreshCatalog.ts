@@ -1,7 +1,7 @@
 import { getClassRank } from '@eightcount/domain/ranking';
 import { listStartQuarterHours } from '@eightcount/domain/timesOfDay';
 import { sql } from 'kysely';
-import type { Transaction } from '../../db/database.ts';
+import type { Database, Transaction } from '../../db/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { isClassListed } from '../classes/queries.ts';
 import { lockUsers } from '../users/queries.ts';
@@ -11,29 +11,27 @@ import { scheduleRefresh } from './refreshSchedule.ts';
 import { foldText, listSearchTerms } from './searchTerms.ts';
 import { replaceInstructorTerms } from './vocabulary.ts';
 
-async function computeEntryUpdates(
-  transaction: Transaction,
-  instructorId: string,
-  now: Date,
-): Promise<EntryUpdate[]> {
-  const classes = await transaction
+/** Computes the entries of the instructors' listed classes. */
+export async function computeEntryUpdates(database: Database, instructorIds: string[], now: Date): Promise<EntryUpdate[]> {
+  const classes = await database
     .selectFrom('classes')
     .innerJoin('instructors', 'instructors.userId', 'classes.instructorId')
     .innerJoin('users', 'users.id', 'classes.instructorId')
     .innerJoin('styles', 'styles.id', 'classes.styleId')
     .select(['classes.id', 'title', 'styles.name as styleName', 'displayName', 'studioName', 'languages'])
-    .select(['ratingSum', 'ratingCount', 'instructors.createdAt as instructorCreatedAt'])
-    .where('classes.instructorId', '=', instructorId)
+    .select(['instructorId', 'ratingSum', 'ratingCount', 'instructors.createdAt as instructorCreatedAt'])
+    .where('classes.instructorId', 'in', instructorIds)
     .where(isClassListed)
     .orderBy('classes.createdAt')
     .orderBy('classes.id')
     .execute();
   const classIds = classes.map((row) => row.id);
-  const nextStarts = await updateNextStarts(transaction, classIds, now);
+  const nextStarts = await updateNextStarts(database, classIds, now);
 
   const updates: EntryUpdate[] = [];
-  let earlierClassCount = 0;
+  const bookableCountByInstructor = new Map<string, number>();
   for (const row of classes) {
+    const earlierClassCount = bookableCountByInstructor.get(row.instructorId) ?? 0;
     const nextStart = nextStarts.get(row.id);
     const hasOpenSlot = Boolean(nextStart?.startUtc);
     // "hiphop" finds "Hip hop".
@@ -49,9 +47,9 @@ async function computeEntryUpdates(
       rank: getClassRank({ ...row, hasOpenSlot, earlierClassCount }, now),
       languages: row.languages,
       startQuarterHours: nextStart ? listStartQuarterHours(nextStart.schedule, now) : [],
-      searchTerms: listSearchTerms(await foldText(transaction, texts.join(' '))),
+      searchTerms: listSearchTerms(await foldText(database, texts.join(' '))),
     });
-    if (hasOpenSlot) earlierClassCount++;
+    if (hasOpenSlot) bookableCountByInstructor.set(row.instructorId, earlierClassCount + 1);
   }
   return updates;
 }
@@ -72,7 +70,7 @@ export function refreshCatalog(
   return database.transaction().execute(async (transaction) => {
     const now = clock.now();
     await lockUsers(transaction, [instructorId]);
-    const updates = await computeEntryUpdates(transaction, instructorId, now);
+    const updates = await computeEntryUpdates(transaction, [instructorId], now);
     await clearUnlistedEntries(transaction, instructorId);
     await scheduleRefresh(transaction, instructorId, now);
 

@@ -6,14 +6,14 @@ import { listClosestTerms, listVariants } from './spelling.ts';
 /** A prefix with more completions than this is searched as a prefix, which is slower than a list of terms. */
 const MAX_COMPLETION_COUNT = 8;
 
-async function addTerms(transaction: Transaction, terms: string[]): Promise<void> {
+export async function addTerms(database: Database, terms: string[]): Promise<void> {
   const { rows: newTerms } = await sql<{ term: string }>`
     insert into vocabulary select unnest(${terms}::text[]) on conflict do nothing returning term
-  `.execute(transaction);
+  `.execute(database);
   const variants = newTerms.flatMap(({ term }) => listVariants(term).map((variant) => ({ variant, term })));
   await sql`
     insert into term_variants select * from json_populate_recordset(null::term_variants, ${JSON.stringify(variants)})
-  `.execute(transaction);
+  `.execute(database);
 }
 
 /** Makes `terms` an instructor's share of the vocabulary. A term that no other instructor uses is deleted with it. */
