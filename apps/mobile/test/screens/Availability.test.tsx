@@ -43,12 +43,14 @@ async function saveHours() {
 }
 
 test.each([
-  ['no profile', createNewInstructor],
-  ['no class', createInstructor],
-])('offers an instructor with %s to create a class', async (_description, createUser) => {
+  ['no profile', 'Introduce yourself', createNewInstructor],
+  ['no class', 'New class', createInstructor],
+])('leads an instructor with %s to "%s"', async (_description, expectedHeading, createUser) => {
   await openAvailability(await createUser(server));
 
-  expect(await screen.findByRole('button', { name: 'Create class' })).toBeOnTheScreen();
+  await pressButton('Create class');
+
+  expect(await screen.findByRole('heading', { name: expectedHeading })).toBeOnTheScreen();
 });
 
 describe('weekly hours', () => {

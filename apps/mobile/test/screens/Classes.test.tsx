@@ -121,6 +121,18 @@ describe('the class editor', () => {
     expect(await saveNewClass(instructor)).toMatchObject({ priceMinor: 3250, currency: 'EUR' });
   });
 
+  test('reads the price in a currency that changed while it was open', async () => {
+    const { instructor } = await openNewClass();
+    await fillField('Price', '4550');
+    await pressButton('Change currency');
+    await pressButton('Currency: US dollar (USD)');
+    await fillField('Search currencies', 'yen');
+    await pressControl('radio', 'Japanese yen (JPY)');
+    await pressButton('Save profile');
+
+    expect(await saveNewClass(instructor)).toMatchObject({ priceMinor: 4550, currency: 'JPY' });
+  });
+
   test('shows the earnings of the typed price', async () => {
     await openNewClass();
 
