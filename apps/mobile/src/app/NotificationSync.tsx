@@ -1,4 +1,4 @@
-import { useEffect, useSyncExternalStore, type ReactNode } from 'react';
+import { useEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { useUpcomingLessons } from '../data/calendar';
 import { useIsOnline } from '../data/connectivity';
 import { clearReminders, scheduleReminders } from '../data/lessonReminders';
@@ -30,9 +30,10 @@ function useLessonReminders(): void {
   const userId = useUser().id;
   const isPermitted = useNotificationPermission() === 'granted';
   const isEnabled = useNotificationSettings().data?.reminders.push;
-  const { data, dataUpdatedAt, isSuccess, isFetchedAfterMount } = useUpcomingLessons();
+  const { data, dataUpdatedAt } = useUpcomingLessons();
+  const [mountedAtMs] = useState(Date.now);
   // The cache of an earlier run would undo the pushes that arrived since.
-  const lessons = isSuccess && isFetchedAfterMount ? data : undefined;
+  const lessons = dataUpdatedAt >= mountedAtMs ? data : undefined;
 
   useEffect(() => {
     if (isEnabled === false) clearReminders(ports).catch(ports.errorReporter.report);
@@ -52,15 +53,4 @@ export function NotificationSync(): ReactNode {
   useLessonReminders();
   useForegroundPushes();
   return useNotificationPermission() === 'undetermined' && <NotificationPermissionPrompt />;
-}
-
-/** Mounted while no account is signed in: removes what the previous one left in the notification centre. */
-export function NotificationCleanup(): null {
-  const ports = usePorts();
-  useEffect(() => {
-    Promise.all([clearReminders(ports), ports.notifications.dismissNotifications()]).catch(
-      ports.errorReporter.report,
-    );
-  }, [ports]);
-  return null;
 }

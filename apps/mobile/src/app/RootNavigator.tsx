@@ -7,7 +7,7 @@ import { useColors } from '../ui/theme/useColors';
 import { AuthNavigator } from './AuthNavigator';
 import { DeepLinkOpener } from './DeepLinkOpener';
 import { MainNavigator } from './MainNavigator';
-import { NotificationCleanup } from './NotificationSync';
+import { NotificationCleanup } from './NotificationCleanup';
 
 export function RootNavigator(): ReactNode {
   const { splashScreen } = usePorts();

@@ -79,13 +79,15 @@ describe('reminders', () => {
   });
 
   test('are not restored from the cache after a cancellation in the background', async () => {
-    const { device, instructor, booking } = await createBackgroundDevice();
+    const { device, dancer, instructor, booking } = await createBackgroundDevice();
+    await waitFor(() => expect(device.storage.getItem(`cache:${dancer.id}`)).toContain('upcomingLessons'));
     await cancelBooking(instructor, booking, 4800);
     await receiveBackgroundPushes(device);
-    device.network.setOnline(false);
+    device.network.injectFault(/upcoming-lessons/, 'stall');
 
     await launchApp(device);
     await openSettings();
+    await screen.findByRole('switch', { name: 'Reminders: Push' });
 
     expect(listDaysUntilReminders(device)).toEqual([]);
   });
