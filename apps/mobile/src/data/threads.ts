@@ -9,6 +9,7 @@ import {
   type UnusedSkipTokenOptions,
   type UseMutationResult,
 } from '@tanstack/react-query';
+import { shallow } from 'zustand/shallow';
 import type { ApiClient } from '../api/apiClient';
 import { useApi } from './api';
 import { conversationKeys } from './conversations';
@@ -37,8 +38,9 @@ export function createThreadQueryOptions(
       return dropMessagesBeforeGap(thread, items.at(-1)?.sequence ?? 1);
     },
     staleTime: 0,
-    // It compares by index, so it would copy every message when older ones are prepended.
-    structuralSharing: false,
+    // The default compares by index, so it would copy every message when older ones are prepended.
+    structuralSharing: (previousThread, thread) =>
+      shallow(previousThread, thread) ? previousThread : thread,
   };
 }
 

@@ -51,8 +51,8 @@ export const DEMO_CONVERSATIONS: DemoConversation[] = [
     emails: { dancer: DEMO_DANCER_EMAIL, instructor: 'amara@eightcount.test' },
     ageMs: 3 * DAY_MS,
     messages: [
-      { sender: 'dancer', text: 'I’m still out of breath. What should I practise this week?' },
-      { sender: 'instructor', text: 'Keep those knees soft. Great work today.' },
+      { sender: 'dancer', text: 'Sorry I had to cancel. What can I practise until next time?' },
+      { sender: 'instructor', text: 'The bounce. Keep those knees soft!' },
     ],
   },
   {

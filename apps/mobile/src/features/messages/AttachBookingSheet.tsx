@@ -7,8 +7,8 @@ import { LessonTime } from '../../components/LessonTime';
 import { PagedList } from '../../components/PagedList';
 import { StatusBadge } from '../../components/StatusBadge';
 import { useConversationBookings } from '../../data/conversations';
-import { Divider } from '../../ui/Divider';
 import { BottomSheet } from '../../ui/BottomSheet';
+import { Divider } from '../../ui/Divider';
 import { EmptyState, IconArtwork } from '../../ui/EmptyState';
 import { ListSkeleton } from '../../ui/Skeleton';
 import { Column } from '../../ui/Stack';
@@ -22,7 +22,7 @@ interface AttachBookingSheetProps {
   onClose: () => void;
 }
 
-const COVER_SIZE = 96;
+const COVER_SIZE = 64;
 
 function BookingOption({ booking, onPress }: { booking: Booking; onPress: () => void }): ReactNode {
   return (
@@ -50,7 +50,7 @@ export function AttachBookingSheet({
     <BottomSheet title="Attach a lesson" hasList onClose={onClose}>
       <PagedList
         query={useConversationBookings(conversationId)}
-        estimatedItemSize={COVER_SIZE + 24}
+        estimatedItemSize={120}
         skeleton={<ListSkeleton imageSize={COVER_SIZE} imageRadius={RADII.medium} />}
         emptyState={
           <EmptyState

@@ -33,7 +33,7 @@ function NoConversations({ query }: { query: string }): ReactNode {
       <EmptyState
         artwork={<IconArtwork icon={SearchX} />}
         title="Nobody by that name"
-        message="Check the spelling, or try just a first name."
+        message="Check the spelling, or try a first name."
       />
     );
   }
@@ -48,7 +48,7 @@ function NoConversations({ query }: { query: string }): ReactNode {
       title="No messages yet"
       message={
         isDancer
-          ? 'Ask an instructor anything, before or after you book. Tap Message on their page.'
+          ? 'Have a question before you book? Tap Message on an instructor’s page.'
           : 'Dancers’ questions about your classes arrive here.'
       }
       action={isDancer ? browseAction : undefined}

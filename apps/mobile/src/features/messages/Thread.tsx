@@ -34,7 +34,7 @@ function EmptyThread({
           title={`Say hello to ${getFirstName(otherMember.displayName)}`}
           message={
             otherMember.id === instructorId
-              ? 'Ask about the level, the space you need or what to wear.'
+              ? 'Ask about the level, your space or your shoes.'
               : 'Ask what they’d like to work on, or share how to prepare.'
           }
         />

@@ -31,15 +31,20 @@ export function ThreadList({ ref, rows, header, onStartReached }: ThreadListProp
   const [selectedMessage, setSelectedMessage] = useState<Message>();
 
   function renderRow({ item: row }: { item: ThreadRow }): ReactNode {
-    if (row.type === 'day') return <DaySeparator label={row.label} />;
-    if (row.type === 'queued') return <QueuedMessageRow message={row.message} />;
     return (
-      <MessageRow
-        message={row.message}
-        isOwn={row.isOwn}
-        hasReadReceipt={row.hasReadReceipt}
-        onSelect={setSelectedMessage}
-      />
+      <>
+        {row.dayLabel !== null && <DaySeparator label={row.dayLabel} />}
+        {row.type === 'queued' ? (
+          <QueuedMessageRow message={row.message} />
+        ) : (
+          <MessageRow
+            message={row.message}
+            isOwn={row.isOwn}
+            hasReadReceipt={row.hasReadReceipt}
+            onSelect={setSelectedMessage}
+          />
+        )}
+      </>
     );
   }
 

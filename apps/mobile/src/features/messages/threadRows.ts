@@ -5,12 +5,13 @@ import type { QueuedMessage } from '../../data/outboxStore';
 import { formatMessageDay } from './messageLabels';
 
 /** A queued message keeps its `key` once it is stored. */
-type MessageRow = { key: string; date: LocalDate } & (
+type DatedMessage = { key: string; date: LocalDate } & (
   | { type: 'stored'; message: Message; isOwn: boolean; hasReadReceipt: boolean }
   | { type: 'queued'; message: QueuedMessage }
 );
 
-export type ThreadRow = MessageRow | { key: string; type: 'day'; label: string };
+/** The first message of each day has a `dayLabel`. */
+export type ThreadRow = DatedMessage & { dayLabel: string | null };
 
 interface ThreadContent {
   otherMember: Conversation['otherMember'];
@@ -20,7 +21,7 @@ interface ThreadContent {
   timeZone: string;
 }
 
-function createStoredRows({ otherMember, messages, timeZone }: ThreadContent): MessageRow[] {
+function createStoredRows({ otherMember, messages, timeZone }: ThreadContent): DatedMessage[] {
   const lastReadMessage = messages
     .filter(
       ({ senderId, sequence }) => senderId !== otherMember.id && sequence <= otherMember.lastReadSequence,
@@ -41,14 +42,14 @@ function createStoredRows({ otherMember, messages, timeZone }: ThreadContent): M
   });
 }
 
-/** Returns the stored messages, then the queued ones, with a separator before each day. */
+/** Returns the stored messages, then the queued ones. */
 export function createThreadRows(content: ThreadContent): ThreadRow[] {
   const { queuedMessages, today } = content;
   const storedRows = createStoredRows(content);
   const storedKeys = new Set(storedRows.map((row) => row.key));
   // A message whose acknowledgement was lost is both stored and queued.
   const queuedRows = queuedMessages
-    .map((message): MessageRow => ({
+    .map((message): DatedMessage => ({
       type: 'queued',
       key: `own:${message.clientMessageId}`,
       date: today,
@@ -56,9 +57,8 @@ export function createThreadRows(content: ThreadContent): ThreadRow[] {
     }))
     .filter((row) => !storedKeys.has(row.key));
 
-  return [...storedRows, ...queuedRows].flatMap((row, index, rows): ThreadRow[] => {
-    const previousDate = rows[index - 1]?.date ?? '';
-    if (row.date <= previousDate) return [row];
-    return [{ type: 'day', key: `day:${row.key}`, label: formatMessageDay(row.date, today) }, row];
+  return [...storedRows, ...queuedRows].map((row, index, rows) => {
+    const isFirstOfDay = row.date > (rows[index - 1]?.date ?? '');
+    return { ...row, dayLabel: isFirstOfDay ? formatMessageDay(row.date, today) : null };
   });
 }
