@@ -6,6 +6,7 @@ import {
 } from '../../apps/server/test/support/bookingFactories.ts';
 import { getSuccessBody } from '../../apps/server/test/support/httpClient.ts';
 import {
+  createCompletedBooking,
   proposeReschedule,
   reloadBooking,
   runJobsAt,
@@ -16,10 +17,12 @@ import {
   findOpenTimes,
   MONDAY_RULES,
   openBooking,
+  openBookingList,
   openClassCalendar,
   pickSlot,
 } from '../support/bookingActions.ts';
 import { test } from '../support/fixtures.ts';
+import { swipeLeft } from '../support/swipeLeft.ts';
 
 async function listPushTypes(server, token) {
   const { items } = await getSuccessBody(server.anonymous.get(`/dev/pushes?token=${token}`));
@@ -129,4 +132,42 @@ test('Reschedule is disabled with its reason after two reschedules', async ({ se
 
   await expect(page.getByRole('button', { name: 'Reschedule' })).toBeDisabled();
   await expect(page.getByText('This lesson has been moved twice, which is the limit.')).toBeVisible();
+});
+
+test('a dancer cancels a request with its swipe action', async ({ server, openApp }) => {
+  const page = await openApp((await createRequestedBooking(server)).dancer, { hasTouch: true });
+  await openBookingList(page, 'Pending');
+  await swipeLeft(page, findText(page, 'Requested'));
+  await pressButton(page, 'Cancel');
+
+  await pressButton(page, 'Cancel and release hold');
+
+  await expect(findText(page, 'No open requests')).toBeVisible();
+});
+
+test('an instructor declines a request with its swipe action', async ({ server, openApp }) => {
+  const page = await openApp((await createRequestedBooking(server)).instructor, { hasTouch: true });
+  await openBookingList(page, 'Pending');
+  await swipeLeft(page, findText(page, 'Requested'));
+  await pressButton(page, 'Decline');
+
+  await pressButton(page, 'Decline request');
+
+  await expect(findText(page, 'No open requests')).toBeVisible();
+});
+
+test('a tap on the earnings chart selects that month', async ({ server, openApp }) => {
+  const page = await openApp((await createCompletedBooking(server)).instructor);
+
+  await findText(page, 'Nov').click();
+
+  await expect(page.getByRole('slider')).toHaveAttribute('aria-valuetext', 'November, $0.00');
+});
+
+test('a drag across the earnings chart selects the month where it ends', async ({ server, openApp }) => {
+  const page = await openApp((await createCompletedBooking(server)).instructor);
+
+  await findText(page, 'Jan').dragTo(findText(page, 'Oct'), { steps: 10 });
+
+  await expect(page.getByRole('slider')).toHaveAttribute('aria-valuetext', 'October, $0.00');
 });

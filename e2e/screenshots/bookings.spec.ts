@@ -73,6 +73,14 @@ test.describe('without demo data', () => {
     );
   });
 
+  test('a linked booking that is not cached', async ({ server, openApp }) => {
+    const { dancer, booking } = await createCancelledBooking(server);
+    const page = await openApp(dancer);
+    await captureLoadingAndError(page, 'bookings/detail-link', /\/v1\/bookings\/.+/, () =>
+      page.goto(`${page.url()}?link=eightcount://bookings/${booking.id}`),
+    );
+  });
+
   for (const { name, viewName, createBooking } of BOOKING_STATES) {
     test(`a booking in the state ${name}`, async ({ server, openApp }) => {
       const fixture = await createBooking(server);

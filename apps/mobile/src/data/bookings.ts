@@ -22,6 +22,7 @@ import {
 import { useApi } from './api';
 import { catalogKeys } from './catalog';
 import { findCachedItem, usePagedQuery, type PagedQuery } from './paging';
+import { refreshQueries } from './queryClient';
 import { slotKeys } from './slots';
 
 /** The key of every query that a booking's change affects starts with `all`. */
@@ -100,11 +101,13 @@ export function updateCachedBooking(
 
 /** Runs after a refusal too, which also means that the cached data is out of date. */
 async function refetchAfterMutation(queryClient: QueryClient, error: Error | null): Promise<void> {
-  const refetches = [bookingKeys.all, slotKeys.all, catalogKeys.all].map((queryKey) =>
-    queryClient.invalidateQueries({ queryKey }),
-  );
-  // The screen shows the new terms together with this error, so it waits for them.
-  if (hasErrorCode(error, 'terms_changed')) await Promise.all(refetches);
+  const queryKeys = [bookingKeys.all, slotKeys.all, catalogKeys.all];
+  if (hasErrorCode(error, 'terms_changed')) {
+    // The screen shows the new terms together with this error, so it waits for them.
+    await Promise.all(queryKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+  } else {
+    refreshQueries(queryClient, ...queryKeys);
+  }
 }
 
 export function useBookingMutation<Input>(

@@ -10,6 +10,7 @@ import {
   createExpiredBooking,
   createRenewableBooking,
 } from '../../../server/test/support/lifecycleFactories';
+import { createDancer } from '../../../server/test/support/userFactories';
 import { fillField, pressButton } from '../support/actions';
 import { openBooking, openBookingList } from '../support/bookingActions';
 import { renderApp } from '../support/renderApp';
@@ -45,6 +46,12 @@ async function openLessonAt(now, role) {
   await openBooking('Upcoming');
 }
 
+async function openBookingLink(device, booking) {
+  await screen.findByRole('tab', { name: 'Bookings' });
+  device.links.receiveUrl(`eightcount://bookings/${booking.id}`);
+  await screen.findByRole('heading', { name: 'Booking' });
+}
+
 async function openBookingWithFault(mode) {
   const device = await renderApp(server, (await createConfirmedBooking(server)).dancer);
   device.network.injectFault(/bookings\/.*\/events/, mode);
@@ -69,6 +76,25 @@ test.each([
   await openBookingInState(state, role);
 
   expect(screen.getByRole('button', { name: expected })).toBeEnabled();
+});
+
+test('shows a skeleton while a linked booking loads', async () => {
+  const { dancer, booking } = await createCancelledBooking(server);
+  const device = await renderApp(server, dancer);
+  device.network.injectFault(/GET \/v1\/bookings\//, 'stall');
+
+  await openBookingLink(device, booking);
+
+  expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+});
+
+test('says that another user’s booking is not available', async () => {
+  const { booking } = await createRequestedBooking(server);
+  const device = await renderApp(server, await createDancer(server));
+
+  await openBookingLink(device, booking);
+
+  expect(await screen.findByText('This is no longer available')).toBeOnTheScreen();
 });
 
 describe('timeline', () => {
@@ -117,6 +143,15 @@ describe('cancellation', () => {
     await pressButton(confirmLabel);
 
     expect(await screen.findByRole('listitem', { name: /You cancelled/ })).toHaveTextContent(expected);
+  });
+
+  test('of a request voids the authorization', async () => {
+    await openBookingInState('requested', 'dancer');
+    await pressButton('Cancel request');
+
+    await pressButton('Cancel and release hold');
+
+    expect(await screen.findByRole('listitem', { name: /You cancelled/ })).toHaveTextContent(/Hold released/);
   });
 
   test('shows the new terms when the refund ends while the sheet is open', async () => {

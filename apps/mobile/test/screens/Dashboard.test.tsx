@@ -6,6 +6,7 @@ import {
 } from '../../../server/test/support/bookingFactories';
 import { createCompletedBooking } from '../../../server/test/support/lifecycleFactories';
 import { pressButton } from '../support/actions';
+import { advanceClocks } from '../support/lessonActions';
 import { createDevice, launchApp, renderApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/testServer';
 
@@ -49,8 +50,11 @@ describe('Dashboard', () => {
 
   test('counts down to a request’s expiry', async () => {
     await launchAt('2027-01-15T08:48:00Z', createRequestedBooking);
+    await screen.findByText('5 h 12 min left');
 
-    expect(await screen.findByText('5 h 12 min left')).toBeOnTheScreen();
+    await advanceClocks(server, 1);
+
+    expect(await screen.findByText('5 h 11 min left')).toBeOnTheScreen();
   });
 
   test('disables Confirm at expiresAt, before the expiry job has run', async () => {

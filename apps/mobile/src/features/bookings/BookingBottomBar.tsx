@@ -5,6 +5,7 @@ import { formatMoney } from '@eightcount/domain/money';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Video from 'lucide-react-native/icons/video';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { OfflineNotice } from '../../components/OfflineNotice';
 import { RequestActions } from '../../components/RequestActions';
@@ -49,7 +50,9 @@ function JoinBar({ booking, isOpen }: { booking: Booking; isOpen: boolean }): Re
       summary={
         <>
           <SecondaryText>{label}</SecondaryText>
-          <Text variant="title">{formatCountdown(deadline, now)}</Text>
+          <Text variant="title" style={styles.countdown}>
+            {formatCountdown(deadline, now)}
+          </Text>
           {countdownSheet}
         </>
       }
@@ -129,3 +132,5 @@ export function BookingBottomBar({ booking }: { booking: Booking }): ReactNode {
     </BottomBar>
   );
 }
+
+const styles = StyleSheet.create({ countdown: { fontVariant: ['tabular-nums'] } });
