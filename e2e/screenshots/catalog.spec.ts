@@ -32,6 +32,8 @@ test('finding a class', async ({ openApp }) => {
   await dragPriceThumb(page, 'Lowest price', 55);
   await dragPriceThumb(page, 'Highest price', -80);
   await checkOption(page, 'Evening');
+  await findText(page, 'Show 5 classes').waitFor();
+  await findText(page, 'Level').evaluate((heading) => heading.scrollIntoView({ block: 'end' }));
   await captureScreen(page, 'catalog/filters');
   await checkOption(page, 'Spanish');
   await captureScreen(page, 'catalog/filters-languages');
