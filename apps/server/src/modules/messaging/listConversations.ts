@@ -25,11 +25,11 @@ export async function listConversations(
     .where('conversationMembers.userId', '=', actorId)
     .where('conversationMembers.lastMessageAt', 'is not', null);
   if (searchText) {
-    query = query.where('conversationMembers.otherUserId', 'in', (eb) =>
-      eb
-        .selectFrom('users')
-        .select('users.id')
-        .where(sql<boolean>`strpos(lower(unaccent(users.display_name)), lower(unaccent(${searchText}))) > 0`),
+    const otherUserName = sql`(select display_name from users where id = conversation_members.other_user_id)`;
+    query = query.where(
+      sql`strpos(lower(unaccent(${otherUserName})), lower(unaccent(${searchText})))`,
+      '>',
+      0,
     );
   }
   query = pageByInstant(
