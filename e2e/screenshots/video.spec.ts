@@ -129,6 +129,7 @@ test('in the call', async ({ server, openApp }) => {
   await page.getByRole('button', { name: 'Show controls' }).waitFor();
   await captureScreen(page, 'video/call-landscape-muted', LANDSCAPE);
   await page.setViewportSize({ width: 390, height: 844 });
+  await instructorPage.setViewportSize({ width: 390, height: 844 });
 
   await pressButton(instructorPage, 'Mute');
   await pressButton(instructorPage, 'Camera');

@@ -8,6 +8,13 @@ export interface CallAudio {
   restoreRoute: () => void;
 }
 
+/** After a phone call, the Android module still takes its route for current. Only a restart applies it again. */
+function restartOnFocusGain({ eventText }: { eventText?: string }): void {
+  if (eventText !== 'AUDIOFOCUS_GAIN') return;
+  InCallManager.stop();
+  InCallManager.start({ media: 'video' });
+}
+
 export function createNativeCallAudio(): CallAudio {
   // The iOS module sends events only to listeners that it has counted. The Android module has no such count.
   const audioEvents = new NativeEventEmitter(Platform.OS === 'ios' ? NativeModules.InCallManager : undefined);
@@ -29,6 +36,9 @@ export function createNativeCallAudio(): CallAudio {
         // A phone call or another app may have changed the route.
         AppState.addEventListener('change', (state) => state === 'active' && restoreRoute()),
       ];
+      if (Platform.OS === 'android') {
+        subscriptions.push(audioEvents.addListener('onAudioFocusChange', restartOnFocusGain));
+      }
     },
     stop() {
       for (const subscription of subscriptions.splice(0)) subscription.remove();

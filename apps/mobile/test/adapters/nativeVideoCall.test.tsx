@@ -118,6 +118,14 @@ test('restores the route when the app becomes active after an interruption', asy
   expect(inCallManager.setForceSpeakerphoneOn.mock.calls).toEqual([[DEFAULT_ROUTE_FLAG]]);
 });
 
+test('restarts the audio session when Android returns the audio focus', async () => {
+  await videoCall.startDeviceSession();
+
+  DeviceEventEmitter.emit('onAudioFocusChange', { eventText: 'AUDIOFOCUS_GAIN' });
+
+  expect(inCallManager.start).toHaveBeenCalledTimes(Platform.select({ ios: 1, android: 2 }));
+});
+
 test('restores the route when a peer connection connects', async () => {
   await videoCall.startDeviceSession();
   videoCall.createPeerConnection({ iceServers: [] });

@@ -101,7 +101,9 @@ export function LandscapeCall(props: CallLayoutProps): ReactNode {
           <Divider />
           <TimeLeft booking={booking} />
         </View>
-        {!areControlsHidden && <SelfView media={media} width={148} height={isCompact ? 70 : 86} />}
+        {!areControlsHidden && (
+          <SelfView media={media} width={isCompact ? 122 : 148} height={isCompact ? 70 : 86} />
+        )}
       </Column>
       <Column flex={1} style={styles.overlay}>
         <CallWarnings call={call} peerName={peerName} />

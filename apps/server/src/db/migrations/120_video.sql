@@ -10,7 +10,7 @@ create table attendances (
 create index on attendances (booking_id);
 create unique index on attendances (booking_id, role) where left_at is null;
 
--- The device that holds a party's place in the call. The row outlives a lost socket, until the party leaves.
+-- The device with which a party is in the call. The row outlives a lost socket, until the party leaves.
 create table call_members (
   booking_id entity_id not null references bookings,
   role user_role not null,

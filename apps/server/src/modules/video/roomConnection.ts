@@ -7,7 +7,7 @@ import type {
   Signal,
 } from '@eightcount/contracts/signaling';
 import { getOtherRole } from '@eightcount/domain/roles';
-import type { WebSocket } from '@fastify/websocket';
+import type { WebSocket } from 'ws';
 import { isDeepStrictEqual } from 'node:util';
 import { ApiError } from '../../ApiError.ts';
 import type { Dependencies } from '../../dependencies.ts';

@@ -1,7 +1,7 @@
 import { getSignalingPath, roomRequestSchema, type RoomRequest } from '@eightcount/contracts/signaling';
 import type { ControlFrame } from '@eightcount/contracts/socketProtocol';
 import { SECOND_MS } from '@eightcount/domain/durations';
-import type { WebSocket } from '@fastify/websocket';
+import type { WebSocket } from 'ws';
 import { ApiError } from '../../ApiError.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../http/router.ts';
