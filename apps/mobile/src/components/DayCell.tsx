@@ -70,7 +70,16 @@ export function DayCell({ date, state, isToday, onSelect }: DayCellProps): React
 
 const styles = StyleSheet.create({
   cell: { flex: 1, height: MIN_TARGET_SIZE, alignItems: 'center', justifyContent: 'center' },
-  circle: { width: 40, height: 40, borderRadius: RADII.full, alignItems: 'center', justifyContent: 'center' },
+  // The relative width keeps neighbouring circles apart on a narrow phone.
+  circle: {
+    width: '90%',
+    maxWidth: 40,
+    maxHeight: 40,
+    aspectRatio: 1,
+    borderRadius: RADII.full,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   emphasizedNumber: { fontFamily: FONTS.bold },
   dot: { position: 'absolute', bottom: 5, width: 4, height: 4, borderRadius: RADII.full },
 });

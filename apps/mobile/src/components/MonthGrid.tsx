@@ -1,11 +1,12 @@
 import type { LocalDate } from '@eightcount/domain/localDates';
 import { addMonths, getMonth, listMonthWeeks, type Month } from '@eightcount/domain/months';
-import { formatMonth, formatWeekday } from '@eightcount/domain/timeLabels';
+import { formatWeekday } from '@eightcount/domain/timeLabels';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../data/locale';
+import { formatMonthYear } from '../format/months';
 import { SectionHeading } from '../ui/Headings';
 import { IconButton } from '../ui/IconButton';
 import { Column, Row } from '../ui/Stack';
@@ -33,7 +34,7 @@ export function MonthGrid({
   const weeks = listMonthWeeks(month, useLocale().firstWeekday);
   return (
     <Column gap={2}>
-      <SectionHeading title={`${formatMonth(month)} ${month.slice(0, 4)}`}>
+      <SectionHeading title={formatMonthYear(month)}>
         <Row gap={6}>
           <IconButton
             icon={ChevronLeft}
