@@ -15,6 +15,7 @@ import {
   type QueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useApi } from './api';
 import { useIsOnline } from './connectivity';
 import { findCachedItem, usePagedQuery, type PagedQuery } from './paging';
@@ -23,7 +24,8 @@ export const catalogKeys = {
   all: ['catalog'],
   styles: ['catalog', 'styles'],
   lists: ['catalog', 'list'],
-  list: (filter: ClassFilter) => ['catalog', 'list', filter] as const,
+  searches: ['catalog', 'list', 'search'],
+  list: (filter: ClassFilter) => ['catalog', 'list', filter.query ? 'search' : 'browse', filter] as const,
   count: (filter: ClassFilter) => ['catalog', 'count', filter] as const,
   priceHistogram: (currency: CurrencyCode) => ['catalog', 'priceHistogram', currency] as const,
   class: (classId: string) => ['catalog', 'class', classId] as const,
@@ -42,11 +44,18 @@ export function useDanceStyles(): UseQueryResult<DanceStyle[]> {
 /** While a changed `filter` loads, the previous classes stay. Offline they do not, since nothing would replace them. */
 export function useClassListings(filter: ClassFilter): PagedQuery<ClassListing> {
   const api = useApi();
-  return usePagedQuery(
+  const queryClient = useQueryClient();
+  const listings = usePagedQuery(
     catalogKeys.list(filter),
     (cursor) => api.request(routes.listClasses, { query: { ...filter, cursor } }),
     { keepsPreviousItems: useIsOnline() },
   );
+  // Typing makes many searches, which would evict Browse itself from the offline cache.
+  useEffect(
+    () => queryClient.removeQueries({ queryKey: catalogKeys.searches, type: 'inactive' }),
+    [queryClient, filter.query],
+  );
+  return listings;
 }
 
 export function useClassCount(filter: ClassFilter): UseQueryResult<ClassCount> {

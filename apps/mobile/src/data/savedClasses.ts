@@ -10,6 +10,7 @@ import {
 import { useApi } from './api';
 import { catalogKeys } from './catalog';
 import { usePagedQuery, type PagedQuery } from './paging';
+import { refreshQueries } from './queryClient';
 
 const savedClassKeys = {
   ids: [...catalogKeys.all, 'savedIds'],
@@ -54,10 +55,7 @@ export function useSetClassSaved(classId: string): UseMutationResult<void, Error
         const otherIds = classIds.filter((id) => id !== classId);
         return isSaved ? [classId, ...otherIds] : otherIds;
       });
-      for (const queryKey of [savedClassKeys.ids, savedClassKeys.list]) {
-        // Invalidation alone would not restart a first load that is in flight.
-        void queryClient.cancelQueries({ queryKey }).then(() => queryClient.invalidateQueries({ queryKey }));
-      }
+      refreshQueries(queryClient, savedClassKeys.ids, savedClassKeys.list);
     },
   });
 }

@@ -10,6 +10,11 @@ const server = setUpTestServer();
 
 const SEARCH_LABEL = 'Style, class or instructor';
 
+let clearFault;
+
+// A mutation that stays stalled would keep Jest from exiting.
+afterEach(() => clearFault?.());
+
 /** Opens Browse on one class, "Shines". */
 async function openBrowse(classFields = {}) {
   const { dancer } = await createBookableClass(server, { title: 'Shines', ...classFields });
@@ -38,9 +43,8 @@ async function openBrowseWithTwoClasses() {
 async function openBrowseWithFault(pattern, mode) {
   const { dancer } = await createBookableClass(server, { title: 'Shines' });
   const device = await createDevice(server, dancer);
-  const clearFault = device.network.injectFault(pattern, mode);
+  clearFault = device.network.injectFault(pattern, mode);
   await launchApp(device);
-  return clearFault;
 }
 
 function expectTitles(expectedTitles) {
@@ -59,7 +63,7 @@ describe('states', () => {
   });
 
   test('loads the classes on Retry after an error', async () => {
-    const clearFault = await openBrowseWithFault(/GET \/v1\/classes/, 'fail');
+    await openBrowseWithFault(/GET \/v1\/classes/, 'fail');
     await screen.findByText('This didn’t load');
     clearFault();
 
