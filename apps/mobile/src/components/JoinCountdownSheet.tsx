@@ -1,6 +1,6 @@
 import type { Booking } from '@eightcount/contracts/bookings';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
-import { useJoinState } from '../data/joinWindow';
+import { useBookingActions } from '../data/bookingActions';
 import { BottomSheet } from '../ui/BottomSheet';
 import { JoinCountdown } from './JoinCountdown';
 
@@ -11,7 +11,7 @@ interface JoinCountdownSheetProps {
 }
 
 export function JoinCountdownSheet({ booking, onRoomOpen, onClose }: JoinCountdownSheetProps): ReactNode {
-  const isEarly = useJoinState(booking) === 'join_window_not_open';
+  const isEarly = useBookingActions(booking).join === 'join_window_not_open';
   const handleRoomOpen = useEffectEvent(onRoomOpen);
   useEffect(() => {
     if (!isEarly) handleRoomOpen();

@@ -1,13 +1,13 @@
 import type { Booking } from '@eightcount/contracts/bookings';
 import { useState, type ReactNode } from 'react';
-import { useJoinState } from '../data/joinWindow';
+import { useBookingActions } from '../data/bookingActions';
 import { useStackNavigation } from '../navigation/params';
 import { JoinCountdownSheet } from './JoinCountdownSheet';
 
 /** Returns the handler of a Join control, and the countdown sheet that the caller renders for an early tap. */
 export function useJoinLesson(booking: Booking): { joinLesson: () => void; countdownSheet: ReactNode } {
   const navigation = useStackNavigation();
-  const isEarly = useJoinState(booking) === 'join_window_not_open';
+  const isEarly = useBookingActions(booking).join === 'join_window_not_open';
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function openLesson(): void {

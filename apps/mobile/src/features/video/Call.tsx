@@ -7,7 +7,7 @@ import type { CallEndReason, CallState } from '../../call/call';
 import type { LocalMedia } from '../../call/localMedia';
 import type { Metronome } from '../../call/metronome';
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
-import { useJoinState } from '../../data/joinWindow';
+import { useBookingActions } from '../../data/bookingActions';
 import { useParticipants } from '../../data/participants';
 import { useStackNavigation } from '../../navigation/params';
 import type { Control } from './CallControl';
@@ -35,7 +35,7 @@ export interface CallLayoutProps extends Omit<CallProps, 'onEnd'> {
 export function Call({ booking, media, controls, isMirrored, onEnd }: CallProps): ReactNode {
   const navigation = useStackNavigation();
   const peerName = getFirstName(useParticipants(booking).otherParty.displayName);
-  const canRejoin = useJoinState(booking) === 'enabled';
+  const canRejoin = useBookingActions(booking).join === 'enabled';
   const { call, metronome } = useCall(booking, media, onEnd);
   const [isTempoSheetOpen, setIsTempoSheetOpen] = useState(false);
   const [leaveAction, setLeaveAction] = useState<NavigationAction>();

@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import type { CallEndReason } from '../../call/call';
 import { useNow } from '../../data/clock';
-import { useJoinState } from '../../data/joinWindow';
+import { useBookingActions } from '../../data/bookingActions';
 import { Call } from './Call';
 import { CallFailed, CallReplaced, LessonCancelled, LessonCountdown, LessonEnded } from './LessonMessages';
 import { Lobby } from './Lobby';
@@ -16,7 +16,7 @@ type Step = 'lobby' | 'call' | CallEndReason;
 
 /** Returns the step that the user has reached, unless the booking or the time rules it out. */
 function useAllowedStep(booking: Booking, step: Step): Step | 'countdown' {
-  const joinState = useJoinState(booking);
+  const joinState = useBookingActions(booking).join;
   const isRoomOpen = useNow() < getCallEndsAt(new Date(booking.endUtc));
   if (booking.status !== 'confirmed' && booking.status !== 'completed') return 'cancelled';
   if (step === 'call' && isRoomOpen) return 'call';
