@@ -71,6 +71,14 @@ describe('a capture that reaches the gateway after it was dropped', () => {
     return fixture;
   }
 
+  test('completes the confirmation at the next reconciliation', async () => {
+    const fixture = await createLateCapture();
+
+    await server.runJobs();
+
+    expect(await getPaymentState(server, fixture)).toEqual({ status: 'confirmed', ...CAPTURED_ONCE });
+  });
+
   test('pays for the next confirmation', async () => {
     const fixture = await createLateCapture();
 

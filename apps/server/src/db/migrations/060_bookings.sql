@@ -25,6 +25,8 @@ create table bookings (
   payment_auth_id entity_id not null,
   payment_status payment_status not null,
   payment_renewal_required boolean not null default false,
+  -- When a capture that timed out was last found not to be applied. It may still reach the gateway.
+  capture_dropped_at timestamptz,
   video_session_name text,
   reschedule_count integer not null default 0,
   has_review boolean not null default false,
@@ -39,7 +41,8 @@ create index on bookings (dancer_id, start_utc, id);
 create index on bookings (instructor_id, start_utc, id);
 create index on bookings (dancer_id, expires_at, id) where status = 'requested';
 create index on bookings (instructor_id, expires_at, id) where status = 'requested';
--- For the expiry and completion jobs.
+-- For the reconciliation, expiry and completion jobs.
+create index on bookings (capture_dropped_at) where capture_dropped_at is not null;
 create index on bookings (expires_at, id) where status = 'requested';
 create index on bookings (end_utc, id) where status = 'confirmed';
 -- Lets an instructor's earnings be summed without reading the table.

@@ -8,7 +8,9 @@ create table payment_operations (
   booking_id entity_id not null unique references bookings,
   transition booking_transition not null,
   actor_role user_role,
-  created_at timestamptz not null
+  created_at timestamptz not null,
+  -- Until then, only the holder of the lease calls the gateway for this operation.
+  lease_expires_at timestamptz not null
 );
 
 -- Authorizations that no booking references. Reconciliation voids each one that is not attached in time.

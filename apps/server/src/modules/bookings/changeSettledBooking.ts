@@ -1,9 +1,9 @@
 import type { Transaction } from '../../db/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { throwPaymentFailed } from '../payments/callGateway.ts';
-import { findOperation, resumeOperation } from '../payments/operations.ts';
+import { findOperation, isOperationSettled } from '../payments/operations.ts';
 import { lockBooking, type BookingRow } from './queries.ts';
-import { settlePayment } from './settlePayment.ts';
+import { resumePayment } from './settlePayment.ts';
 
 /**
  * Runs `change` in a transaction that holds the booking's lock, after settling any unfinished payment operation.
@@ -22,9 +22,7 @@ export async function changeSettledBooking<Result>(
   });
   if (!attempt.unfinishedOperation) return attempt.result;
 
-  await settlePayment(dependencies, attempt.unfinishedOperation, resumeOperation);
-  const isStillUnfinished = (await findOperation(database, bookingId))?.id === attempt.unfinishedOperation.id;
-  return isStillUnfinished
-    ? throwPaymentFailed(bookingId)
-    : changeSettledBooking(dependencies, bookingId, change);
+  await resumePayment(dependencies, attempt.unfinishedOperation);
+  if (!(await isOperationSettled(database, attempt.unfinishedOperation))) throwPaymentFailed(bookingId);
+  return changeSettledBooking(dependencies, bookingId, change);
 }

@@ -1,5 +1,5 @@
 import { EXPIRY_INTERVAL_MS } from '@eightcount/domain/bookingDeadlines';
-import { MINUTE_MS } from '@eightcount/domain/durations';
+import { MINUTE_MS, SECOND_MS } from '@eightcount/domain/durations';
 import type { PeriodicJob } from '../../jobs/scheduler.ts';
 import { completeBookings } from './completeBookings.ts';
 import { expireProposals } from './expireProposals.ts';
@@ -7,7 +7,7 @@ import { expireRequests } from './expireRequests.ts';
 import { reconcilePayments } from './reconcilePayments.ts';
 
 export const bookingJobs: PeriodicJob[] = [
-  { name: 'reconcilePayments', intervalMs: MINUTE_MS, run: reconcilePayments },
+  { name: 'reconcilePayments', intervalMs: 15 * SECOND_MS, run: reconcilePayments },
   { name: 'expireRequests', intervalMs: EXPIRY_INTERVAL_MS, run: expireRequests },
   { name: 'expireProposals', intervalMs: MINUTE_MS, run: expireProposals },
   { name: 'completeBookings', intervalMs: MINUTE_MS, run: completeBookings },

@@ -10,7 +10,6 @@ import { throwPaymentFailed } from '../payments/callGateway.ts';
 import {
   findOperation,
   insertOperation,
-  resumeOperation,
   sendOperation,
   type OperationOutcome,
 } from '../payments/operations.ts';
@@ -20,7 +19,7 @@ import { changeSettledBooking } from './changeSettledBooking.ts';
 import { getBooking } from './getBooking.ts';
 import { publishBookingChanged } from './publishBookingChanged.ts';
 import type { BookingRow } from './queries.ts';
-import { settlePayment } from './settlePayment.ts';
+import { resumePayment, settlePayment } from './settlePayment.ts';
 
 /** The gateway call that must be applied before a transition is written, or null if it needs none. */
 type PlannedCall = PaymentOperationKind | null | Promise<PaymentOperationKind | null>;
@@ -47,7 +46,9 @@ async function startTransition(
       operation: await insertOperation(transaction, { ...request, kind, paymentId, createdAt }),
     };
   });
-  if (plan.operation) return settlePayment(dependencies, plan.operation, sendOperation);
+  if (plan.operation) {
+    return settlePayment(dependencies, plan.operation, await sendOperation(dependencies, plan.operation));
+  }
 
   await publishBookingChanged(dependencies.pubSub, plan.booking);
   return 'applied';
@@ -65,7 +66,7 @@ export async function transitionBooking(
   const operation = await findOperation(dependencies.database, request.bookingId);
   const isRetry = operation?.transition === request.transition && operation.actorRole === request.actorRole;
   const outcome = isRetry
-    ? await settlePayment(dependencies, operation, resumeOperation)
+    ? await resumePayment(dependencies, operation)
     : await startTransition(dependencies, request, planTransition);
 
   if (outcome === 'dropped') return transitionBooking(dependencies, request, planTransition);

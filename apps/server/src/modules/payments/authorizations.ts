@@ -1,9 +1,9 @@
-import { addMs, HOUR_MS, MINUTE_MS } from '@eightcount/domain/durations';
+import { addMs, MINUTE_MS } from '@eightcount/domain/durations';
 import { randomUUID } from 'node:crypto';
 import type { Database, Transaction } from '../../db/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { AuthorizationTerms } from '../../ports/PaymentGateway.ts';
-import { callGateway, throwPaymentFailed } from './callGateway.ts';
+import { callGateway, MAX_CALL_DELAY_MS, throwPaymentFailed } from './callGateway.ts';
 import { sendPaymentCall } from './sendPaymentCall.ts';
 
 export interface Authorization {
@@ -13,9 +13,6 @@ export interface Authorization {
 
 /** After this time, the request that made an unattached authorization is assumed to have died. */
 export const ATTACHMENT_TIMEOUT_MS = MINUTE_MS;
-
-/** For this long, an authorization that timed out may still reach the gateway. */
-const MAX_AUTHORIZATION_DELAY_MS = HOUR_MS;
 
 /** Records `authorization` as unattached. Unless `attachAuthorization` commits in time, reconciliation voids it. */
 export async function insertUnattachedAuthorization(
@@ -55,7 +52,7 @@ export async function voidUnattachedAuthorization(
   });
   if (result.outcome !== 'succeeded') return;
 
-  const mayStillArrive = !result.value && clock.now() < addMs(record.createdAt, MAX_AUTHORIZATION_DELAY_MS);
+  const mayStillArrive = !result.value && clock.now() < addMs(record.createdAt, MAX_CALL_DELAY_MS);
   if (!mayStillArrive) await deleteUnattachedAuthorization(database, paymentId);
 }
 

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@eightcount/domain/durations';
 import { ApiError } from '../../ApiError.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { PaymentDeclinedError } from '../../ports/PaymentGateway.ts';
@@ -5,7 +6,10 @@ import { PaymentDeclinedError } from '../../ports/PaymentGateway.ts';
 export type GatewayResult<Value> =
   { outcome: 'succeeded'; value: Value } | { outcome: 'declined' | 'unknown' };
 
-const GATEWAY_TIMEOUT_MS = 5000;
+export const GATEWAY_TIMEOUT_MS = 5000;
+
+/** For this long, a call that timed out may still reach the gateway. */
+export const MAX_CALL_DELAY_MS = HOUR_MS;
 
 /** Runs one gateway call with a timeout, and reports a failure under `bookingId`. */
 export async function callGateway<Value>(

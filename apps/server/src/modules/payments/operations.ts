@@ -1,9 +1,9 @@
 import type { PaymentStatus } from '@eightcount/domain/bookingTransitions';
-import type { Insertable, Selectable } from 'kysely';
+import { sql, type Insertable, type Selectable } from 'kysely';
 import type { Database, Transaction } from '../../db/database.ts';
 import type { PaymentOperations } from '../../db/schema.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { callGateway } from './callGateway.ts';
+import { callGateway, GATEWAY_TIMEOUT_MS } from './callGateway.ts';
 import { sendPaymentCall } from './sendPaymentCall.ts';
 
 export type PaymentOperation = Selectable<PaymentOperations>;
@@ -14,13 +14,22 @@ export type OperationResult =
 
 export type OperationOutcome = OperationResult['outcome'];
 
+/**
+ * Only the holder of an operation's lease calls the gateway for it. Unlike a row lock, a lease occupies no pooled
+ * connection while the gateway stalls. It bounds elapsed time, so it reads the database's clock, not the injected one.
+ */
+export const LEASE_DURATION_MS = GATEWAY_TIMEOUT_MS + 2000;
+export const isLeaseExpired = sql<boolean>`lease_expires_at <= clock_timestamp()`;
+const newLeaseExpiry = sql<Date>`clock_timestamp() + ${LEASE_DURATION_MS} * interval '1 millisecond'`;
+
+/** The caller holds the new operation's lease. */
 export function insertOperation(
   transaction: Transaction,
-  operation: Insertable<PaymentOperations>,
+  operation: Omit<Insertable<PaymentOperations>, 'leaseExpiresAt'>,
 ): Promise<PaymentOperation> {
   return transaction
     .insertInto('paymentOperations')
-    .values(operation)
+    .values({ ...operation, leaseExpiresAt: newLeaseExpiry })
     .returningAll()
     .executeTakeFirstOrThrow();
 }
@@ -31,6 +40,32 @@ export function findOperation(database: Database, bookingId: string): Promise<Pa
     .selectAll()
     .where('bookingId', '=', bookingId)
     .executeTakeFirst();
+}
+
+export async function isOperationSettled(
+  database: Database,
+  { id, bookingId }: PaymentOperation,
+): Promise<boolean> {
+  return (await findOperation(database, bookingId))?.id !== id;
+}
+
+/** Returns false if another caller holds the lease, or has settled the operation. */
+export async function acquireLease(database: Database, operationId: string): Promise<boolean> {
+  const { numUpdatedRows } = await database
+    .updateTable('paymentOperations')
+    .set({ leaseExpiresAt: newLeaseExpiry })
+    .where('id', '=', operationId)
+    .where(isLeaseExpired)
+    .executeTakeFirstOrThrow();
+  return numUpdatedRows > 0n;
+}
+
+export async function releaseLease(transaction: Transaction, operationId: string): Promise<void> {
+  await transaction
+    .updateTable('paymentOperations')
+    .set({ leaseExpiresAt: sql`clock_timestamp()` })
+    .where('id', '=', operationId)
+    .execute();
 }
 
 export async function deleteOperation(transaction: Transaction, operationId: string): Promise<void> {
@@ -47,15 +82,13 @@ export async function sendOperation(
   return result.outcome === 'succeeded' ? { outcome: 'applied', paymentStatus: result.value } : result;
 }
 
-/** Resumes an interrupted operation. A void or refund is sent again; a capture is only looked up. */
-export async function resumeOperation(
+/** Asks the gateway whether an interrupted capture was applied. */
+export async function lookUpCapture(
   dependencies: Dependencies,
-  operation: PaymentOperation,
+  { paymentId, bookingId }: Pick<PaymentOperation, 'paymentId' | 'bookingId'>,
 ): Promise<OperationResult> {
-  if (operation.kind !== 'capture') return sendOperation(dependencies, operation);
-
-  const result = await callGateway(dependencies, operation.bookingId, () =>
-    dependencies.paymentGateway.getPayment(operation.paymentId),
+  const result = await callGateway(dependencies, bookingId, () =>
+    dependencies.paymentGateway.getPayment(paymentId),
   );
   if (result.outcome !== 'succeeded') return { outcome: 'unknown' };
   return result.value?.status === 'captured'
