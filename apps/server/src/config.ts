@@ -43,7 +43,7 @@ export const environmentSchema = z.object({
   RATE_LIMIT_PER_USER: countSchema.default(3000),
   RATE_LIMIT_PER_IP: countSchema.default(12_000),
   RATE_LIMIT_CREDENTIALS_PER_IP: countSchema.default(120),
-  MAX_ACTIVE_REQUESTS: countSchema.default(256),
+  MAX_ACTIVE_REQUESTS: countSchema.default(512),
 
   FCM_CREDENTIALS_FILE: z.string().optional(),
   TURN_URLS: createListSchema(turnUrlSchema).optional(),

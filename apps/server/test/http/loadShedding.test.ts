@@ -7,9 +7,9 @@ import { createDancer } from '../support/userFactories.ts';
 
 const server = await startTestServer();
 
-/** Starts an app whose only allowed request waits for a lock. */
-async function startSaturatedApp() {
-  const app = await createLimitedApp(server, { maxActiveRequestCount: 1 });
+/** Starts an app in which one request for /v1/me waits for a lock. */
+async function startSaturatedApp(maxActiveRequestCount = 1) {
+  const app = await createLimitedApp(server, { maxActiveRequestCount });
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
   const headers = getAuthorizationHeaders(await createDancer(server));
   const releaseLock = await holdLock(server.databaseUrl, 'lock table sessions');
@@ -29,6 +29,18 @@ test('refuses a request above the limit without queueing it', async () => {
   const response = await app.inject('/v1/operator');
 
   expect(response).toMatchObject({ statusCode: 503, headers: { 'retry-after': '2' } });
+});
+
+test('refuses a route that holds half of the limit', async () => {
+  const { app } = await startSaturatedApp(2);
+
+  expect(await getStatus(app, '/v1/me')).toBe(503);
+});
+
+test('serves the other routes while one holds half of the limit', async () => {
+  const { app } = await startSaturatedApp(2);
+
+  expect(await getStatus(app, '/v1/operator')).toBe(200);
 });
 
 test('still answers /health at the limit', async () => {
