@@ -1,3 +1,4 @@
+import DataLoader from 'dataloader';
 import { sql } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
@@ -23,6 +24,7 @@ type Listener = (message: unknown) => void;
 export const RECONNECTED_TOPIC = 'reconnected';
 
 const CHANNEL = 'eightcount';
+const MAX_PAYLOAD_BYTES = 7999;
 const RECONNECT_DELAY_MS = 500;
 const CLIENT_OPTIONS: pg.ClientConfig = {
   connectionTimeoutMillis: 5000,
@@ -32,8 +34,30 @@ const CLIENT_OPTIONS: pg.ClientConfig = {
   keepAliveInitialDelayMillis: 10_000,
 };
 
+/** Returns a function that sends a NOTIFY. Those of one event loop turn share a commit, which takes a server-wide lock. */
+function createNotifier(database: Database): (payload: string) => Promise<void> {
+  const batcher = new DataLoader(
+    async (payloads: readonly string[]) => {
+      await sql`select pg_notify(${CHANNEL}, payload) from unnest(${payloads}::text[]) as payload`.execute(
+        database,
+      );
+      return payloads;
+    },
+    { cache: false, batchScheduleFn: setImmediate },
+  );
+  return async (payload) => {
+    const byteCount = Buffer.byteLength(payload);
+    // PostgreSQL would refuse the whole batch.
+    if (byteCount > MAX_PAYLOAD_BYTES) {
+      throw new RangeError(`payload has ${byteCount} bytes, expected at most ${MAX_PAYLOAD_BYTES}`);
+    }
+    await batcher.load(payload);
+  };
+}
+
 export async function startPubSub(databaseUrl: string, database: Database, logger: Logger): Promise<PubSub> {
   const listenersByTopic = new Map<string, Set<Listener>>();
+  const sendNotify = createNotifier(database);
   let client: pg.Client;
   let reconnectTimer: NodeJS.Timeout | undefined;
 
@@ -91,7 +115,7 @@ export async function startPubSub(databaseUrl: string, database: Database, logge
   return {
     async publish(topics, message) {
       try {
-        await sql`select pg_notify(${CHANNEL}, ${JSON.stringify({ topics, message })})`.execute(database);
+        await sendNotify(JSON.stringify({ topics, message }));
       } catch (error) {
         logger.warn({ err: error }, 'NOTIFY failed');
       }

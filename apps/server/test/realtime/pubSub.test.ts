@@ -31,6 +31,14 @@ test('delivers a message to another instance', async () => {
   expect(await exchangeMessage(subscriber, { beatIndex: 7 })).toEqual({ beatIndex: 7 });
 });
 
+test('delivers a message that is published together with an oversized one', async () => {
+  const subscriber = await startSubscriber();
+
+  void server.pubSub.publish(['lesson'], 'x'.repeat(8000));
+
+  expect(await exchangeMessage(subscriber, 'hello')).toBe('hello');
+});
+
 test('stops calling a listener that has unsubscribed', async () => {
   const subscriber = await startSubscriber();
   const messages = [];
