@@ -19,8 +19,25 @@ export interface JobQueue {
   stop(): Promise<void>;
 }
 
-const POOL_SIZE = 3;
-const QUEUE_OPTIONS = { retryLimit: 5, retryDelay: 5, retryBackoff: true, expireInSeconds: 120 };
+const BOSS_OPTIONS = {
+  max: 3,
+  schedule: false,
+  // A missed heartbeat is noticed only when both of these intervals have passed.
+  superviseIntervalSeconds: 10,
+  monitorIntervalSeconds: 10,
+  maintenanceIntervalSeconds: 600,
+};
+const QUEUE_OPTIONS = {
+  // Ten retries with these delays outlast an outage of over an hour.
+  retryLimit: 10,
+  retryDelay: 5,
+  retryBackoff: true,
+  expireInSeconds: 120,
+  // Retries the jobs of an instance that died, long before they expire.
+  heartbeatSeconds: 10,
+  // Each monitoring pass counts the finished jobs too.
+  deleteAfterSeconds: 3600,
+};
 const WORKER_OPTIONS = {
   batchSize: 20,
   burstWhenBatchFull: true,
@@ -29,7 +46,7 @@ const WORKER_OPTIONS = {
 } as const;
 
 export async function startJobQueue(databaseUrl: string, logger: Logger): Promise<JobQueue> {
-  const boss = new PgBoss({ connectionString: databaseUrl, max: POOL_SIZE, schedule: false });
+  const boss = new PgBoss({ ...BOSS_OPTIONS, connectionString: databaseUrl });
   boss.on('error', (error) => logger.error({ err: error }, 'Job queue failed'));
   await boss.start();
   for (const name of JOB_NAMES) await boss.createQueue(name, QUEUE_OPTIONS);
