@@ -8,6 +8,7 @@ const BOOKING_NOTIFICATION_TYPES = [
   'booking_declined',
   'booking_expired',
   'booking_cancelled',
+  'booking_refunded',
   'reschedule_proposed',
   'reschedule_accepted',
   'reschedule_rejected',

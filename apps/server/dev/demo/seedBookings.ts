@@ -103,7 +103,7 @@ function omitNotifications(jobQueue: JobQueue): JobQueue {
   return {
     ...jobQueue,
     async enqueue(transaction, name, payload) {
-      if (name !== 'deliverNotification') await jobQueue.enqueue(transaction, name, payload);
+      if (name === 'refreshCatalog') await jobQueue.enqueue(transaction, name, payload);
     },
   };
 }

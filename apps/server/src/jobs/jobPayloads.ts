@@ -2,10 +2,11 @@ import type { Notification } from './notification.ts';
 
 /** The payload of each queued job. Payloads hold ids only, because pg-boss keeps them for days. */
 export interface JobPayloads {
-  deliverNotification: Notification;
+  deliverPushes: Notification;
+  deliverMails: Notification;
   refreshCatalog: { instructorId: string };
 }
 
 export type JobName = keyof JobPayloads;
 
-export const JOB_NAMES: JobName[] = ['deliverNotification', 'refreshCatalog'];
+export const JOB_NAMES: JobName[] = ['deliverPushes', 'deliverMails', 'refreshCatalog'];

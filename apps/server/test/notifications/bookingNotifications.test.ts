@@ -1,5 +1,8 @@
 import { expect, test } from 'vitest';
-import { cancelBookingAsOperator } from '../../src/modules/bookings/operatorActions.ts';
+import {
+  cancelBookingAsOperator,
+  refundBookingAsOperator,
+} from '../../src/modules/bookings/operatorActions.ts';
 import {
   createBookableClass,
   createConfirmedBooking,
@@ -203,4 +206,18 @@ test('sends the cancelled lesson to the canceller’s devices in a background pu
     isCancelled: true,
     sequence: 1,
   });
+});
+
+test.each([
+  ['dancer', 'Your lesson with Lucía was refunded', 'Your $48.00 is refunded in full.'],
+  ['instructor', 'Your lesson with Hanna was refunded', '$40.80 is deducted from your earnings.'],
+])('notifies the %s of the operator’s refund of a completed lesson', async (role, title, detail) => {
+  const fixture = await createCompletedBooking(server);
+  const token = await registerDevice(server, fixture[role]);
+
+  await refundBookingAsOperator(server, fixture.booking.id);
+
+  expect(await listDeliveredPushes(server, token)).toMatchObject([
+    { title, body: expect.stringContaining(detail), data: { type: 'booking_refunded' } },
+  ]);
 });

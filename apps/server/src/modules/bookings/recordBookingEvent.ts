@@ -21,7 +21,7 @@ const NOTIFICATION_TYPE_BY_EVENT_TYPE: Record<BookingEventType, BookingNotificat
   cancel: 'booking_cancelled',
   claimNoShow: 'booking_cancelled',
   complete: null,
-  refund: null,
+  refund: 'booking_refunded',
   requirePaymentRenewal: 'payment_renewal_required',
   renewPayment: 'payment_renewed',
   proposeReschedule: 'reschedule_proposed',

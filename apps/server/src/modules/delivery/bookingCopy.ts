@@ -102,6 +102,14 @@ export function getBookingCopy(context: BookingContext): BookingCopy {
         : { title: `${name}’s request expired`, detail: `It wasn’t confirmed by ${expiry}.` };
     case 'booking_cancelled':
       return { title: getCancellationTitle(context, labels), detail: getCancellationDetail(context, labels) };
+    case 'booking_refunded':
+      return {
+        title: `Your lesson with ${name} was refunded`,
+        detail:
+          role === 'dancer'
+            ? `Your ${price} is refunded in full.`
+            : `${name} gets a full refund, so ${earnings} is deducted from your earnings.`,
+      };
     case 'free_cancellation_ending':
       return {
         title: 'Free cancellation ends soon',

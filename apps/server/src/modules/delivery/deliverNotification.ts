@@ -1,3 +1,4 @@
+import type { NotificationChannel } from '@eightcount/contracts/notifications';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Notification } from '../../jobs/notification.ts';
 import { createBookingDeliveries } from './bookingDeliveries.ts';
@@ -25,12 +26,14 @@ async function listDeliveries(
 export async function deliverNotification(
   dependencies: Dependencies,
   notification: Notification,
+  channel: NotificationChannel,
 ): Promise<void> {
   const recipient = await findRecipient(dependencies.database, notification.userId);
   if (!recipient) return;
+  const deliveries = await listDeliveries(dependencies, recipient, notification);
   await sendDeliveries(
     dependencies,
     notification.id,
-    await listDeliveries(dependencies, recipient, notification),
+    deliveries.filter((delivery) => delivery.channel === channel),
   );
 }

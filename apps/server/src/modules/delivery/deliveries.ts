@@ -1,7 +1,6 @@
 import { getNotificationCategory, type PushPayload } from '@eightcount/contracts/pushPayloads';
 import { addMs, DAY_MS } from '@eightcount/domain/durations';
 import type { Dependencies } from '../../dependencies.ts';
-import type { Mail } from '../../ports/MailSender.ts';
 import type { Push } from '../../ports/PushSender.ts';
 import type { MailTemplate } from '../notifications/mailTemplate.ts';
 import { deleteDeviceToken } from '../notifications/queries.ts';
@@ -9,7 +8,9 @@ import { renderMail } from '../notifications/renderMail.ts';
 import type { Recipient } from './recipient.ts';
 
 /** One push or e-mail. `destinationId` is the session id of a device, or the user id of a mailbox. */
-export type Delivery = { destinationId: string } & ({ push: Push } | { mail: Mail });
+export type Delivery = { destinationId: string } & (
+  { channel: 'push'; push: Push } | { channel: 'email'; to: string; template: MailTemplate }
+);
 
 export interface NotificationContent {
   data: PushPayload;
@@ -23,7 +24,7 @@ const SETTINGS_FOOTER =
   'Choose which e-mails you get in the Eightcount app, under Profile, then Notifications.';
 
 export function createMailDelivery(recipient: Recipient, template: MailTemplate): Delivery {
-  return { destinationId: recipient.id, mail: { ...renderMail(template), to: recipient.email } };
+  return { destinationId: recipient.id, channel: 'email', to: recipient.email, template };
 }
 
 /** Returns the deliveries of `content` that the recipient's settings allow. */
@@ -38,6 +39,7 @@ export function createDeliveries(
 
   const deliveries: Delivery[] = devices.map(({ sessionId, token }) => ({
     destinationId: sessionId,
+    channel: 'push',
     push: { token, data, ...allowedAlert },
   }));
   if (mail && channels.email)
@@ -50,8 +52,8 @@ async function sendDelivery(
   notificationId: string,
   delivery: Delivery,
 ): Promise<void> {
-  if ('mail' in delivery) {
-    await mailSender.send(delivery.mail);
+  if (delivery.channel === 'email') {
+    await mailSender.send({ ...renderMail(delivery.template), to: delivery.to });
   } else if ((await pushSender.send(delivery.push)) === 'unregistered') {
     await deleteDeviceToken(database, delivery.push.token);
   }

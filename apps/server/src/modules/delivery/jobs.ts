@@ -12,8 +12,11 @@ export const deliveryJobs: PeriodicJob[] = [
   { name: 'deleteOldDeliveryRecords', intervalMs: HOUR_MS, run: deleteOldDeliveryRecords },
 ];
 
-export function startDeliveryWorkers(dependencies: Dependencies): Promise<void> {
-  return dependencies.jobQueue.startWorker('deliverNotification', (notification) =>
-    deliverNotification(dependencies, notification),
+export async function startDeliveryWorkers(dependencies: Dependencies): Promise<void> {
+  await dependencies.jobQueue.startWorker('deliverPushes', (notification) =>
+    deliverNotification(dependencies, notification, 'push'),
+  );
+  await dependencies.jobQueue.startWorker('deliverMails', (notification) =>
+    deliverNotification(dependencies, notification, 'email'),
   );
 }
