@@ -64,7 +64,9 @@ test('logs a message that exceeds the NOTIFY limit instead of rejecting', async 
 
   await publisher.publish(['lesson'], 'x'.repeat(8000));
 
-  expect(publisher.warnings).toMatchObject([{ err: { message: 'payload string too long' } }]);
+  expect(publisher.warnings).toMatchObject([
+    { err: { message: 'payload has 8034 bytes, expected at most 7999' } },
+  ]);
 });
 
 test('delivers again after PostgreSQL terminates the LISTEN connection', async () => {
