@@ -1,5 +1,8 @@
 import { expect } from '@playwright/test';
-import { createBookableClass } from '../../apps/server/test/support/bookingFactories.ts';
+import {
+  createBookableClass,
+  createRequestedBooking,
+} from '../../apps/server/test/support/bookingFactories.ts';
 import {
   createConversation,
   createNumberedTexts,
@@ -54,6 +57,25 @@ test.describe('a first message from the Instructor page', () => {
     const { body } = await server.anonymous.get('/dev/pushes?token=instructor-phone');
     expect(body.items).toMatchObject([{ body: QUESTION, data: { type: 'message_received' } }]);
   });
+});
+
+test('a message sent after a booking card is wholly visible', async ({ server, openApp }) => {
+  const { dancer, instructor, conversation, booking } = await createConversation(
+    server,
+    await createRequestedBooking(server),
+  );
+  await sendMessage(instructor, conversation, {
+    text: 'See you there!',
+    attachment: { type: 'booking', bookingId: booking.id },
+  });
+  const page = await openApp(dancer);
+  await openThread(page, 'Lucía Reyes');
+  await findText(page, 'View booking').waitFor();
+
+  await sendText(page, QUESTION);
+
+  await expect(findText(page, '15:00')).toHaveCount(2);
+  await expect(findText(page, QUESTION)).toBeInViewport({ ratio: 1 });
 });
 
 test.describe('a long thread', () => {

@@ -18,10 +18,9 @@ import { DraftAttachment } from './DraftAttachment';
 interface ComposerProps {
   destination: MessageDestination;
   placeholder: string;
-  onSend: () => void;
 }
 
-export function Composer({ destination, placeholder, onSend }: ComposerProps): ReactNode {
+export function Composer({ destination, placeholder }: ComposerProps): ReactNode {
   const colors = useColors();
   const outboxStore = useOutboxStore();
   const draft = useDraft(destination);
@@ -37,11 +36,6 @@ export function Composer({ destination, placeholder, onSend }: ComposerProps): R
   function attachBooking(bookingId: string): void {
     updateDraft({ attachment: { type: 'booking', bookingId }, text: draft.text || 'About this lesson' });
     setIsAttaching(false);
-  }
-
-  function sendDraft(): void {
-    enqueueDraft(outboxStore, destination);
-    onSend();
   }
 
   return (
@@ -78,7 +72,7 @@ export function Composer({ destination, placeholder, onSend }: ComposerProps): R
             label="Send"
             tone={isValid ? 'inverse' : 'neutral'}
             isDisabled={!isValid}
-            onPress={sendDraft}
+            onPress={() => enqueueDraft(outboxStore, destination)}
           />
         </Row>
       </Field>

@@ -1,8 +1,7 @@
 import type { Conversation } from '@eightcount/contracts/messaging';
 import { isTransientError } from '@eightcount/contracts/requestError';
 import { getFirstName } from '@eightcount/domain/names';
-import type { LegendListRef } from '@legendapp/list/react-native';
-import { useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -38,7 +37,6 @@ export function ConversationScreen({ route: { params } }: ScreenProps<'Conversat
   const query = useConversation(params);
   const isReconnecting = useIsReconnecting();
   const insets = useSafeAreaInsets();
-  const listRef = useRef<LegendListRef>(null);
 
   const { data: conversation, error } = query;
   const otherMember = conversation?.otherMember;
@@ -59,7 +57,7 @@ export function ConversationScreen({ route: { params } }: ScreenProps<'Conversat
         style={styles.fill}
       >
         {conversation ? (
-          <Thread key={conversation.id} conversation={conversation} listRef={listRef} />
+          <Thread key={conversation.id} conversation={conversation} />
         ) : (
           <UnloadedThread query={query} pair={destination} />
         )}
@@ -68,7 +66,6 @@ export function ConversationScreen({ route: { params } }: ScreenProps<'Conversat
           <Composer
             destination={destination}
             placeholder={otherMember ? `Message ${getFirstName(otherMember.displayName)}` : 'Write a message'}
-            onSend={() => void listRef.current?.scrollToEnd()}
           />
         )}
       </KeyboardAvoidingView>

@@ -1,7 +1,6 @@
 import type { Conversation } from '@eightcount/contracts/messaging';
 import { getFirstName } from '@eightcount/domain/names';
-import type { LegendListRef } from '@legendapp/list/react-native';
-import { useMemo, type ReactNode, type Ref } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { ErrorNotice } from '../../components/ErrorNotice';
@@ -44,13 +43,7 @@ function EmptyThread({
 }
 
 /** A conversation's stored and queued messages. */
-export function Thread({
-  conversation,
-  listRef,
-}: {
-  conversation: Conversation;
-  listRef: Ref<LegendListRef>;
-}): ReactNode {
+export function Thread({ conversation }: { conversation: Conversation }): ReactNode {
   const { otherMember } = conversation;
   const { data: messages, error, isFetching, refetch } = useThread(conversation);
   const olderMessages = useLoadOlderMessages(conversation.id);
@@ -99,7 +92,7 @@ export function Thread({
       {rows.length === 0 ? (
         <EmptyThread conversation={conversation} />
       ) : (
-        <ThreadList ref={listRef} rows={rows} header={header} onStartReached={loadOlderMessages} />
+        <ThreadList rows={rows} header={header} onStartReached={loadOlderMessages} />
       )}
     </>
   );

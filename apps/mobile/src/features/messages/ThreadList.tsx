@@ -1,6 +1,6 @@
 import type { Message } from '@eightcount/contracts/messaging';
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
-import { memo, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { memo, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Text } from '../../ui/Text';
 import { SCREEN_PADDING } from '../../ui/theme/metrics';
@@ -10,7 +10,6 @@ import { QueuedMessageRow } from './QueuedMessageRow';
 import type { ThreadRow } from './threadRows';
 
 interface ThreadListProps {
-  ref: Ref<LegendListRef>;
   rows: ThreadRow[];
   header: ReactElement;
   onStartReached: () => void;
@@ -27,8 +26,16 @@ const DaySeparator = memo(function DaySeparator({ label }: { label: string }): R
 });
 
 /** Starts at the latest message, and follows new ones unless the user has scrolled back. */
-export function ThreadList({ ref, rows, header, onStartReached }: ThreadListProps): ReactNode {
+export function ThreadList({ rows, header, onStartReached }: ThreadListProps): ReactNode {
   const [selectedMessage, setSelectedMessage] = useState<Message>();
+  const listRef = useRef<LegendListRef>(null);
+  const lastRow = rows.at(-1);
+  const lastQueuedKey = lastRow?.type === 'queued' ? lastRow.key : null;
+
+  // Show the message that the user just sent. An animated scroll would leave the rows of a short thread displaced.
+  useEffect(() => {
+    if (lastQueuedKey !== null) void listRef.current?.scrollToEnd({ animated: false });
+  }, [lastQueuedKey]);
 
   function renderRow({ item: row }: { item: ThreadRow }): ReactNode {
     return (
@@ -51,7 +58,7 @@ export function ThreadList({ ref, rows, header, onStartReached }: ThreadListProp
   return (
     <>
       <LegendList
-        ref={ref}
+        ref={listRef}
         data={rows}
         keyExtractor={(row) => row.key}
         renderItem={renderRow}
