@@ -2,7 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import type { Dependencies } from './dependencies.ts';
 import { createHttpServer } from './http/createHttpServer.ts';
 import { createRouter } from './http/router.ts';
-import { authenticateToken } from './modules/auth/authenticateToken.ts';
+import { createAuthenticator } from './modules/auth/createAuthenticator.ts';
 import { registerAuthRoutes } from './modules/auth/routes.ts';
 import { registerAvailabilityRoutes } from './modules/availability/routes.ts';
 import { registerBookingRoutes } from './modules/bookings/routes.ts';
@@ -24,7 +24,7 @@ import { registerEventSocket } from './realtime/eventSocket.ts';
 /** Builds the HTTP application. The entry point makes it listen. */
 export async function createApp(dependencies: Dependencies): Promise<FastifyInstance> {
   const app = await createHttpServer(dependencies);
-  const router = createRouter(app, (accessToken) => authenticateToken(dependencies, accessToken));
+  const router = createRouter(app, createAuthenticator(dependencies));
 
   registerUserRoutes(router, dependencies);
   registerAuthRoutes(router, dependencies);

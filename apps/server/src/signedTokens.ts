@@ -1,5 +1,5 @@
-import { addMs } from '@eightcount/domain/durations';
-import { errors, jwtVerify, SignJWT, type JWTPayload } from 'jose';
+import { SECOND_MS } from '@eightcount/domain/durations';
+import { createSigner, createVerifier, TokenError } from 'fast-jwt';
 import { ApiError } from './ApiError.ts';
 import type { Settings } from './dependencies.ts';
 import type { Clock } from './ports/Clock.ts';
@@ -12,33 +12,46 @@ interface TokenDependencies {
   clock: Clock;
 }
 
+const ALGORITHM = 'HS256';
+
 export function signToken(
   { settings, clock }: TokenDependencies,
   kind: TokenKind,
-  claims: JWTPayload,
+  claims: object,
   lifetimeMs: number,
-): Promise<string> {
-  return new SignJWT(claims)
-    .setProtectedHeader({ alg: 'HS256' })
-    .setAudience(kind)
-    .setExpirationTime(addMs(clock.now(), lifetimeMs))
-    .sign(Buffer.from(settings.tokenSecret));
+): string {
+  const signClaims = createSigner({
+    key: settings.tokenSecret,
+    algorithm: ALGORITHM,
+    aud: kind,
+    clockTimestamp: clock.now().getTime(),
+    expiresIn: lifetimeMs,
+    noTimestamp: true,
+  });
+  return signClaims(claims);
 }
 
-export async function verifyToken<Claims>(
+/** Returns a function that returns the claims of a valid token of `kind`, and throws `unauthenticated` for any other. */
+export function createTokenVerifier<Claims>(
   { settings, clock }: TokenDependencies,
   kind: TokenKind,
-  token: string,
-): Promise<Claims> {
-  try {
-    const { payload } = await jwtVerify<Claims>(token, Buffer.from(settings.tokenSecret), {
-      algorithms: ['HS256'],
-      audience: kind,
-      currentDate: clock.now(),
-    });
-    return payload;
-  } catch (error) {
-    if (!(error instanceof errors.JOSEError)) throw error;
+): (token: string) => Claims {
+  const verifySignature = createVerifier({
+    key: settings.tokenSecret,
+    algorithms: [ALGORITHM],
+    allowedAud: kind,
+    requiredClaims: ['aud', 'exp'],
+    // The library would read the system clock.
+    ignoreExpiration: true,
+  });
+
+  return (token) => {
+    try {
+      const claims: Claims & { exp: number } = verifySignature(token);
+      if (clock.now().getTime() < claims.exp * SECOND_MS) return claims;
+    } catch (error) {
+      if (!(error instanceof TokenError)) throw error;
+    }
     throw new ApiError('unauthenticated', `The ${kind} token is missing, invalid or expired`);
-  }
+  };
 }

@@ -1,3 +1,4 @@
+import type { MomentZone } from 'moment-timezone';
 import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-range.js';
 import { DAY_MS, MINUTE_MS } from './durations.ts';
 import { fromEpochDay, getWeekday, type LocalDate } from './localDates.ts';
@@ -9,6 +10,8 @@ export interface LocalDateTime {
 }
 
 const timeZoneNameSet = new Set(moment.tz.names());
+/** `moment.tz.zone` normalizes the name on each call, which takes longer than reading an offset. */
+const zonesByName = new Map<string, MomentZone>();
 
 export function isTimeZone(name: string): boolean {
   return timeZoneNameSet.has(name);
@@ -19,12 +22,20 @@ export function listCityTimeZones(): string[] {
   return [...new Set(moment.tz.countries().flatMap((country) => moment.tz.zonesForCountry(country)))];
 }
 
-/** Returns the offset of `timeZone` from UTC at `instantMs`: positive east of Greenwich. */
-export function getUtcOffsetMin(instantMs: number, timeZone: string): number {
+function getZone(timeZone: string): MomentZone {
+  const knownZone = zonesByName.get(timeZone);
+  if (knownZone) return knownZone;
+
   const zone = moment.tz.zone(timeZone);
   if (!zone) throw new RangeError(`timeZone ${timeZone} is not an IANA time zone`);
+  zonesByName.set(timeZone, zone);
+  return zone;
+}
+
+/** Returns the offset of `timeZone` from UTC at `instantMs`: positive east of Greenwich. */
+export function getUtcOffsetMin(instantMs: number, timeZone: string): number {
   // moment's offsets are positive west of Greenwich. Subtraction avoids the -0 that negation gives for UTC.
-  return 0 - zone.utcOffset(instantMs);
+  return 0 - getZone(timeZone).utcOffset(instantMs);
 }
 
 function toWallClockMs(instantMs: number, timeZone: string): number {

@@ -16,7 +16,7 @@ export const TIME_OF_DAY_HOURS: Record<TimeOfDay, { startHour: number; endHour: 
 
 /** Every UTC offset is a multiple of this, so a quarter hour lies in one time of day in every zone. */
 const QUARTER_HOUR_MIN = 15;
-const QUARTER_HOURS_PER_DAY = 96;
+export const QUARTER_HOURS_PER_DAY = 96;
 
 /** Returns the quarter hour of the UTC day (0–95) of a wall-clock time, at the offset that `timeZone` has `now`. */
 function toUtcQuarterHour(wallClockMin: number, timeZone: string, now: Date): number {

@@ -1,6 +1,8 @@
-import { CamelCasePlugin, Kysely, PostgresDialect, type Transaction as KyselyTransaction } from 'kysely';
+import { Kysely, PostgresDialect, type Transaction as KyselyTransaction } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { ColumnCasePlugin } from './ColumnCasePlugin.ts';
+import { addPreparedStatements } from './preparedStatements.ts';
 import type { DB } from './schema.ts';
 
 /** A connection pool or a transaction. */
@@ -30,7 +32,7 @@ export function createDatabase(databaseUrl: string, poolSize: number, logger: Lo
   pool.on('connect', (client) => client.on('error', logConnectionError));
 
   return new Kysely<DB>({
-    dialect: new PostgresDialect({ pool }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+    dialect: new PostgresDialect({ pool: addPreparedStatements(pool) }),
+    plugins: [new ColumnCasePlugin()],
   });
 }

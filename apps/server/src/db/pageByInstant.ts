@@ -1,27 +1,51 @@
 import { idSchema, instantSchema } from '@eightcount/contracts/primitives';
 import { sql, type OrderByDirection, type SelectQueryBuilder, type StringReference } from 'kysely';
 import { z } from 'zod';
-import { PAGE_SIZE, parseCursor } from './pagination.ts';
+import { PAGE_LIMIT, parseCursor } from './pagination.ts';
+import type { Placeholders } from './precompileQuery.ts';
 
 const sortKeySchema = z.tuple([instantSchema, idSchema]);
+
+/** The sort key of the previous page's last row. The first page has none. */
+export interface PagePosition {
+  afterInstant?: Date;
+  afterId?: string;
+}
+
+type SortColumns<Schema, Table extends keyof Schema> = [
+  instant: StringReference<Schema, Table>,
+  id: StringReference<Schema, Table>,
+];
+
+export function parsePagePosition(cursor: string | undefined): PagePosition {
+  if (!cursor) return {};
+  const [instant, afterId] = parseCursor(cursor, sortKeySchema);
+  return { afterInstant: new Date(instant), afterId };
+}
+
+/** Like `pageByInstant`, for a precompiled query, whose caller parses the cursor. */
+export function pageByPosition<Schema, Table extends keyof Schema, Row>(
+  query: SelectQueryBuilder<Schema, Table, Row>,
+  [instantColumn, idColumn]: SortColumns<Schema, Table>,
+  direction: OrderByDirection,
+  { afterInstant, afterId }: PagePosition | Placeholders<PagePosition>,
+): SelectQueryBuilder<Schema, Table, Row> {
+  const firstPage = query.orderBy(instantColumn, direction).orderBy(idColumn, direction).limit(PAGE_LIMIT);
+  if (!afterId) return firstPage;
+
+  return firstPage.where(
+    sql`(${sql.ref(instantColumn)}, ${sql.ref(idColumn)})`,
+    direction === 'asc' ? '>' : '<',
+    sql`(${afterInstant}, ${afterId})`,
+  );
+}
 
 /** Orders `query` by an instant and an id, and limits it to the rows that `createPage` needs after `cursor`. */
 export function pageByInstant<Schema, Table extends keyof Schema, Row>(
   query: SelectQueryBuilder<Schema, Table, Row>,
-  [instantColumn, idColumn]: [StringReference<Schema, Table>, StringReference<Schema, Table>],
+  columns: SortColumns<Schema, Table>,
   direction: OrderByDirection,
   cursor: string | undefined,
 ): SelectQueryBuilder<Schema, Table, Row> {
-  const firstPage = query
-    .orderBy(instantColumn, direction)
-    .orderBy(idColumn, direction)
-    .limit(PAGE_SIZE + 1);
-  if (!cursor) return firstPage;
-
-  const [instant, id] = parseCursor(cursor, sortKeySchema);
-  return firstPage.where(
-    sql`(${sql.ref(instantColumn)}, ${sql.ref(idColumn)})`,
-    direction === 'asc' ? '>' : '<',
-    sql`(${new Date(instant)}, ${id})`,
-  );
+  return pageByPosition(query, columns, direction, parsePagePosition(cursor));
 }

@@ -8,13 +8,14 @@ import Fastify, {
   type FastifyInstance,
   type FastifyReply,
 } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { validatorCompiler } from 'fastify-type-provider-zod';
 import { randomUUID } from 'node:crypto';
 import { constants as zlibConstants } from 'node:zlib';
 import { ApiError } from '../ApiError.ts';
 import type { Dependencies } from '../dependencies.ts';
 import type { Clock } from '../ports/Clock.ts';
 import { registerBodyParsers } from './bodyParsers.ts';
+import { compileSerializer } from './compileSerializer.ts';
 import { registerErrorHandler, sendApiError } from './errorHandler.ts';
 import { createHealthCheck, registerHealthRoute } from './health.ts';
 import { registerLoadShedding } from './loadShedding.ts';
@@ -22,6 +23,8 @@ import { registerOpenApi } from './openApi.ts';
 import { registerRateLimits } from './rateLimits.ts';
 
 const MAX_BODY_BYTES = 128 * 1024;
+/** Up to this size, setting up a compression stream costs more than compressing. */
+const MAX_SYNCHRONOUS_GZIP_BYTES = 64 * 1024;
 const REQUEST_RECEIVE_TIMEOUT_MS = 2 * MINUTE_MS;
 const SOCKET_OPTIONS = { maxPayload: 64 * 1024, closeTimeout: 5000 };
 const GOING_AWAY_CLOSE_CODE = 1001;
@@ -64,7 +67,7 @@ export async function createHttpServer({
     },
   });
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(compileSerializer);
   registerBodyParsers(app);
   registerErrorHandler(app, errorReporter);
   registerRequestLog(app);
@@ -84,6 +87,7 @@ export async function createHttpServer({
   await app.register(compress, {
     encodings: ['gzip'],
     zlibOptions: { level: zlibConstants.Z_BEST_SPEED },
+    syncThreshold: MAX_SYNCHRONOUS_GZIP_BYTES,
     globalDecompression: false,
   });
 

@@ -45,6 +45,8 @@ create index on bookings (instructor_id, expires_at, id) where status = 'request
 create index on bookings (capture_dropped_at) where capture_dropped_at is not null;
 create index on bookings (expires_at, id) where status = 'requested';
 create index on bookings (end_utc, id) where status = 'confirmed';
+-- Lets an instructor's lessons be counted without reading the table.
+create index on bookings (instructor_id, class_id) where status = 'completed';
 -- Lets an instructor's earnings be summed without reading the table.
 create index on bookings (instructor_id, start_utc) include (status, price_minor, fee_minor)
   where payment_status = 'captured';

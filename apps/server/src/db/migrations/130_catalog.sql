@@ -23,7 +23,8 @@ create table catalog_entries (
   price_minor integer not null,
   -- Written by refreshCatalog.
   languages text[] not null default '{}',
-  start_quarter_hours integer[] not null default '{}',
+  -- One bit for each quarter hour of the UTC day.
+  start_quarter_hours bit(96) not null default 0::bit(96),
   search_terms tsvector not null default '',
   primary key (class_id, created_version)
 );
@@ -35,7 +36,6 @@ create index on catalog_entries (currency, class_number) include (price_minor)
 create index on catalog_entries (duration_min, level) where is_listed;
 create index on catalog_entries using gin (search_terms, style_id, languages)
   with (fastupdate = off) where is_listed;
-create index on catalog_entries using gin (start_quarter_hours) with (fastupdate = off) where is_listed;
 create index on catalog_entries (replaced_at) where replaced_at is not null;
 
 create function copy_class_to_catalog(class classes) returns void language plpgsql as $$

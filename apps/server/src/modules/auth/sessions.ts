@@ -3,6 +3,8 @@ import { ACCESS_TOKEN_LIFETIME_MS } from '@eightcount/domain/accountLimits';
 import { hash, randomBytes } from 'node:crypto';
 import { ApiError } from '../../ApiError.ts';
 import type { Database, Transaction } from '../../db/database.ts';
+import { isAnyOf } from '../../db/isAnyOf.ts';
+import { precompileQuery, type Placeholders } from '../../db/precompileQuery.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { PubSub } from '../../realtime/pubSub.ts';
 import { getSessionEndedTopic } from '../../realtime/userEvents.ts';
@@ -25,7 +27,7 @@ export async function issueTokens(
     .values({ tokenHash: hashRefreshToken(refreshToken), sessionId: session.id, previousTokenHash })
     .execute();
   return {
-    accessToken: await signToken(dependencies, 'access', { sessionId: session.id }, ACCESS_TOKEN_LIFETIME_MS),
+    accessToken: signToken(dependencies, 'access', { sessionId: session.id }, ACCESS_TOKEN_LIFETIME_MS),
     refreshToken,
     user: await getUser(transaction, session.userId),
   };
@@ -48,15 +50,23 @@ export async function createSession(
   return issueTokens(dependencies, transaction, session, null);
 }
 
-/** Throws `unauthenticated` if the session has ended. */
-export async function getSessionUserId(database: Database, sessionId: string): Promise<string> {
-  const session = await database
-    .selectFrom('sessions')
-    .select('userId')
-    .where('id', '=', sessionId)
-    .executeTakeFirst();
-  if (!session) throw new ApiError('unauthenticated', 'The session of this access token has ended');
-  return session.userId;
+const querySessions = precompileQuery(
+  (database, { sessionIds }: Placeholders<{ sessionIds: readonly string[] }>) =>
+    database.selectFrom('sessions').select(['id', 'userId']).where(isAnyOf('id', sessionIds)),
+);
+
+/** Returns the user id of each session, or undefined for one that has ended. */
+export async function findSessionUserIds(
+  database: Database,
+  sessionIds: readonly string[],
+): Promise<(string | undefined)[]> {
+  const sessions = await querySessions(database, { sessionIds });
+  const userIdBySessionId = new Map(sessions.map(({ id, userId }) => [id, userId]));
+  return sessionIds.map((sessionId) => userIdBySessionId.get(sessionId));
+}
+
+export function throwSessionEnded(): never {
+  throw new ApiError('unauthenticated', 'The session of this access token has ended');
 }
 
 /** Returns the ids of the deleted sessions, to pass to `publishSessionsEnded` after the commit. */

@@ -1,14 +1,30 @@
 import type { Booking } from '@eightcount/contracts/bookings';
-import type { SelectQueryBuilder } from 'kysely';
-import type { DB } from '../../db/schema.ts';
+import type { Selectable, SelectQueryBuilder } from 'kysely';
+import type { Bookings, DB } from '../../db/schema.ts';
+import { formatInstant } from '../../formatInstant.ts';
 import { getPhotoUrl } from '../users/photos.ts';
 import { getDurationMin } from './queries.ts';
 
 export type BookingQuery = SelectQueryBuilder<DB, 'bookings', object>;
 
-/** Runs `query` with the joins that the API's form of a booking needs. */
-export async function loadBookings(query: BookingQuery): Promise<Booking[]> {
-  const rows = await query
+export interface BookingDetails extends Selectable<Bookings> {
+  styleId: string;
+  coverPhotoId: string | null;
+  dancerName: string;
+  dancerPhotoId: string | null;
+  dancerTimeZone: string;
+  instructorName: string;
+  instructorPhotoId: string | null;
+  rescheduleId: string | null;
+  proposedBy: string | null;
+  newStartUtc: Date | null;
+}
+
+/** Adds to `query` the joins that the API's form of a booking needs. */
+export function selectBookingDetails(
+  query: BookingQuery,
+): SelectQueryBuilder<DB, 'bookings', BookingDetails> {
+  return query
     .innerJoin('classes', 'classes.id', 'bookings.classId')
     .innerJoin('users as dancer', 'dancer.id', 'bookings.dancerId')
     .innerJoin('users as instructor', 'instructor.id', 'bookings.instructorId')
@@ -27,10 +43,11 @@ export async function loadBookings(query: BookingQuery): Promise<Booking[]> {
       'reschedules.id as rescheduleId',
       'reschedules.proposedBy',
       'reschedules.newStartUtc',
-    ])
-    .execute();
+    ]);
+}
 
-  return rows.map((row) => ({
+export function toBooking(row: BookingDetails): Booking {
+  return {
     id: row.id,
     classId: row.classId,
     classTitle: row.classTitle,
@@ -50,8 +67,8 @@ export async function loadBookings(query: BookingQuery): Promise<Booking[]> {
       photoUrl: getPhotoUrl(row.instructorPhotoId),
       timeZone: row.instructorTimeZone,
     },
-    startUtc: row.startUtc.toISOString(),
-    endUtc: row.endUtc.toISOString(),
+    startUtc: formatInstant(row.startUtc.getTime()),
+    endUtc: formatInstant(row.endUtc.getTime()),
     durationMin: getDurationMin(row),
     instructorTimeZone: row.instructorTimeZone,
     priceMinor: row.priceMinor,
@@ -78,5 +95,10 @@ export async function loadBookings(query: BookingQuery): Promise<Booking[]> {
     hasReview: row.hasReview,
     dancerNote: row.dancerNote,
     instructorNote: row.instructorNote,
-  }));
+  };
+}
+
+export async function loadBookings(query: BookingQuery): Promise<Booking[]> {
+  const rows = await selectBookingDetails(query).execute();
+  return rows.map(toBooking);
 }

@@ -1,9 +1,10 @@
 import type { DanceClass } from '@eightcount/contracts/classes';
-import { addMs, DAY_MS } from '@eightcount/domain/durations';
 import type { Blackout, Schedule, TimeRange } from '@eightcount/domain/slots';
 import { sql, type RawBuilder } from 'kysely';
 import { throwNotFound } from '../../ApiError.ts';
 import type { Database } from '../../db/database.ts';
+import { isAnyOf } from '../../db/isAnyOf.ts';
+import { precompileQuery, type Placeholders } from '../../db/precompileQuery.ts';
 import { classRules } from '../availability/queries.ts';
 import { isClassListed } from '../classes/queries.ts';
 
@@ -14,17 +15,27 @@ export interface ScheduleScope {
   ignoredBookingId?: string;
 }
 
+type ScheduleQuery = ScheduleScope & { classIds: string[] };
+
 export type ClassSchedule = Schedule &
   Pick<DanceClass, 'id' | 'instructorId' | 'title' | 'priceMinor' | 'currency'> & { isListed: boolean };
 
 /** Covers any UTC offset, plus the longest lesson and buffer. */
-const SCOPE_MARGIN_MS = 2 * DAY_MS;
+const SCOPE_MARGIN = sql`interval '48 hours'`;
+
+function getScopeBounds({
+  from,
+  to,
+}: ScheduleScope | Placeholders<ScheduleScope>): [RawBuilder<Date>, RawBuilder<Date>] {
+  return [sql`(${from}::timestamptz - ${SCOPE_MARGIN})`, sql`(${to}::timestamptz + ${SCOPE_MARGIN})`];
+}
 
 /** Selects a user's requested and confirmed bookings, in either role, around `scope`. */
 export function selectBookedRanges(
   userId: RawBuilder<unknown> | string,
-  scope: ScheduleScope,
+  scope: ScheduleScope | Placeholders<ScheduleScope>,
 ): RawBuilder<TimeRange[]> {
+  const [start, end] = getScopeBounds(scope);
   return sql`(
     select coalesce(json_agg(json_build_object(
       'startMs', date_part('epoch', start_utc) * 1000, 'endMs', date_part('epoch', end_utc) * 1000
@@ -32,22 +43,18 @@ export function selectBookedRanges(
     from bookings
     where (bookings.instructor_id = ${userId} or bookings.dancer_id = ${userId})
       and bookings.status in ('requested', 'confirmed')
-      and start_utc between ${addMs(scope.from, -SCOPE_MARGIN_MS)} and ${addMs(scope.to, SCOPE_MARGIN_MS)}
+      and start_utc between ${start} and ${end}
       and bookings.id is distinct from ${scope.ignoredBookingId ?? null}
   )`;
 }
 
-/** Loads, in one query, the classes' terms and what determines their open slots within `scope`. */
-export function listClassSchedules(
-  database: Database,
-  classIds: string[],
-  scope: ScheduleScope,
-): Promise<ClassSchedule[]> {
+const queryClassSchedules = precompileQuery((database, input: Placeholders<ScheduleQuery>) => {
+  const [start, end] = getScopeBounds(input);
   const blackouts = sql<Blackout[]>`(
     select coalesce(json_agg(json_build_object('date', date, 'startLocal', start_local, 'endLocal', end_local)), '[]')
     from blackouts
     where blackouts.instructor_id = classes.instructor_id
-      and date between ${addMs(scope.from, -SCOPE_MARGIN_MS)} and ${addMs(scope.to, SCOPE_MARGIN_MS)}
+      and date between ${start}::date and ${end}::date
   )`;
 
   return database
@@ -65,10 +72,18 @@ export function listClassSchedules(
       isClassListed.as('isListed'),
       classRules.as('rules'),
       blackouts.as('blackouts'),
-      selectBookedRanges(sql.ref('classes.instructorId'), scope).as('bookedRanges'),
+      selectBookedRanges(sql.ref('classes.instructorId'), input).as('bookedRanges'),
     ])
-    .where(sql<boolean>`classes.id = any(${classIds})`)
-    .execute();
+    .where(isAnyOf('classes.id', input.classIds));
+});
+
+/** Loads, in one query, the classes' terms and what determines their open slots within `scope`. */
+export function listClassSchedules(
+  database: Database,
+  classIds: string[],
+  scope: ScheduleScope,
+): Promise<ClassSchedule[]> {
+  return queryClassSchedules(database, { ...scope, classIds });
 }
 
 export async function getClassSchedule(

@@ -1,21 +1,26 @@
 import type { Booking } from '@eightcount/contracts/bookings';
 import { throwNotFound } from '../../ApiError.ts';
+import { precompileQuery, type Placeholders } from '../../db/precompileQuery.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { BookingInput } from './access.ts';
-import { loadBookings } from './bookingResponses.ts';
+import { selectBookingDetails, toBooking } from './bookingResponses.ts';
 import { publishBookingChanged } from './publishBookingChanged.ts';
+
+const queryBooking = precompileQuery((database, { actorId, bookingId }: Placeholders<BookingInput>) =>
+  selectBookingDetails(
+    database
+      .selectFrom('bookings')
+      .where('bookings.id', '=', bookingId)
+      .where((eb) => eb.or({ 'bookings.dancerId': actorId, 'bookings.instructorId': actorId })),
+  ),
+);
 
 export async function getBooking(
   { database }: Dependencies,
   { actorId, bookingId }: BookingInput,
 ): Promise<Booking> {
-  const [booking] = await loadBookings(
-    database
-      .selectFrom('bookings')
-      .where('bookings.id', '=', bookingId)
-      .where((eb) => eb.or({ 'bookings.dancerId': actorId, 'bookings.instructorId': actorId })),
-  );
-  return booking ?? throwNotFound('Booking', bookingId);
+  const [row] = await queryBooking(database, { actorId, bookingId });
+  return toBooking(row ?? throwNotFound('Booking', bookingId));
 }
 
 /** Ends a use case that has committed a change: tells both parties' open screens, and returns the booking. */

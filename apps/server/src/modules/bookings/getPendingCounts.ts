@@ -1,4 +1,5 @@
 import type { PendingCounts } from '@eightcount/contracts/bookings';
+import { sql } from 'kysely';
 import type { Dependencies } from '../../dependencies.ts';
 
 export function getPendingCounts(
@@ -12,7 +13,7 @@ export function getPendingCounts(
       fn.countAll<number>().filterWhere('instructorId', '=', actorId).as('instructor'),
     ])
     .where((eb) => eb.or({ dancerId: actorId, instructorId: actorId }))
-    .where('status', '=', 'requested')
+    .where('status', '=', sql.lit('requested'))
     .where('expiresAt', '>', clock.now())
     .executeTakeFirstOrThrow();
 }

@@ -1,11 +1,19 @@
 import type { Booking, BookingListQuery, BookingView } from '@eightcount/contracts/bookings';
 import type { Page } from '@eightcount/contracts/primitives';
 import { sql, type Expression } from 'kysely';
-import { pageByInstant } from '../../db/pageByInstant.ts';
+import { pageByPosition, parsePagePosition, type PagePosition } from '../../db/pageByInstant.ts';
 import { createPage } from '../../db/pagination.ts';
+import { precompileQuery, type Placeholders, type PrecompiledQuery } from '../../db/precompileQuery.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { loadBookings } from './bookingResponses.ts';
+import { selectBookingDetails, toBooking, type BookingDetails } from './bookingResponses.ts';
 import { isEndAfter } from './queries.ts';
+
+interface BookingFilter extends PagePosition {
+  dancerId?: string;
+  instructorId?: string;
+  classId?: string;
+  now: Date;
+}
 
 const ORDER_BY_VIEW = {
   pending: { column: 'expiresAt', direction: 'asc' },
@@ -13,7 +21,7 @@ const ORDER_BY_VIEW = {
   past: { column: 'startUtc', direction: 'desc' },
 } as const;
 
-function getViewCondition(view: BookingView, now: Date): Expression<boolean> {
+function getViewCondition(view: BookingView, now: Expression<Date>): Expression<boolean> {
   const isPending = sql<boolean>`bookings.status = 'requested'`;
   const isUpcoming = sql<boolean>`(bookings.status = 'confirmed' and ${isEndAfter(now)})`;
   return {
@@ -23,19 +31,32 @@ function getViewCondition(view: BookingView, now: Date): Expression<boolean> {
   }[view];
 }
 
+function precompileViewQuery(view: BookingView): PrecompiledQuery<BookingFilter, BookingDetails> {
+  const { column, direction } = ORDER_BY_VIEW[view];
+  return precompileQuery(
+    (database, { dancerId, instructorId, classId, now, ...position }: Placeholders<BookingFilter>) => {
+      const query = database
+        .selectFrom('bookings')
+        .where((eb) => eb.and({ dancerId, 'bookings.instructorId': instructorId, classId }))
+        .where(getViewCondition(view, now));
+      return selectBookingDetails(
+        pageByPosition(query, [`bookings.${column}`, 'bookings.id'], direction, position),
+      );
+    },
+  );
+}
+
+const QUERY_BY_VIEW = {
+  pending: precompileViewQuery('pending'),
+  upcoming: precompileViewQuery('upcoming'),
+  past: precompileViewQuery('past'),
+};
+
 export async function listBookings(
   { database, clock }: Dependencies,
   { actorId, role, view, classId, cursor }: BookingListQuery & { actorId: string },
 ): Promise<Page<Booking>> {
-  const { column, direction } = ORDER_BY_VIEW[view];
-  let query = database
-    .selectFrom('bookings')
-    .where(`bookings.${role}Id`, '=', actorId)
-    .where(getViewCondition(view, clock.now()));
-  if (classId) query = query.where('bookings.classId', '=', classId);
-
-  const bookings = await loadBookings(
-    pageByInstant(query, [`bookings.${column}`, 'bookings.id'], direction, cursor),
-  );
-  return createPage(bookings, (booking) => [booking[column], booking.id]);
+  const filter = { [`${role}Id`]: actorId, classId, now: clock.now(), ...parsePagePosition(cursor) };
+  const rows = await QUERY_BY_VIEW[view](database, filter);
+  return createPage(rows.map(toBooking), (booking) => [booking[ORDER_BY_VIEW[view].column], booking.id]);
 }

@@ -3,6 +3,7 @@ import type { LocalDate } from '@eightcount/domain/localDates';
 import { listOpenSlots, type Schedule } from '@eightcount/domain/slots';
 import { throwNotFound } from '../../ApiError.ts';
 import type { Dependencies } from '../../dependencies.ts';
+import { formatInstant } from '../../formatInstant.ts';
 import { getClassSchedule } from './classSchedule.ts';
 
 /** Inclusive dates in the teaching zone. */
@@ -13,8 +14,8 @@ export interface DateRange {
 
 export function createSlotList(schedule: Schedule, { from, to }: DateRange, now: Date): SlotList {
   const items = listOpenSlots(schedule, from, to, now).map(({ startMs, endMs }) => ({
-    startUtc: new Date(startMs).toISOString(),
-    endUtc: new Date(endMs).toISOString(),
+    startUtc: formatInstant(startMs),
+    endUtc: formatInstant(endMs),
   }));
   return { timeZone: schedule.timeZone, items };
 }

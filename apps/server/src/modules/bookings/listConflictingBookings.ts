@@ -3,6 +3,7 @@ import type { Page } from '@eightcount/contracts/primitives';
 import { hasAvailabilityConflict } from '@eightcount/domain/bookingConflicts';
 import { addMs } from '@eightcount/domain/durations';
 import { BOOKING_HORIZON_MS } from '@eightcount/domain/slots';
+import { isAnyOf } from '../../db/isAnyOf.ts';
 import { createSinglePage } from '../../db/pagination.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { loadBookings } from './bookingResponses.ts';
@@ -15,27 +16,29 @@ export async function listConflictingBookings(
   { actorId }: { actorId: string },
 ): Promise<Page<Booking>> {
   const now = clock.now();
-  const bookings = await loadBookings(
-    database
-      .selectFrom('bookings')
-      .where('bookings.instructorId', '=', actorId)
-      .where('bookings.status', 'in', ['requested', 'confirmed'])
-      .where(isEndAfter(now))
-      .orderBy('bookings.startUtc'),
-  );
-
-  const classIds = bookings.map((booking) => booking.classId);
+  const lessons = await database
+    .selectFrom('bookings')
+    .select(['id', 'classId', 'startUtc', 'endUtc'])
+    .where('instructorId', '=', actorId)
+    .where('status', 'in', ['requested', 'confirmed'])
+    .where(isEndAfter(now))
+    .execute();
+  const classIds = [...new Set(lessons.map((lesson) => lesson.classId))];
   const schedules = await listClassSchedules(database, classIds, {
     from: now,
     to: addMs(now, BOOKING_HORIZON_MS),
   });
 
-  return createSinglePage(
-    bookings.filter(({ classId, startUtc, endUtc }) => {
-      const lesson = { startMs: Date.parse(startUtc), endMs: Date.parse(endUtc) };
+  const conflictingIds = lessons
+    .filter(({ classId, startUtc, endUtc }) => {
+      const range = { startMs: startUtc.getTime(), endMs: endUtc.getTime() };
       return schedules.some(
-        (schedule) => schedule.id === classId && hasAvailabilityConflict(schedule, lesson),
+        (schedule) => schedule.id === classId && hasAvailabilityConflict(schedule, range),
       );
-    }),
-  );
+    })
+    .map((lesson) => lesson.id);
+  if (conflictingIds.length === 0) return createSinglePage([]);
+
+  const query = database.selectFrom('bookings').where(isAnyOf('bookings.id', conflictingIds));
+  return createSinglePage(await loadBookings(query.orderBy('bookings.startUtc')));
 }

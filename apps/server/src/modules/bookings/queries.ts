@@ -1,8 +1,9 @@
 import type { BookingState } from '@eightcount/domain/bookingTransitions';
-import { addMs, DAY_MS, MINUTE_MS } from '@eightcount/domain/durations';
+import { MINUTE_MS } from '@eightcount/domain/durations';
 import { sql, type Expression, type Selectable, type Updateable } from 'kysely';
 import { throwNotFound } from '../../ApiError.ts';
 import type { Database, Transaction } from '../../db/database.ts';
+import { precompileQuery, type Placeholders } from '../../db/precompileQuery.ts';
 import type { Bookings } from '../../db/schema.ts';
 
 export type BookingRow = Selectable<Bookings> & BookingState;
@@ -12,13 +13,13 @@ export function getDurationMin({ startUtc, endUtc }: Pick<BookingRow, 'startUtc'
 }
 
 /** Whether a booking ends after `instant`. */
-export function isEndAfter(instant: Date): Expression<boolean> {
+export function isEndAfter(instant: Date | Expression<Date>): Expression<boolean> {
   // No lesson lasts a day. The bound on start_utc lets the index scan skip the user's history.
-  return sql`(bookings.end_utc > ${instant} and bookings.start_utc > ${addMs(instant, -DAY_MS)})`;
+  return sql`(bookings.end_utc > ${instant} and bookings.start_utc > ${instant}::timestamptz - interval '24 hours')`;
 }
 
-export async function getBookingRow(database: Database, bookingId: string): Promise<BookingRow> {
-  const row = await database
+const queryBookingRow = precompileQuery((database, { bookingId }: Placeholders<{ bookingId: string }>) =>
+  database
     .selectFrom('bookings')
     .selectAll()
     .select((eb) =>
@@ -32,19 +33,21 @@ export async function getBookingRow(database: Database, bookingId: string): Prom
         .$castTo<boolean>()
         .as('hasPendingReschedule'),
     )
-    .where('id', '=', bookingId)
-    .executeTakeFirst();
+    .where('id', '=', bookingId),
+);
+
+const queryBookingLock = precompileQuery((database, { bookingId }: Placeholders<{ bookingId: string }>) =>
+  database.selectFrom('bookings').select('id').where('id', '=', bookingId).forNoKeyUpdate(),
+);
+
+export async function getBookingRow(database: Database, bookingId: string): Promise<BookingRow> {
+  const [row] = await queryBookingRow(database, { bookingId });
   return row ?? throwNotFound('Booking', bookingId);
 }
 
 export async function lockBooking(transaction: Transaction, bookingId: string): Promise<BookingRow> {
   // Read in a second statement: one that waited for the lock would see the reschedules from before the wait.
-  await transaction
-    .selectFrom('bookings')
-    .select('id')
-    .where('id', '=', bookingId)
-    .forNoKeyUpdate()
-    .execute();
+  await queryBookingLock(transaction, { bookingId });
   return getBookingRow(transaction, bookingId);
 }
 

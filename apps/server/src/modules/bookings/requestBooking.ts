@@ -4,6 +4,7 @@ import { getFeeMinor } from '@eightcount/domain/money';
 import { randomUUID } from 'node:crypto';
 import { throwNotFound } from '../../ApiError.ts';
 import type { Database } from '../../db/database.ts';
+import { precompileQuery, type Placeholders } from '../../db/precompileQuery.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { isClassListed } from '../classes/queries.ts';
 import { authorizePayment, voidUnattachedAuthorization } from '../payments/authorizations.ts';
@@ -12,6 +13,7 @@ import {
   claimSlot,
   selectExistingBookingId,
   type RequestBookingInput,
+  type RequestKey,
 } from './claimSlot.ts';
 import { publishAndGetBooking } from './getBooking.ts';
 
@@ -23,15 +25,22 @@ interface RequestedClass extends Pick<
   existingBookingId: string | null;
 }
 
-async function getRequestedClass(database: Database, input: RequestBookingInput): Promise<RequestedClass> {
-  const row = await database
-    .selectFrom('classes')
-    .innerJoin('instructors', 'instructors.userId', 'classes.instructorId')
-    .select(['instructorId', 'priceMinor', 'classes.currency', 'durationMin'])
-    .select([isClassListed.as('isListed'), selectExistingBookingId(input).as('existingBookingId')])
-    .where('classes.id', '=', input.classId)
-    .executeTakeFirst();
-  return row ?? throwNotFound('Class', input.classId);
+const queryRequestedClass = precompileQuery(
+  (database, input: Placeholders<RequestKey & { classId: string }>) =>
+    database
+      .selectFrom('classes')
+      .innerJoin('instructors', 'instructors.userId', 'classes.instructorId')
+      .select(['instructorId', 'priceMinor', 'classes.currency', 'durationMin'])
+      .select([isClassListed.as('isListed'), selectExistingBookingId(input).as('existingBookingId')])
+      .where('classes.id', '=', input.classId),
+);
+
+async function getRequestedClass(
+  database: Database,
+  { actorId, idempotencyKey, classId }: RequestBookingInput,
+): Promise<RequestedClass> {
+  const [row] = await queryRequestedClass(database, { actorId, idempotencyKey, classId });
+  return row ?? throwNotFound('Class', classId);
 }
 
 async function createBooking(

@@ -1,5 +1,6 @@
 import type { Lesson } from '@eightcount/contracts/calendar';
 import { getOtherRole } from '@eightcount/domain/roles';
+import { sql } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import type { BookingEventType } from '../../db/schema.ts';
 import type { BookingQuery } from '../bookings/bookingResponses.ts';
@@ -14,9 +15,11 @@ const REVISION_EVENT_TYPES: BookingEventType[] = ['acceptReschedule', 'cancel', 
 
 /** Selects the user's bookings in both roles that start after `startsAfter`, earliest first. */
 export function selectUserBookings(database: Database, userId: string, startsAfter: Date): BookingQuery {
+  // The subquery hides the id from PostgreSQL, which for a busy instructor would scan all bookings in start order.
+  const partyId = sql<string>`(select ${userId}::text)`;
   return database
     .selectFrom('bookings')
-    .where((eb) => eb.or({ 'bookings.dancerId': userId, 'bookings.instructorId': userId }))
+    .where((eb) => eb.or({ 'bookings.dancerId': partyId, 'bookings.instructorId': partyId }))
     .where('bookings.startUtc', '>', startsAfter)
     .orderBy('bookings.startUtc');
 }

@@ -10,7 +10,7 @@ export interface EntryUpdate {
   classId: string;
   rank: number;
   languages: string[];
-  startQuarterHours: number[];
+  startQuarterHours: string;
   searchTerms: string[];
 }
 

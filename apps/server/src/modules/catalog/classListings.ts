@@ -1,5 +1,7 @@
 import type { ClassListing, InstructorSummary } from '@eightcount/contracts/catalog';
-import { sql, type Expression, type Selectable, type SqlBool } from 'kysely';
+import { sql, type Selectable } from 'kysely';
+import { isAnyOf } from '../../db/isAnyOf.ts';
+import { precompileQuery, type Placeholders } from '../../db/precompileQuery.ts';
 import type { Instructors, Users } from '../../db/schema.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { isClassListed, toDanceClass } from '../classes/queries.ts';
@@ -13,6 +15,13 @@ type InstructorSummaryRow = Pick<
 > &
   Pick<Selectable<Users>, 'displayName' | 'photoId'>;
 
+interface ListingFilter {
+  classIds?: string[];
+  instructorId?: string;
+  /** The instructor whose unlisted classes match too. */
+  ownerId?: string;
+}
+
 export function toInstructorSummary(row: InstructorSummaryRow): InstructorSummary {
   return {
     id: row.userId,
@@ -25,17 +34,14 @@ export function toInstructorSummary(row: InstructorSummaryRow): InstructorSummar
   };
 }
 
-/** Returns the classes that meet `condition`, oldest first. It may refer to `classes` and `instructors`. */
-export async function listListings(
-  { database, clock }: Dependencies,
-  condition: Expression<SqlBool>,
-): Promise<ClassListing[]> {
-  const now = clock.now();
+const queryListings = precompileQuery((database, filter: Placeholders<ListingFilter & { now: Date }>) => {
+  const { classIds, instructorId, ownerId, now } = filter;
+  const isOwned = sql`(classes.instructor_id = ${ownerId} and classes.deleted_at is null)`;
   const isNextStartValid = sql<boolean | null>`
     next_starts.schedule_version = ${currentScheduleVersion}
     and ${now} between next_starts.computed_at and next_starts.valid_until
   `;
-  const rows = await database
+  return database
     .selectFrom('classes')
     .innerJoin('instructors', 'instructors.userId', 'classes.instructorId')
     .innerJoin('users', 'users.id', 'classes.instructorId')
@@ -54,11 +60,19 @@ export async function listListings(
       'nextStarts.startUtc',
       isNextStartValid.as('isNextStartValid'),
     ])
-    .where(condition)
+    .where((eb) => (classIds ? isAnyOf('classes.id', classIds) : eb.and({ instructorId })))
+    .where(ownerId ? sql<boolean>`(${isClassListed} or ${isOwned})` : isClassListed)
     .orderBy('classes.createdAt')
-    .orderBy('classes.id')
-    .execute();
+    .orderBy('classes.id');
+});
 
+/** Returns the listed classes that match `filter`, oldest first. */
+export async function listListings(
+  { database, clock }: Dependencies,
+  filter: ListingFilter,
+): Promise<ClassListing[]> {
+  const now = clock.now();
+  const rows = await queryListings(database, { ...filter, now });
   const outdatedIds = rows.filter((row) => !row.isNextStartValid).map((row) => row.id);
   const updatedStarts = await updateNextStarts(database, outdatedIds, now);
   return rows.map((row) => ({
@@ -75,6 +89,6 @@ export async function listListingsById(
   classIds: string[],
 ): Promise<ClassListing[]> {
   if (classIds.length === 0) return [];
-  const listings = await listListings(dependencies, sql`classes.id = any(${classIds}) and ${isClassListed}`);
+  const listings = await listListings(dependencies, { classIds });
   return listings.sort((first, second) => classIds.indexOf(first.id) - classIds.indexOf(second.id));
 }

@@ -1,8 +1,6 @@
 import type { InstructorPage } from '@eightcount/contracts/catalog';
-import { sql } from 'kysely';
 import { throwNotFound } from '../../ApiError.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { isClassListed } from '../classes/queries.ts';
 import { listStylesById } from '../classes/styleQueries.ts';
 import { listListings, toInstructorSummary } from './classListings.ts';
 
@@ -23,7 +21,7 @@ export async function findInstructor(
 
   const [styles, classes] = await Promise.all([
     listStylesById(database, row.styleIds),
-    listListings(dependencies, sql`classes.instructor_id = ${instructorId} and ${isClassListed}`),
+    listListings(dependencies, { instructorId }),
   ]);
   return { ...toInstructorSummary(row), bio: row.bio, languages: row.languages, styles, classes };
 }

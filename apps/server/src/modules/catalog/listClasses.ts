@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { createPage, parseCursor } from '../../db/pagination.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { listListingsById } from './classListings.ts';
-import { buildFilterCondition } from './entryFilter.ts';
+import { toEntryFilter } from './entryFilter.ts';
 import { listRankedEntries } from './rankedEntries.ts';
 
 const sortKeySchema = z.tuple([z.int32(), z.int32(), z.int32()]);
@@ -13,10 +13,12 @@ export async function listClasses(
   dependencies: Dependencies,
   { cursor, ...filter }: ClassListQuery,
 ): Promise<Page<ClassListing>> {
+  const [catalogVersion, afterRank, afterClassNumber] = cursor ? parseCursor(cursor, sortKeySchema) : [];
   const entries = await listRankedEntries(dependencies.database, {
-    after: cursor ? parseCursor(cursor, sortKeySchema) : undefined,
-    styleId: filter.styleId,
-    isMatching: await buildFilterCondition(dependencies, filter),
+    ...(await toEntryFilter(dependencies, filter)),
+    catalogVersion,
+    afterRank,
+    afterClassNumber,
   });
   const { items, nextCursor } = createPage(entries, (entry) => [
     entry.catalogVersion,

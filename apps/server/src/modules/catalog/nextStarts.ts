@@ -2,6 +2,7 @@ import { addMs, HOUR_MS } from '@eightcount/domain/durations';
 import { BOOKING_HORIZON_MS, findNextOpenSlot, MIN_BOOKING_NOTICE_MS } from '@eightcount/domain/slots';
 import { sql } from 'kysely';
 import type { Database } from '../../db/database.ts';
+import { isAnyOf } from '../../db/isAnyOf.ts';
 import { listClassSchedules, type ClassSchedule } from '../bookings/classSchedule.ts';
 
 /** How long "no open slot" stays valid, while the booking horizon moves on. */
@@ -27,7 +28,7 @@ export async function updateNextStarts(
   const versions = await database
     .selectFrom('classes')
     .select(['id as classId', currentScheduleVersion.as('scheduleVersion')])
-    .where('id', 'in', classIds)
+    .where(isAnyOf('id', classIds))
     // Concurrent calls lock their rows in the same order.
     .orderBy('id')
     .execute();

@@ -7,12 +7,17 @@ import { isClassListed } from '../classes/queries.ts';
 import { lockUsers } from '../users/queries.ts';
 import { incrementCatalogVersion, updateEntries, type EntryUpdate } from './catalogEntries.ts';
 import { updateNextStarts } from './nextStarts.ts';
+import { toQuarterHourMask } from './quarterHourMask.ts';
 import { scheduleRefresh } from './refreshSchedule.ts';
 import { foldText, listSearchTerms } from './searchTerms.ts';
 import { replaceInstructorTerms } from './vocabulary.ts';
 
 /** Computes the entries of the instructors' listed classes. */
-export async function computeEntryUpdates(database: Database, instructorIds: string[], now: Date): Promise<EntryUpdate[]> {
+export async function computeEntryUpdates(
+  database: Database,
+  instructorIds: string[],
+  now: Date,
+): Promise<EntryUpdate[]> {
   const classes = await database
     .selectFrom('classes')
     .innerJoin('instructors', 'instructors.userId', 'classes.instructorId')
@@ -46,7 +51,7 @@ export async function computeEntryUpdates(database: Database, instructorIds: str
       classId: row.id,
       rank: getClassRank({ ...row, hasOpenSlot, earlierClassCount }, now),
       languages: row.languages,
-      startQuarterHours: nextStart ? listStartQuarterHours(nextStart.schedule, now) : [],
+      startQuarterHours: toQuarterHourMask(nextStart ? listStartQuarterHours(nextStart.schedule, now) : []),
       searchTerms: listSearchTerms(await foldText(database, texts.join(' '))),
     });
     if (hasOpenSlot) bookableCountByInstructor.set(row.instructorId, earlierClassCount + 1);

@@ -1,10 +1,12 @@
 import { sql } from 'kysely';
 import type { Database, Transaction } from '../../db/database.ts';
+import { precompileQuery, type Placeholders } from '../../db/precompileQuery.ts';
 import { foldText, listQueryWords } from './searchTerms.ts';
 import { listClosestTerms, listVariants } from './spelling.ts';
 
 /** A prefix with more completions than this is searched as a prefix, which is slower than a list of terms. */
 const MAX_COMPLETION_COUNT = 8;
+const LAST_CODE_POINT = 0x10ffff;
 
 export async function addTerms(database: Database, terms: string[]): Promise<void> {
   const { rows: newTerms } = await sql<{ term: string }>`
@@ -45,20 +47,18 @@ interface WordCandidates {
   similarTerms: string[];
 }
 
-async function listWordCandidates(database: Database, words: string[]): Promise<WordCandidates[]> {
-  const selections = words.map(
-    (word) => sql`
-      select ${word}::text as word, completions, array(
-        select distinct term from term_variants where completions = '{}' and variant = any(${listVariants(word)})
-      ) as similar_terms
-      from coalesce(array(
-        select term from vocabulary where starts_with(term, ${word}) order by term limit ${MAX_COMPLETION_COUNT + 1}
+/** `words` is the JSON of `{ word, variants }[]`. No term holds the last code point, so it bounds a word's completions. */
+const queryWordCandidates = precompileQuery(
+  (_database, { words }: Placeholders<{ words: string }>) => sql<WordCandidates>`
+    select word, completions,
+      array(select distinct term from term_variants where completions = '{}' and variant = any(variants)) as similar_terms
+    from json_to_recordset(${words}) as words (word text, variants text[]),
+      coalesce(array(
+        select term from vocabulary where term >= word and term < word || chr(${sql.lit(LAST_CODE_POINT)})
+        order by term limit ${sql.lit(MAX_COMPLETION_COUNT + 1)}
       )) as completions
-    `,
-  );
-  const { rows } = await sql<WordCandidates>`${sql.join(selections, sql` union all `)}`.execute(database);
-  return rows;
-}
+  `,
+);
 
 /** Words and terms hold letters and digits only, so they need no escaping in a `tsquery`. */
 function toWordQuery({ word, completions, similarTerms }: WordCandidates): string {
@@ -71,5 +71,8 @@ function toWordQuery({ word, completions, similarTerms }: WordCandidates): strin
 export async function buildTextQuery(database: Database, text: string): Promise<string> {
   const words = listQueryWords(await foldText(database, text));
   if (words.length === 0) return '';
-  return (await listWordCandidates(database, words)).map(toWordQuery).join(' & ');
+  const candidates = await queryWordCandidates(database, {
+    words: JSON.stringify(words.map((word) => ({ word, variants: listVariants(word) }))),
+  });
+  return candidates.map(toWordQuery).join(' & ');
 }

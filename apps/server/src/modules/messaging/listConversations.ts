@@ -1,50 +1,56 @@
 import type { ConversationListQuery, ConversationPage } from '@eightcount/contracts/messaging';
 import { sql } from 'kysely';
-import type { Database } from '../../db/database.ts';
-import { pageByInstant } from '../../db/pageByInstant.ts';
+import { pageByPosition, parsePagePosition, type PagePosition } from '../../db/pageByInstant.ts';
 import { createPage } from '../../db/pagination.ts';
+import { precompileQuery, type Placeholders } from '../../db/precompileQuery.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { loadConversations } from './conversationResponses.ts';
+import { precompileConversationQuery } from './conversationResponses.ts';
 
-async function countUnreadMessages(database: Database, userId: string): Promise<number> {
-  const { unreadCount } = await database
+interface ConversationFilter extends PagePosition {
+  actorId: string;
+  searchText?: string;
+  now: Date;
+}
+
+const queryUnreadTotal = precompileQuery((database, { actorId }: Placeholders<{ actorId: string }>) =>
+  database
     .selectFrom('conversationMembers')
     .select((eb) => eb.fn.sum<number | null>('unreadCount').as('unreadCount'))
-    .where('userId', '=', userId)
-    .where('unreadCount', '>', sql.lit(0))
-    .executeTakeFirstOrThrow();
-  return unreadCount ?? 0;
-}
+    .where('userId', '=', actorId)
+    .where('unreadCount', '>', sql.lit(0)),
+);
+
+const queryConversations = precompileConversationQuery(
+  (database, { actorId, searchText, ...position }: Placeholders<ConversationFilter>) => {
+    const page = pageByPosition(
+      database
+        .selectFrom('conversationMembers')
+        .where('conversationMembers.userId', '=', actorId)
+        .where('conversationMembers.lastMessageAt', 'is not', null),
+      ['conversationMembers.lastMessageAt', 'conversationMembers.conversationId'],
+      'desc',
+      position,
+    );
+    if (!searchText) return page;
+
+    const otherUserName = sql`(select display_name from users where id = conversation_members.other_user_id)`;
+    return page.where(
+      sql<boolean>`strpos(lower(unaccent(${otherUserName})), lower(unaccent(${searchText}))) > 0`,
+    );
+  },
+);
 
 export async function listConversations(
   { database, clock }: Dependencies,
-  { actorId, query: searchText, cursor }: ConversationListQuery & { actorId: string },
+  { actorId, query, cursor }: ConversationListQuery & { actorId: string },
 ): Promise<ConversationPage> {
-  let query = database
-    .selectFrom('conversationMembers')
-    .where('conversationMembers.userId', '=', actorId)
-    .where('conversationMembers.lastMessageAt', 'is not', null);
-  if (searchText) {
-    const otherUserName = sql`(select display_name from users where id = conversation_members.other_user_id)`;
-    query = query.where(
-      sql`strpos(lower(unaccent(${otherUserName})), lower(unaccent(${searchText})))`,
-      '>',
-      0,
-    );
-  }
-  query = pageByInstant(
-    query,
-    ['conversationMembers.lastMessageAt', 'conversationMembers.conversationId'],
-    'desc',
-    cursor,
-  );
-
-  const [conversations, totalUnreadCount] = await Promise.all([
-    loadConversations(query, clock.now()),
-    countUnreadMessages(database, actorId),
+  const filter = { actorId, searchText: query || undefined, now: clock.now(), ...parsePagePosition(cursor) };
+  const [conversations, [total]] = await Promise.all([
+    queryConversations(database, filter),
+    queryUnreadTotal(database, { actorId }),
   ]);
   return {
     ...createPage(conversations, ({ lastMessageAt, id }) => [lastMessageAt ?? '', id]),
-    totalUnreadCount,
+    totalUnreadCount: total?.unreadCount ?? 0,
   };
 }

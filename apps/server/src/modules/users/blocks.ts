@@ -1,9 +1,10 @@
 import { idSchema, type Page } from '@eightcount/contracts/primitives';
 import type { PublicUser } from '@eightcount/contracts/users';
+import { sql, type Expression, type RawBuilder } from 'kysely';
 import { z } from 'zod';
 import { ApiError } from '../../ApiError.ts';
 import type { Database } from '../../db/database.ts';
-import { createPage, PAGE_SIZE, parseCursor } from '../../db/pagination.ts';
+import { createPage, PAGE_LIMIT, parseCursor } from '../../db/pagination.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { getPhotoUrl } from './photos.ts';
 import { getUser } from './queries.ts';
@@ -15,18 +16,28 @@ interface BlockInput {
 
 const sortKeySchema = z.tuple([idSchema]);
 
+type UserId = Expression<string> | string;
+
+/** Whether either user has blocked the other. */
+export function isBlockedBetween(userId: UserId, otherUserId: UserId): RawBuilder<boolean> {
+  return sql`exists (
+    select from blocks where (blocker_id, blocked_id) in ((${userId}, ${otherUserId}), (${otherUserId}, ${userId}))
+  )`;
+}
+
+export function throwBlocked(userId: string, otherUserId: string): never {
+  throw new ApiError('blocked', `A block exists between users ${userId} and ${otherUserId}`);
+}
+
 export async function assertNotBlocked(
   database: Database,
   userId: string,
   otherUserId: string,
 ): Promise<void> {
-  const block = await database
-    .selectFrom('blocks')
-    .select('blockerId')
-    .where('blockerId', 'in', [userId, otherUserId])
-    .where('blockedId', 'in', [userId, otherUserId])
-    .executeTakeFirst();
-  if (block) throw new ApiError('blocked', `A block exists between users ${userId} and ${otherUserId}`);
+  const { isBlocked } = await database
+    .selectNoFrom(isBlockedBetween(userId, otherUserId).as('isBlocked'))
+    .executeTakeFirstOrThrow();
+  if (isBlocked) throwBlocked(userId, otherUserId);
 }
 
 export async function blockUser({ database }: Dependencies, { actorId, userId }: BlockInput): Promise<void> {
@@ -60,7 +71,7 @@ export async function listBlockedUsers(
     .select(['users.id', 'users.displayName', 'users.photoId'])
     .where('blocks.blockerId', '=', actorId)
     .orderBy('blocks.blockedId')
-    .limit(PAGE_SIZE + 1);
+    .limit(PAGE_LIMIT);
   if (cursor) query = query.where('blocks.blockedId', '>', parseCursor(cursor, sortKeySchema)[0]);
 
   const rows = await query.execute();

@@ -17,7 +17,7 @@ export async function joinLesson(
   await assertCanJoin(database, booking, participant, clock.now());
 
   return {
-    joinToken: await signJoinToken(dependencies, participant),
+    joinToken: signJoinToken(dependencies, participant),
     iceServers: createIceServers(settings, actorId, getCallEndsAt(booking.endUtc)),
   };
 }

@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@eightcount/domain/durations';
 import type { Role } from '@eightcount/domain/roles';
 import { throwNotFound } from '../../ApiError.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { signToken, verifyToken } from '../../signedTokens.ts';
+import { createTokenVerifier, signToken } from '../../signedTokens.ts';
 
 /** One party of a booking on one device: the claims of a join token. */
 export type Participant = {
@@ -14,15 +14,15 @@ export type Participant = {
 
 const JOIN_TOKEN_LIFETIME_MS = 2 * MINUTE_MS;
 
-export function signJoinToken(dependencies: Dependencies, participant: Participant): Promise<string> {
+export function signJoinToken(dependencies: Dependencies, participant: Participant): string {
   return signToken(dependencies, 'join', participant, JOIN_TOKEN_LIFETIME_MS);
 }
 
-export async function verifyJoinToken(
+export function verifyJoinToken(
   dependencies: Dependencies,
   joinToken: string,
   bookingId: string,
-): Promise<Participant> {
-  const participant = await verifyToken<Participant>(dependencies, 'join', joinToken);
+): Participant {
+  const participant = createTokenVerifier<Participant>(dependencies, 'join')(joinToken);
   return participant.bookingId === bookingId ? participant : throwNotFound('Booking', bookingId);
 }

@@ -38,7 +38,7 @@ async function serveSocket(
   bookingId: string,
   handleError: (error: unknown) => void,
 ): Promise<void> {
-  const participant = await verifyJoinToken(dependencies, await readToken(socket), bookingId);
+  const participant = verifyJoinToken(dependencies, await readToken(socket), bookingId);
   const connection = createRoomConnection(dependencies, socket, participant);
   let lastTask = Promise.resolve();
   let frameCount = 0;
