@@ -31,6 +31,9 @@ export const bookingSchema = z.object({
   classTitle: z.string(),
   styleId: idSchema,
   coverUrl: z.string().nullable(),
+  /** Whether the class is still listed, so that it can be opened and requested. */
+  isClassAvailable: z.boolean(),
+  hasDeletedParty: z.boolean(),
   dancerId: idSchema,
   instructorId: idSchema,
   dancer: participantSchema,

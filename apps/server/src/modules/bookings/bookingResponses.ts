@@ -1,7 +1,8 @@
 import type { Booking } from '@eightcount/contracts/bookings';
-import type { Selectable, SelectQueryBuilder } from 'kysely';
+import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
 import type { Bookings, DB } from '../../db/schema.ts';
 import { formatInstant } from '../../formatInstant.ts';
+import { isClassListed } from '../classes/queries.ts';
 import { getPhotoUrl } from '../users/photos.ts';
 import { getDurationMin } from './queries.ts';
 
@@ -10,6 +11,8 @@ export type BookingQuery = SelectQueryBuilder<DB, 'bookings', object>;
 export interface BookingDetails extends Selectable<Bookings> {
   styleId: string;
   coverPhotoId: string | null;
+  isClassAvailable: boolean;
+  hasDeletedParty: boolean;
   dancerName: string;
   dancerPhotoId: string | null;
   dancerTimeZone: string;
@@ -26,6 +29,7 @@ export function selectBookingDetails(
 ): SelectQueryBuilder<DB, 'bookings', BookingDetails> {
   return query
     .innerJoin('classes', 'classes.id', 'bookings.classId')
+    .leftJoin('instructors', 'instructors.userId', 'bookings.instructorId')
     .innerJoin('users as dancer', 'dancer.id', 'bookings.dancerId')
     .innerJoin('users as instructor', 'instructor.id', 'bookings.instructorId')
     .leftJoin('reschedules', (join) =>
@@ -35,6 +39,8 @@ export function selectBookingDetails(
     .select([
       'classes.styleId',
       'classes.coverPhotoId',
+      sql<boolean>`${isClassListed} is true`.as('isClassAvailable'),
+      sql<boolean>`coalesce(dancer.deleted_at, instructor.deleted_at) is not null`.as('hasDeletedParty'),
       'dancer.displayName as dancerName',
       'dancer.photoId as dancerPhotoId',
       'dancer.timeZone as dancerTimeZone',
@@ -53,6 +59,8 @@ export function toBooking(row: BookingDetails): Booking {
     classTitle: row.classTitle,
     styleId: row.styleId,
     coverUrl: getPhotoUrl(row.coverPhotoId),
+    isClassAvailable: row.isClassAvailable,
+    hasDeletedParty: row.hasDeletedParty,
     dancerId: row.dancerId,
     instructorId: row.instructorId,
     dancer: {
