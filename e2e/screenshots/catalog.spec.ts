@@ -2,15 +2,11 @@ import { DEMO_DANCER_EMAIL } from '../../apps/server/dev/demo/credentials.ts';
 import { createBookableClass } from '../../apps/server/test/support/bookingFactories.ts';
 import { createIndexedClass } from '../../apps/server/test/support/catalogFactories.ts';
 import { createDancer } from '../../apps/server/test/support/userFactories.ts';
-import { fillField, findText, pressButton } from '../support/actions.ts';
+import { fillField, findText, pressButton, checkOption } from '../support/actions.ts';
 import { captureLoadingAndError } from '../support/captureQueryStates.ts';
 import { captureScreen } from '../support/captureScreen.ts';
 import { dragPriceThumb } from '../support/catalogActions.ts';
 import { test } from '../support/fixtures.ts';
-
-function checkOption(page, name) {
-  return page.getByRole('checkbox', { name }).first().click();
-}
 
 /** Captures a screen's loading and error states, and leaves it loaded. */
 async function captureUntilLoaded(page, name, urlPattern, openScreen) {

@@ -10,7 +10,7 @@ import {
   MONDAY_RULE,
 } from '../../apps/server/test/support/teachingFactories.ts';
 import { createInstructor } from '../../apps/server/test/support/userFactories.ts';
-import { fillField, findText, openTab, pressButton } from '../support/actions.ts';
+import { fillField, findText, openTab, pressButton, selectOption } from '../support/actions.ts';
 import { captureLoadingAndError, captureOffline } from '../support/captureQueryStates.ts';
 import { captureScreen } from '../support/captureScreen.ts';
 import { test } from '../support/fixtures.ts';
@@ -24,10 +24,6 @@ const WEEKLY_RULES = [
   { weekday: 3, startLocal: '12:00', endLocal: '15:00' },
   { weekday: 6, startLocal: '10:00', endLocal: '13:00' },
 ];
-
-function selectOption(page, name) {
-  return page.getByRole('radio', { name, exact: true }).click();
-}
 
 test('setting up', async ({ server, openApp }) => {
   const page = await openApp(await createNewInstructor(server));

@@ -14,3 +14,11 @@ export function fillField(page, label, text) {
 export function findText(page, text) {
   return page.getByText(text, { exact: true }).filter({ visible: true });
 }
+
+export function selectOption(page, name) {
+  return page.getByRole('radio', { name, exact: true }).click();
+}
+
+export function checkOption(page, name) {
+  return page.getByRole('checkbox', { name }).first().click();
+}
