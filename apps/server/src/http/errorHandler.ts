@@ -6,6 +6,11 @@ import type { ErrorReporter } from '../ports/ErrorReporter.ts';
 
 const RETRY_AFTER_SECONDS = 2;
 
+/** Ids are opaque to callers, so a malformed one in the path is an unknown one. */
+function hasMalformedId({ validationContext, validation }: FastifyError): boolean {
+  return validationContext === 'params' && /id$/i.test(validation?.[0]?.instancePath ?? '');
+}
+
 function toApiError(error: FastifyError | ApiError, reply: FastifyReply): ApiError {
   if (error instanceof ApiError) return error;
 
@@ -15,6 +20,7 @@ function toApiError(error: FastifyError | ApiError, reply: FastifyReply): ApiErr
   }
   if (statusCode === 429) return new ApiError('rate_limited', message);
   if (statusCode === 503) return new ApiError('service_unavailable', message);
+  if (hasMalformedId(error)) return new ApiError('not_found', 'No resource has this id');
   if (statusCode < 500) return new ApiError('validation_failed', message);
   if (isConnectionError(error)) {
     reply.log.warn({ err: error }, 'Database unavailable');

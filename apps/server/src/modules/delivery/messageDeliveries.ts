@@ -15,16 +15,18 @@ export async function createMessageDeliveries(
   recipient: Recipient,
   { type, conversationId, messageId }: MessageNotification,
 ): Promise<Delivery[]> {
-  const { text, sentAt, senderId, senderName, dancerId } = await database
+  const { text, sentAt, senderId, displayName, dancerId } = await database
     .selectFrom('messages')
     .innerJoin('conversations', 'conversations.id', 'messages.conversationId')
     .innerJoin('users as sender', 'sender.id', 'messages.senderId')
-    .select(['text', 'sentAt', 'senderId', 'sender.displayName as senderName', 'dancerId'])
+    .select(['text', 'sentAt', 'senderId', 'sender.displayName', 'dancerId'])
     .where('messages.id', '=', messageId)
     .executeTakeFirstOrThrow();
   // The text is empty once the sender's account is deleted.
   if (text === '') return [];
 
+  const firstName = getFirstName(displayName);
+  const senderName = displayName || firstName;
   const role = dancerId === recipient.id ? 'dancer' : 'instructor';
   const data: PushPayload = {
     type: 'message_received',
@@ -40,7 +42,6 @@ export async function createMessageDeliveries(
     });
   }
 
-  const firstName = getFirstName(senderName);
   return createDeliveries(recipient, {
     data,
     mail: {
