@@ -66,8 +66,12 @@ export async function createTemporaryDatabase(templateUrl?: string): Promise<str
 }
 
 export async function dropDatabase(databaseUrl: string): Promise<void> {
+  const databaseName = getDatabaseName(databaseUrl);
+  // `with (force)` is refused to a role that is not a superuser while autovacuum runs in the database.
   await runMaintenanceQuery(
     databaseUrl,
-    `drop database if exists ${pg.escapeIdentifier(getDatabaseName(databaseUrl))} with (force)`,
+    'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = current_user',
+    [databaseName],
   );
+  await runMaintenanceQuery(databaseUrl, `drop database if exists ${pg.escapeIdentifier(databaseName)}`);
 }
