@@ -51,7 +51,7 @@ const priceBoundSchema = z.coerce.number().pipe(z.int32().min(0));
 /** A class must match every given filter, and any one value of a repeated filter. */
 const classFilterSchema = z
   .object({
-    styleId: idSchema,
+    styleId: idSchema.or(z.literal('')),
     query: createLineSchema(MAX_QUERY_LENGTH),
     levels: createRepeatedSchema(z.enum(CLASS_LEVELS)),
     durationsMin: createRepeatedSchema(z.coerce.number().pipe(z.literal(CLASS_DURATIONS_MIN))),

@@ -44,6 +44,8 @@ const instructorProfileSchema = z.object({
   userId: idSchema,
   bio: z.string(),
   styleIds: z.array(idSchema),
+  /** Equal to `styleIds`. */
+  styles: z.array(idSchema),
   studioName: z.string().nullable(),
   timeZone: z.string(),
   currency: currencySchema,

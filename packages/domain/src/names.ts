@@ -2,7 +2,7 @@ export const DELETED_USER_NAME = 'Deleted user';
 
 export function getFirstName(displayName: string): string {
   if (displayName === DELETED_USER_NAME) return displayName;
-  return displayName.split(' ')[0] ?? displayName;
+  return displayName.split(' ')[0] || 'Someone';
 }
 
 export function getInitials(displayName: string): string {

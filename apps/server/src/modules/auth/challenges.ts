@@ -34,6 +34,8 @@ async function assertCodeRateLimit(transaction: Transaction, email: string, now:
     .select('createdAt')
     .where('email', '=', email)
     .where('createdAt', '>', addMs(now, -HOUR_MS))
+    // The upper bound ends the limit after the clock is set back, and tolerates skew between instances.
+    .where('createdAt', '<', addMs(now, HOUR_MS))
     .execute();
   const isTooSoon = recentChallenges.some(({ createdAt }) => now < addMs(createdAt, MIN_CODE_INTERVAL_MS));
   if (isTooSoon || recentChallenges.length >= MAX_CODE_COUNT_PER_HOUR) {

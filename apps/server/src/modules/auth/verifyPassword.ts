@@ -15,6 +15,8 @@ function recordAttempt({ database, clock }: Dependencies, email: string): Promis
       .select('id')
       .where('email', '=', email)
       .where('attemptedAt', '>', addMs(clock.now(), -WRONG_PASSWORD_WINDOW_MS))
+      // The upper bound ends the limit after the clock is set back, and tolerates skew between instances.
+      .where('attemptedAt', '<', addMs(clock.now(), WRONG_PASSWORD_WINDOW_MS))
       .execute();
     if (recentAttempts.length >= MAX_WRONG_PASSWORD_COUNT) {
       const windowMin = WRONG_PASSWORD_WINDOW_MS / MINUTE_MS;

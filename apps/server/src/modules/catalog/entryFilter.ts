@@ -32,7 +32,7 @@ export async function toEntryFilter(
   filter: ClassFilter,
 ): Promise<EntryFilter> {
   return {
-    styleId: filter.styleId ?? null,
+    styleId: filter.styleId || null,
     // A class for all levels suits each level.
     levels: filter.levels ? [...filter.levels, 'all'] : null,
     durationsMin: filter.durationsMin ?? null,

@@ -25,6 +25,7 @@ export async function findInstructorProfile(
       userId: row.userId,
       bio: row.bio,
       styleIds: row.styleIds,
+      styles: row.styleIds,
       studioName: row.studioName,
       timeZone: row.timeZone,
       currency: row.currency,
