@@ -4,6 +4,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { loadServices, ServicesContext, type Services } from '../data/services';
 import { PortsContext, type Ports } from '../ports/Ports';
+import { createModalQueue, ModalQueueContext } from '../ui/modalQueue';
 import { AccountProvider } from './AccountProvider';
 import { AppearanceProvider } from './AppearanceProvider';
 import { DeepLinkProvider } from './DeepLinkProvider';
@@ -13,6 +14,7 @@ import { RootNavigator } from './RootNavigator';
 
 export function App({ ports }: { ports: Ports }): ReactNode {
   const [services, setServices] = useState<Services>();
+  const [modalQueue] = useState(createModalQueue);
   useEffect(() => void loadServices(ports).then(setServices), [ports]);
 
   // The splash screen is visible until the navigator is ready.
@@ -28,7 +30,9 @@ export function App({ ports }: { ports: Ports }): ReactNode {
                 <DeepLinkProvider>
                   <ErrorBoundary ports={ports}>
                     <AccountProvider>
-                      <RootNavigator />
+                      <ModalQueueContext value={modalQueue}>
+                        <RootNavigator />
+                      </ModalQueueContext>
                     </AccountProvider>
                   </ErrorBoundary>
                 </DeepLinkProvider>

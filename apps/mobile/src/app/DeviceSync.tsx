@@ -22,9 +22,12 @@ export function DeviceSync(): null {
     () =>
       appLifecycle.subscribe((isForeground) => {
         focusManager.setFocused(isForeground);
-        if (isForeground) services.localeStore.setState(readLocaleSettings(localization));
+        if (!isForeground) return;
+        services.localeStore.setState(readLocaleSettings(localization));
+        // iOS reports no network change to a suspended app.
+        void connectivity.refresh();
       }),
-    [appLifecycle, localization, services],
+    [appLifecycle, connectivity, localization, services],
   );
 
   return null;

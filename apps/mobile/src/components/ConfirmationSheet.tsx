@@ -29,14 +29,20 @@ export function ConfirmationSheet({
     await onConfirm();
     onClose();
   });
+
+  // Closing would not stop the request, and would hide its error.
+  function closeUnlessPending(): void {
+    if (!isPending) onClose();
+  }
+
   return (
     <BottomSheet
       title={title}
-      onClose={onClose}
+      onClose={closeUnlessPending}
       footer={
         <>
           <Button label={confirmLabel} variant="destructive" isLoading={isPending} onPress={submit} />
-          <Button label={dismissLabel} variant="text" onPress={onClose} />
+          <Button label={dismissLabel} variant="text" onPress={closeUnlessPending} />
         </>
       }
     >

@@ -2,13 +2,14 @@ import { LegendList } from '@legendapp/list/react-native';
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, Keyboard, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { PagedQuery } from '../data/paging';
 import { SCREEN_PADDING } from '../ui/theme/metrics';
 import { useColors } from '../ui/theme/useColors';
 import { ErrorNotice } from './ErrorNotice';
 import { OfflineBanner } from './OfflineBanner';
 import { QueryView } from './QueryView';
-import { usePullToRefresh } from './usePullToRefresh';
+import { useRefreshControl } from './useRefreshControl';
 
 interface PagedListProps<Item> {
   query: PagedQuery<Item>;
@@ -34,7 +35,8 @@ export function PagedList<Item extends { id: string }>({
   offlineDetail,
 }: PagedListProps<Item>): ReactNode {
   const colors = useColors();
-  const pullToRefresh = usePullToRefresh(query.refetch);
+  const insets = useSafeAreaInsets();
+  const refreshControl = useRefreshControl(query.refetch);
   const listRef = useRef(null);
   useScrollToTop(listRef);
 
@@ -58,7 +60,7 @@ export function PagedList<Item extends { id: string }>({
             ListHeaderComponent={header}
             ListEmptyComponent={emptyState}
             ListFooterComponent={
-              <View style={styles.footer}>
+              <View style={[styles.footer, { paddingBottom: insets.bottom }]}>
                 {query.isFetchingNextPage && (
                   <ActivityIndicator aria-label="Loading more" color={colors.textSecondary} />
                 )}
@@ -70,7 +72,7 @@ export function PagedList<Item extends { id: string }>({
             keyboardShouldPersistTaps="handled"
             style={styles.list}
             contentContainerStyle={styles.content}
-            {...pullToRefresh}
+            refreshControl={refreshControl}
           />
         </>
       )}

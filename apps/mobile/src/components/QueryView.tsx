@@ -1,17 +1,17 @@
 import { hasErrorCode } from '@eightcount/contracts/requestError';
-import type { UseQueryResult } from '@tanstack/react-query';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useIsOnline } from '../data/connectivity';
+import type { QueryState } from '../data/queryState';
 import { getErrorMessage } from '../format/errorMessages';
 import { usePorts } from '../ports/Ports';
 import { EmptyState, IconArtwork } from '../ui/EmptyState';
 import { ScreenBody } from '../ui/Screen';
 
 interface QueryViewProps<Data> {
-  query: Pick<UseQueryResult<Data>, 'data' | 'error'> & { refetch: () => Promise<unknown> };
+  query: QueryState<Data>;
   skeleton: ReactNode;
   children: (data: Data) => ReactNode;
 }

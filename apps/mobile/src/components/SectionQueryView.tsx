@@ -1,14 +1,14 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useIsOnline } from '../data/connectivity';
+import type { QueryState } from '../data/queryState';
 import { SkeletonBlock } from '../ui/Skeleton';
 import { RADII } from '../ui/theme/metrics';
 import { ErrorNotice } from './ErrorNotice';
 import { OfflineNotice } from './OfflineNotice';
 
 interface SectionQueryViewProps<Data> {
-  query: Pick<UseQueryResult<Data>, 'data' | 'error'> & { refetch: () => Promise<unknown> };
+  query: QueryState<Data>;
   /** Completes "Loading …" and "Connect to see …". */
   subject: string;
   skeletonHeight: number;

@@ -1,7 +1,7 @@
 import type { SlotList } from '@eightcount/contracts/slots';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
-import { RefreshControl, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useIsOnline } from '../data/connectivity';
 import { BottomBar } from '../ui/BottomBar';
 import { Button } from '../ui/Button';
@@ -12,7 +12,7 @@ import { useIsNarrowScreen } from '../ui/useIsNarrowScreen';
 import { QueryView } from './QueryView';
 import { SlotCalendar, SlotCalendarSkeleton } from './SlotCalendar';
 import { SlotSummary } from './SlotSummary';
-import { usePullToRefresh } from './usePullToRefresh';
+import { useRefreshControl } from './useRefreshControl';
 
 interface SlotPickerProps {
   query: UseQueryResult<SlotList>;
@@ -38,7 +38,7 @@ export function SlotPicker({
 }: SlotPickerProps): ReactNode {
   const isOnline = useIsOnline();
   const isNarrowScreen = useIsNarrowScreen();
-  const pullToRefresh = usePullToRefresh(query.refetch);
+  const refreshControl = useRefreshControl(query.refetch);
   const [pickedStartUtc, setPickedStartUtc] = useState<string>();
   // A refetch may remove the picked slot.
   const startUtc = query.data?.items.find((slot) => slot.startUtc === pickedStartUtc)?.startUtc;
@@ -52,7 +52,7 @@ export function SlotPicker({
       <Divider />
       <QueryView query={query} skeleton={<SlotCalendarSkeleton />}>
         {(slots) => (
-          <ScreenBody refreshControl={<RefreshControl {...pullToRefresh} />}>
+          <ScreenBody refreshControl={refreshControl}>
             {isEmpty ? (
               emptyState
             ) : (

@@ -26,11 +26,12 @@ export function useReviews(instructorId: string, classId?: string): PagedQuery<R
   );
 }
 
-export function useBookingReview(bookingId: string): UseQueryResult<Review | null> {
+export function useBookingReview(bookingId: string, isEnabled: boolean): UseQueryResult<Review | null> {
   const api = useApi();
   return useQuery({
     queryKey: reviewKeys.booking(bookingId),
     queryFn: async () => (await api.request(routes.getBookingReview, { params: { id: bookingId } })).review,
+    enabled: isEnabled,
   });
 }
 

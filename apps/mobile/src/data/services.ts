@@ -28,6 +28,7 @@ export async function loadServices({
   secureStorage,
   storage,
   localization,
+  errorReporter,
 }: Ports): Promise<Services> {
   const clockStore = createStore(() => ({ offsetMs: 0 }));
 
@@ -39,7 +40,7 @@ export async function loadServices({
 
   return {
     httpClient: createHttpClient(network, updateClockOffset),
-    sessionStore: await loadSessionStore(secureStorage),
+    sessionStore: await loadSessionStore(secureStorage, errorReporter.report),
     preferenceStore: createPreferenceStore(storage),
     localeStore: createStore(() => readLocaleSettings(localization)),
     clockStore,

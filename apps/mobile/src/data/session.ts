@@ -1,9 +1,12 @@
 import { routes } from '@eightcount/contracts/routes';
 import type { User, UserUpdate } from '@eightcount/contracts/users';
 import type { Role } from '@eightcount/domain/roles';
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import { useApi } from './api';
+import { bookingKeys } from './bookings';
+import { catalogKeys } from './catalog';
+import { refreshQueries } from './queryClient';
 import { useServices, type Services } from './services';
 
 export function useOptionalUser(): User | undefined {
@@ -30,13 +33,17 @@ export function useSelectRole(): (role: Role) => void {
 
 export function useUpdateUser(): UseMutationResult<User, Error, UserUpdate> {
   const api = useApi();
+  const queryClient = useQueryClient();
   const { sessionStore } = useServices();
   return useMutation({
     mutationFn: (body) => api.request(routes.updateMe, { body }),
-    onSuccess: (user) =>
-      sessionStore.setState(({ session }) => ({
-        session: session?.user.id === user.id ? { ...session, user } : session,
-      })),
+    onSuccess(user) {
+      const { session } = sessionStore.getState();
+      if (session?.user.id !== user.id) return;
+      sessionStore.setState({ session: { ...session, user } });
+      if (user.displayName !== session.user.displayName || user.photoUrl !== session.user.photoUrl)
+        refreshQueries(queryClient, bookingKeys.all, catalogKeys.all);
+    },
   });
 }
 

@@ -14,14 +14,20 @@ interface SessionState {
 
 export type SessionStore = StoreApi<SessionState>;
 
-/** Resolves once the stored session is loaded. */
-export async function loadSessionStore(secureStorage: SecureStorage): Promise<SessionStore> {
+/** Resolves once the stored session is loaded. If it cannot be read, the store starts signed out. */
+export async function loadSessionStore(
+  secureStorage: SecureStorage,
+  onReadError?: (error: unknown) => void,
+): Promise<SessionStore> {
   const store = createStore(
     persist((): SessionState => ({ session: null, selectedRole: null, unrevokedTokens: [] }), {
       name: 'session',
       version: 1,
       storage: createJSONStorage(() => secureStorage),
       skipHydration: true,
+      onRehydrateStorage: () => (_state, error) => {
+        if (error) onReadError?.(error);
+      },
     }),
   );
   await store.persist.rehydrate();

@@ -17,6 +17,11 @@ interface BottomBarProps {
   children: ReactNode;
 }
 
+/** Returns how much of a `BottomBar` the keyboard may cover: the padding that only the bottom inset needs. */
+export function useKeyboardOverlap(): number {
+  return Math.max(0, useSafeAreaInsets().bottom - BOTTOM_BAR_PADDING);
+}
+
 export function BottomBar({
   notice,
   summary,

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -5,8 +6,9 @@ import { GestureDetector, GestureHandlerRootView, usePanGesture } from 'react-na
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { BottomBar } from './BottomBar';
+import { BottomBar, useKeyboardOverlap } from './BottomBar';
 import { IconButton } from './IconButton';
+import { useCanPresentModal } from './modalQueue';
 import { Row } from './Stack';
 import { Text } from './Text';
 import { RADII, SCREEN_PADDING } from './theme/metrics';
@@ -26,8 +28,7 @@ interface BottomSheetProps {
 
 const CLOSE_DRAG_DISTANCE = 80;
 
-/** Open while it is mounted. */
-export function BottomSheet({
+function SheetModal({
   title,
   titleVariant = 'title',
   onClose,
@@ -37,13 +38,17 @@ export function BottomSheet({
 }: BottomSheetProps): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const keyboardOverlap = useKeyboardOverlap();
   const translateY = useSharedValue(useWindowDimensions().height / 2);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: translateY.get() }] }));
   const dragGesture = usePanGesture({
     runOnJS: true,
     onUpdate: ({ translationY }) => translateY.set(Math.max(0, translationY)),
-    onDeactivate: ({ translationY }) =>
-      translationY > CLOSE_DRAG_DISTANCE ? onClose() : translateY.set(withTiming(0, MOTION.standard)),
+    onDeactivate({ translationY }) {
+      // `onClose` may keep the sheet open.
+      translateY.set(withTiming(0, MOTION.standard));
+      if (translationY > CLOSE_DRAG_DISTANCE) onClose();
+    },
   });
 
   useEffect(() => translateY.set(withTiming(0, MOTION.slow)), [translateY]);
@@ -58,8 +63,17 @@ export function BottomSheet({
       aria-label={title}
       onRequestClose={onClose}
     >
-      <GestureHandlerRootView style={[styles.fill, { backgroundColor: colors.scrim }]}>
-        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <GestureHandlerRootView
+        style={[
+          styles.fill,
+          { paddingLeft: insets.left, paddingRight: insets.right, backgroundColor: colors.scrim },
+        ]}
+      >
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-keyboardOverlap}
+          style={styles.fill}
+        >
           <Pressable
             accessible={false}
             tabIndex={-1}
@@ -100,6 +114,12 @@ export function BottomSheet({
       </GestureHandlerRootView>
     </Modal>
   );
+}
+
+/** Open while it is mounted, except under a screen that a link has opened. It waits for an earlier sheet to close. */
+export function BottomSheet(props: BottomSheetProps): ReactNode {
+  const isScreenFocused = useIsFocused();
+  return useCanPresentModal(isScreenFocused) && <SheetModal {...props} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Action } from './Action';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Column } from './Stack';
@@ -12,7 +13,7 @@ interface EmptyStateProps {
   artwork: ReactNode;
   title: string;
   message: string;
-  action?: { label: string; onPress: () => void; isLoading?: boolean };
+  action?: Action;
 }
 
 export function EmptyState({ artwork, title, message, action }: EmptyStateProps): ReactNode {

@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
+import type { Action } from './Action';
 import { Icon } from './Icon';
 import { Link } from './Link';
 import { Column, Row } from './Stack';
@@ -9,7 +10,7 @@ interface InfoRowProps {
   icon: LucideIcon;
   title: string;
   detail: string;
-  action?: { label: string; onPress: () => void };
+  action?: Action;
 }
 
 export function InfoRow({ icon, title, detail, action }: InfoRowProps): ReactNode {

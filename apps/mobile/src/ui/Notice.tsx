@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Action } from './Action';
 import { Icon } from './Icon';
 import { Link } from './Link';
 import { Column, Row } from './Stack';
@@ -15,7 +16,7 @@ interface NoticeProps {
   icon: LucideIcon;
   title: string;
   detail?: string;
-  action?: { label: string; onPress: () => void };
+  action?: Action;
 }
 
 export function Notice({ tone, icon, title, detail, action }: NoticeProps): ReactNode {

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import type { Action } from './Action';
 import { Link } from './Link';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
@@ -10,7 +11,7 @@ interface QuoteProps {
   label: string;
   text: string;
   numberOfLines?: number;
-  action?: { label: string; onPress: () => void };
+  action?: Action;
 }
 
 /** Text that a user wrote, under a label that says whose it is. */

@@ -3,7 +3,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { BOTTOM_BAR_PADDING } from './BottomBar';
+import { useKeyboardOverlap } from './BottomBar';
 import { SCREEN_PADDING } from './theme/metrics';
 import { useColors } from './theme/useColors';
 
@@ -31,6 +31,7 @@ interface ScreenBodyProps extends Pick<ScrollViewProps, 'refreshControl'> {
 /** Padded content that scrolls, and keeps the focused field clear of the keyboard. */
 export function ScreenBody({ gap = 20, footer, refreshControl, children }: ScreenBodyProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const keyboardOverlap = useKeyboardOverlap();
   const [footerHeight, setFooterHeight] = useState(0);
   const scrollViewRef = useRef(null);
   useScrollToTop(scrollViewRef);
@@ -50,7 +51,7 @@ export function ScreenBody({ gap = 20, footer, refreshControl, children }: Scree
         {children}
       </KeyboardAwareScrollView>
       <KeyboardStickyView
-        offset={{ opened: Math.max(0, insets.bottom - BOTTOM_BAR_PADDING) }}
+        offset={{ opened: keyboardOverlap }}
         onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
       >
         {footer}

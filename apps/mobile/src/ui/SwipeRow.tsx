@@ -1,12 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { RADII } from './theme/metrics';
 import { useColors } from './theme/useColors';
-import { Touchable } from './Touchable';
+import { IsSwipedContext, Touchable } from './Touchable';
 
 interface SwipeRowProps {
   action: { icon: LucideIcon; label: string; onPress: () => void };
@@ -16,6 +16,7 @@ interface SwipeRowProps {
 /** Reveals a destructive action when the row is swiped to the left. */
 export function SwipeRow({ action, children }: SwipeRowProps): ReactNode {
   const colors = useColors();
+  const [isSwiped, setIsSwiped] = useState(false);
 
   function runAction(swipeable: SwipeableMethods): void {
     swipeable.close();
@@ -25,6 +26,8 @@ export function SwipeRow({ action, children }: SwipeRowProps): ReactNode {
   return (
     <Swipeable
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableClose={() => setIsSwiped(false)}
       renderRightActions={(_progress, _translation, swipeable) => (
         <Touchable
           onPress={() => runAction(swipeable)}
@@ -37,7 +40,9 @@ export function SwipeRow({ action, children }: SwipeRowProps): ReactNode {
         </Touchable>
       )}
     >
-      <View style={{ backgroundColor: colors.background }}>{children}</View>
+      <View style={{ backgroundColor: colors.background }}>
+        <IsSwipedContext value={isSwiped}>{children}</IsSwipedContext>
+      </View>
     </Swipeable>
   );
 }

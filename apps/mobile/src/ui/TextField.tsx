@@ -1,8 +1,9 @@
 import { useState, type ComponentProps, type ReactNode } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Field, useFieldOutline, type FieldProps } from './Field';
 import { Row } from './Stack';
-import { FONTS, MAX_FONT_SCALE, TYPOGRAPHY } from './theme/typography';
+import { TextInput } from './TextInput';
+import { TYPOGRAPHY } from './theme/typography';
 import { useColors } from './theme/useColors';
 
 export interface TextFieldProps
@@ -43,13 +44,13 @@ export function TextField({
       <Row style={outline}>
         <TextInput
           aria-label={label}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+
           placeholderTextColor={colors.textDisabled}
-          cursorColor={colors.primary}
+
           {...inputProps}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
-          style={[styles.input, inputProps.multiline && styles.multiline, { color: colors.textPrimary }]}
+          style={[styles.input, inputProps.multiline && styles.multiline]}
         />
         {accessory}
       </Row>
@@ -58,14 +59,7 @@ export function TextField({
 }
 
 const styles = StyleSheet.create({
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: 48,
-    paddingHorizontal: 15,
-    fontFamily: FONTS.regular,
-    fontSize: TYPOGRAPHY.body.fontSize,
-  },
+  input: { minHeight: 48, paddingHorizontal: 15 },
   multiline: {
     minHeight: 116,
     paddingVertical: 12,

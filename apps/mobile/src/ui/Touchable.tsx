@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -17,11 +17,15 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'on
   children: ReactNode;
 }
 
+/** True inside a row that is swiped. With a mouse, the end of the drag also arrives as a press. */
+export const IsSwipedContext = createContext(false);
+
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
 /** The base of every control: press feedback and an optional haptic effect. */
 export function Touchable({ role = 'button', haptic, onPress, style, ...props }: TouchableProps): ReactNode {
   const { haptics } = usePorts();
+  const isSwiped = use(IsSwipedContext);
   const pressProgress = useSharedValue(0);
   const scaleChange = useReducedMotion() ? 0 : 0.02;
   const pressStyle = useAnimatedStyle(() => ({
@@ -30,6 +34,7 @@ export function Touchable({ role = 'button', haptic, onPress, style, ...props }:
   }));
 
   function handlePress(): void {
+    if (isSwiped) return;
     if (haptic) haptics.trigger(haptic);
     onPress();
   }

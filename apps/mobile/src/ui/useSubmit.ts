@@ -7,7 +7,6 @@ export interface Submission<Args extends unknown[] = []> {
   submit: (...args: Args) => void;
   isPending: boolean;
   error: Error | null;
-  clearError: () => void;
 }
 
 /** Runs the action behind a button or a form, and holds its pending state and its error. */
@@ -35,7 +34,7 @@ export function useSubmit<Args extends unknown[] = []>(
     }
   }
 
-  return { submit: (...args) => void runOnce(...args), isPending, error, clearError: () => setError(null) };
+  return { submit: (...args) => void runOnce(...args), isPending, error };
 }
 
 /** Like `useSubmit`, for a form: `saveValues` runs only if the fields are valid. */

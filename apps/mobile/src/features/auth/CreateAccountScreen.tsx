@@ -32,7 +32,7 @@ export function CreateAccountScreen({ navigation }: ScreenProps<'CreateAccount'>
   });
   const { submit, isPending, error } = useFormSubmit(form, async (credentials) => {
     await startChallenge(credentials.email, () => signUp.mutateAsync(credentials));
-    navigation.navigate('Code', { purpose: 'signUp' });
+    if (navigation.isFocused()) navigation.navigate('Code', { purpose: 'signUp' });
   });
 
   return (

@@ -25,6 +25,7 @@ export function RequestCodeScreen({ navigation, route }: ScreenProps<'RequestCod
   });
   const { submit, isPending, error } = useFormSubmit(form, async ({ email }) => {
     await startChallenge(email, () => requestCode.mutateAsync({ email }));
+    if (!navigation.isFocused()) return;
     if (isReset) navigation.navigate('ResetPassword');
     else navigation.navigate('Code', { purpose: 'signIn' });
   });

@@ -6,9 +6,10 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useState, type ReactNode } from 'react';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { SubmitBar } from '../../components/SubmitBar';
+import { useRefreshControl } from '../../components/useRefreshControl';
 import { useConflictingBookings, useSaveAvailability } from '../../data/availability';
 import { formatCount } from '../../format/counts';
-import { useStackNavigation } from '../../navigation/params';
+import { useExitForm } from '../../navigation/formExit';
 import { Notice } from '../../ui/Notice';
 import { ScreenBody } from '../../ui/Screen';
 import { useSubmit } from '../../ui/useSubmit';
@@ -24,6 +25,7 @@ interface AvailabilityFormProps {
   blackoutRanges: BlackoutRange[];
   selectedClassId: string | undefined;
   onSelectClass: (classId: string) => void;
+  refetch: () => Promise<unknown>;
 }
 
 /** Weekly rules are drafts until "Save hours". The settings that all classes share are saved as they change. */
@@ -33,10 +35,12 @@ export function AvailabilityForm({
   blackoutRanges,
   selectedClassId,
   onSelectClass,
+  refetch,
 }: AvailabilityFormProps): ReactNode {
-  const navigation = useStackNavigation();
+  const exitForm = useExitForm();
   const saveAvailability = useSaveAvailability();
   const { data: conflicts = [], refetch: refetchConflicts } = useConflictingBookings();
+  const refreshControl = useRefreshControl(() => Promise.all([refetch(), refetchConflicts()]));
   const [draftRulesByClassId, setDraftRulesByClassId] = useState<Record<string, AvailabilityRule[]>>({});
   const [isConflictsSheetOpen, setIsConflictsSheetOpen] = useState(false);
 
@@ -59,11 +63,14 @@ export function AvailabilityForm({
     await Promise.all(drafts.map(([classId, rules]) => saveAvailability.mutateAsync({ classId, rules })));
     const hasConflicts = drafts.length > 0 && (await showConflicts());
     setDraftRulesByClassId({});
-    if (!hasConflicts) navigation.goBack();
+    if (!hasConflicts) exitForm();
   });
 
   return (
-    <ScreenBody footer={selectedClass && <SubmitBar label="Save hours" submission={submission} />}>
+    <ScreenBody
+      refreshControl={refreshControl}
+      footer={selectedClass && <SubmitBar label="Save hours" submission={submission} />}
+    >
       <TimeZoneRow timeZone={profile.timeZone} onSaved={conflictCheck.submit} />
       {conflictCheck.error && (
         <Notice

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { QueryView } from '../../components/QueryView';
 import { useBlackoutRanges } from '../../data/availability';
 import { useMyClasses } from '../../data/classes';
-import { combineQueries } from '../../data/combineQueries';
 import { useInstructorAccount } from '../../data/instructorAccount';
+import { combineQueries } from '../../data/queryState';
 import type { ScreenProps } from '../../navigation/params';
 import { AppBar } from '../../ui/AppBar';
 import { Screen, ScreenBody } from '../../ui/Screen';
@@ -48,6 +48,7 @@ export function AvailabilityScreen({ navigation, route }: ScreenProps<'Availabil
               blackoutRanges={blackoutRanges}
               selectedClassId={selectedClass?.id}
               onSelectClass={(classId) => navigation.setParams({ classId })}
+              refetch={query.refetch}
             />
           ) : (
             <ScreenBody>

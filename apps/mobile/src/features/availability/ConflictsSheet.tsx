@@ -1,5 +1,4 @@
 import type { Booking } from '@eightcount/contracts/bookings';
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { BookingRow } from '../../components/BookingRow';
 import { BottomSheet } from '../../ui/BottomSheet';
@@ -14,8 +13,7 @@ export function ConflictsSheet({
   bookings: Booking[];
   onClose: () => void;
 }): ReactNode {
-  // A modal would cover the booking that a row opens. The sheet returns with the conflicts that remain.
-  if (!useIsFocused() || bookings.length === 0) return null;
+  if (bookings.length === 0) return null;
   return (
     <BottomSheet
       title="Outside your hours"

@@ -18,6 +18,7 @@ import { useParticipants } from '../../data/participants';
 import { formatCountdown } from '../../format/countdowns';
 import { useStackNavigation } from '../../navigation/params';
 import { usePorts } from '../../ports/Ports';
+import type { Action } from '../../ui/Action';
 import { BottomBar } from '../../ui/BottomBar';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
@@ -98,37 +99,47 @@ function RenewPaymentBar({ booking }: { booking: Booking }): ReactNode {
   );
 }
 
-/** The one primary action for the booking's status and the user's role. */
-export function BookingBottomBar({ booking }: { booking: Booking }): ReactNode {
+/** Returns the screen to offer when the booking needs no answer and cannot be joined. */
+function useFollowUpAction(booking: Booking): Action | undefined {
   const navigation = useStackNavigation();
   const { role } = useParticipants(booking);
-  const actions = useBookingActions(booking);
+  const canReview = useBookingActions(booking).review === 'enabled';
   const messageAction = useMessageAction(booking);
-  const isRequest = booking.status === 'requested';
+
+  if (role === 'instructor' || booking.status === 'requested') return messageAction;
+  if (canReview) {
+    return {
+      label: 'Leave a review',
+      onPress: () => navigation.navigate('WriteReview', { bookingId: booking.id }),
+    };
+  }
+  if (!booking.isClassAvailable) return messageAction;
+  return {
+    label: REBOOK_LABELS[booking.status] ?? 'Book again',
+    onPress: () => navigation.navigate('ClassCalendar', { classId: booking.classId }),
+  };
+}
+
+/** The one primary action for the booking's status and the user's role. Renders nothing if there is none. */
+export function BookingBottomBar({ booking }: { booking: Booking }): ReactNode {
+  const { role } = useParticipants(booking);
+  const actions = useBookingActions(booking);
+  const followUpAction = useFollowUpAction(booking);
 
   if (actions.join === 'enabled' || actions.join === 'join_window_not_open')
     return <JoinBar booking={booking} isOpen={actions.join === 'enabled'} />;
   if (actions.renewPayment === 'enabled') return <RenewPaymentBar booking={booking} />;
-  if (role === 'instructor' && isRequest) {
+  if (role === 'instructor' && booking.status === 'requested') {
     return (
       <BottomBar>
         <RequestActions booking={booking} />
       </BottomBar>
     );
   }
-
-  const reviewAction = {
-    label: 'Leave a review',
-    onPress: () => navigation.navigate('WriteReview', { bookingId: booking.id }),
-  };
-  const rebookAction = {
-    label: REBOOK_LABELS[booking.status] ?? 'Book again',
-    onPress: () => navigation.navigate('ClassCalendar', { classId: booking.classId }),
-  };
-  const pastAction = actions.review === 'enabled' ? reviewAction : rebookAction;
+  if (!followUpAction) return null;
   return (
     <BottomBar>
-      <Button {...(role === 'instructor' || isRequest ? messageAction : pastAction)} />
+      <Button {...followUpAction} />
     </BottomBar>
   );
 }

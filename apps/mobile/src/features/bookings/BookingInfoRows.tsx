@@ -32,7 +32,7 @@ export function BookingInfoRows({ booking }: { booking: Booking }): ReactNode {
         {role === 'instructor' && hasEarnings && (
           <ListRow icon={Wallet} label="You earn" value={formatEarnings(booking)} />
         )}
-        {role === 'dancer' && (
+        {role === 'dancer' && booking.isClassAvailable && (
           <ListRow
             icon={Layers}
             label="View class"

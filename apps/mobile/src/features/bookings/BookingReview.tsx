@@ -1,14 +1,15 @@
+import type { Review } from '@eightcount/contracts/reviews';
 import type { ReactNode } from 'react';
 import { ReviewActions } from '../../components/ReviewActions';
 import { ReviewItem } from '../../components/ReviewItem';
 import { SectionQueryView } from '../../components/SectionQueryView';
-import { useBookingReview } from '../../data/reviews';
+import type { QueryState } from '../../data/queryState';
 import { Divider } from '../../ui/Divider';
 
 /** Renders nothing for a review that the operator hid. */
-export function BookingReview({ bookingId }: { bookingId: string }): ReactNode {
+export function BookingReview({ query }: { query: QueryState<Review | null> }): ReactNode {
   return (
-    <SectionQueryView query={useBookingReview(bookingId)} subject="the review" skeletonHeight={84}>
+    <SectionQueryView query={query} subject="the review" skeletonHeight={84}>
       {(review) =>
         review && (
           <>

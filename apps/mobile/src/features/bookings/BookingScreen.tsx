@@ -1,11 +1,11 @@
 import type { Booking } from '@eightcount/contracts/bookings';
 import type { ReactNode } from 'react';
-import { RefreshControl } from 'react-native';
 import { NoShowNotice } from '../../components/NoShowNotice';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryView } from '../../components/QueryView';
-import { usePullToRefresh } from '../../components/usePullToRefresh';
+import { useRefreshControl } from '../../components/useRefreshControl';
 import { useBooking, useBookingEvents, useRefetchBookings } from '../../data/bookings';
+import { useBookingReview } from '../../data/reviews';
 import type { ScreenProps } from '../../navigation/params';
 import { AppBar } from '../../ui/AppBar';
 import { IconButton } from '../../ui/IconButton';
@@ -24,7 +24,8 @@ import { ProposalPanel } from './ProposalPanel';
 import { useMessageAction } from './useMessageAction';
 
 function ConversationButton({ booking }: { booking: Booking }): ReactNode {
-  return <IconButton {...useMessageAction(booking)} label="Open conversation" />;
+  const messageAction = useMessageAction(booking);
+  return messageAction && <IconButton {...messageAction} label="Open conversation" />;
 }
 
 function BookingSkeleton(): ReactNode {
@@ -47,7 +48,8 @@ function BookingSkeleton(): ReactNode {
 export function BookingScreen({ route }: ScreenProps<'Booking'>): ReactNode {
   const query = useBooking(route.params.bookingId);
   const eventsQuery = useBookingEvents(route.params.bookingId);
-  const pullToRefresh = usePullToRefresh(useRefetchBookings());
+  const reviewQuery = useBookingReview(route.params.bookingId, query.data?.hasReview ?? true);
+  const refreshControl = useRefreshControl(useRefetchBookings());
   return (
     <Screen
       header={<AppBar title="Booking" actions={query.data && <ConversationButton booking={query.data} />} />}
@@ -60,7 +62,7 @@ export function BookingScreen({ route }: ScreenProps<'Booking'>): ReactNode {
             <ScreenBody
               key={booking.id}
               footer={<BookingBottomBar booking={booking} />}
-              refreshControl={<RefreshControl {...pullToRefresh} />}
+              refreshControl={refreshControl}
             >
               <BookingHeader booking={booking} />
               {booking.pendingReschedule && (
@@ -74,7 +76,7 @@ export function BookingScreen({ route }: ScreenProps<'Booking'>): ReactNode {
               <BookingNotes booking={booking} />
               <BookingTimeline booking={booking} eventsQuery={eventsQuery} />
               <ChangeActions booking={booking} />
-              {booking.hasReview && <BookingReview bookingId={booking.id} />}
+              {booking.hasReview && <BookingReview query={reviewQuery} />}
               <BookingInfoRows booking={booking} />
             </ScreenBody>
           </>

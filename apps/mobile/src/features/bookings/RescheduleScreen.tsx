@@ -13,6 +13,7 @@ import { useIsOnline } from '../../data/connectivity';
 import { useLocale } from '../../data/locale';
 import { useParticipants } from '../../data/participants';
 import { useRescheduleSlots } from '../../data/slots';
+import { useExitForm } from '../../navigation/formExit';
 import type { ScreenProps } from '../../navigation/params';
 import { usePorts } from '../../ports/Ports';
 import { AppBar } from '../../ui/AppBar';
@@ -22,7 +23,8 @@ import { Screen } from '../../ui/Screen';
 import { useSubmit } from '../../ui/useSubmit';
 import { useMessageAction } from './useMessageAction';
 
-function RescheduleForm({ booking, onProposed }: { booking: Booking; onProposed: () => void }): ReactNode {
+function RescheduleForm({ booking }: { booking: Booking }): ReactNode {
+  const exitForm = useExitForm();
   const { haptics } = usePorts();
   const isOnline = useIsOnline();
   const { role, otherFirstName } = useParticipants(booking);
@@ -30,8 +32,9 @@ function RescheduleForm({ booking, onProposed }: { booking: Booking; onProposed:
   const slotsQuery = useRescheduleSlots(booking.id);
   const proposeReschedule = useProposeReschedule(booking.id);
   const { submit, isPending, error } = useSubmit(async (newStartUtc: string) => {
-    await proposeReschedule.mutateAsync({ newStartUtc }, { onSuccess: onProposed });
+    await proposeReschedule.mutateAsync({ newStartUtc });
     haptics.trigger('notificationSuccess');
+    exitForm();
   });
 
   return (
@@ -64,14 +67,14 @@ function RescheduleForm({ booking, onProposed }: { booking: Booking; onProposed:
   );
 }
 
-export function RescheduleScreen({ navigation, route }: ScreenProps<'Reschedule'>): ReactNode {
+export function RescheduleScreen({ route }: ScreenProps<'Reschedule'>): ReactNode {
   const locale = useLocale();
   const query = useBooking(route.params.bookingId);
   const subtitle = query.data && `From ${formatDateTime(new Date(query.data.startUtc), locale)} your time`;
   return (
     <Screen header={<AppBar title="Reschedule" subtitle={subtitle} />}>
       <QueryView query={query} skeleton={<SlotCalendarSkeleton />}>
-        {(booking) => <RescheduleForm booking={booking} onProposed={() => navigation.goBack()} />}
+        {(booking) => <RescheduleForm booking={booking} />}
       </QueryView>
     </Screen>
   );

@@ -2,11 +2,10 @@ import type { ClassListing } from '@eightcount/contracts/catalog';
 import { hasErrorCode } from '@eightcount/contracts/requestError';
 import { formatPrice } from '@eightcount/domain/money';
 import type { ReactNode } from 'react';
-import { RefreshControl } from 'react-native';
 import { NextOpenTime } from '../../components/NextOpenTime';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryView } from '../../components/QueryView';
-import { usePullToRefresh } from '../../components/usePullToRefresh';
+import { useRefreshControl } from '../../components/useRefreshControl';
 import { useBookings } from '../../data/bookings';
 import { useClassListing } from '../../data/catalog';
 import { useUser } from '../../data/session';
@@ -63,7 +62,7 @@ export function ClassScreen({ route }: ScreenProps<'Class'>): ReactNode {
   const query = useClassListing(classId);
   const isOwner = useUser().id === query.data?.instructorId;
   const bookings = useBookings({ role: isOwner ? 'instructor' : 'dancer', view: 'upcoming', classId });
-  const pullToRefresh = usePullToRefresh(() => Promise.all([query.refetch(), bookings.refetch()]));
+  const refreshControl = useRefreshControl(() => Promise.all([query.refetch(), bookings.refetch()]));
   // The cover carries the back button.
   const hasCover = query.data !== undefined && !hasErrorCode(query.error, 'not_found');
   return (
@@ -74,7 +73,7 @@ export function ClassScreen({ route }: ScreenProps<'Class'>): ReactNode {
             <OfflineBanner detail="Connect to book this class." />
             <ScreenBody
               gap={16}
-              refreshControl={<RefreshControl {...pullToRefresh} />}
+              refreshControl={refreshControl}
               footer={<ClassBottomBar listing={listing} isOwner={isOwner} />}
             >
               <ClassDetails listing={listing} isOwner={isOwner} nextBooking={bookings.data?.[0]} />

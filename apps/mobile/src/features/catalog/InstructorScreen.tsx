@@ -2,12 +2,11 @@ import type { PublicUser } from '@eightcount/contracts/users';
 import { getFirstName } from '@eightcount/domain/names';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
-import { RefreshControl } from 'react-native';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryView } from '../../components/QueryView';
 import { ReviewsSection } from '../../components/ReviewsSection';
 import { ShareButton } from '../../components/ShareButton';
-import { usePullToRefresh } from '../../components/usePullToRefresh';
+import { useRefreshControl } from '../../components/useRefreshControl';
 import { useInstructorPage } from '../../data/catalog';
 import { useReviews } from '../../data/reviews';
 import { useUser } from '../../data/session';
@@ -66,7 +65,7 @@ export function InstructorScreen({ route }: ScreenProps<'Instructor'>): ReactNod
   const { instructorId } = route.params;
   const query = useInstructorPage(instructorId);
   const reviews = useReviews(instructorId);
-  const pullToRefresh = usePullToRefresh(() => Promise.all([query.refetch(), reviews.refetch()]));
+  const refreshControl = useRefreshControl(() => Promise.all([query.refetch(), reviews.refetch()]));
   const isOwner = useUser().id === instructorId;
   const actions = query.data && (
     <>
@@ -81,7 +80,7 @@ export function InstructorScreen({ route }: ScreenProps<'Instructor'>): ReactNod
           <>
             <OfflineBanner />
             <ScreenBody
-              refreshControl={<RefreshControl {...pullToRefresh} />}
+              refreshControl={refreshControl}
               footer={<InstructorBottomBar instructor={instructor} />}
             >
               <InstructorIntroduction instructor={instructor} />

@@ -4,12 +4,14 @@ import { hasErrorCode } from '@eightcount/contracts/requestError';
 import { formatMoney } from '@eightcount/domain/money';
 import { getFirstName } from '@eightcount/domain/names';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { StackActions } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { useRequestBooking } from '../../data/bookings';
 import { useIsOnline } from '../../data/connectivity';
 import { createClientId } from '../../data/createClientId';
+import { useExitForm } from '../../navigation/formExit';
 import { useStackNavigation } from '../../navigation/params';
 import { usePorts } from '../../ports/Ports';
 import { BottomBar } from '../../ui/BottomBar';
@@ -31,6 +33,7 @@ const formSchema = bookingRequestSchema.pick({ dancerNote: true });
 
 export function CheckoutForm({ listing, startUtc, onChangeSlot }: CheckoutFormProps): ReactNode {
   const navigation = useStackNavigation();
+  const exitForm = useExitForm();
   const { haptics } = usePorts();
   const isOnline = useIsOnline();
   const requestBooking = useRequestBooking();
@@ -51,7 +54,7 @@ export function CheckoutForm({ listing, startUtc, onChangeSlot }: CheckoutFormPr
         idempotencyKey: `${checkoutId}-${startUtc}`,
       });
       haptics.trigger('notificationSuccess');
-      navigation.popTo('Tabs');
+      exitForm(StackActions.popTo('Tabs'));
       navigation.navigate('Booking', { bookingId: booking.id });
     } catch (requestError) {
       if (!hasErrorCode(requestError, 'slot_taken')) throw requestError;

@@ -2,6 +2,7 @@ import type { OwnedClass } from '@eightcount/contracts/availability';
 import type { DanceStyle } from '@eightcount/contracts/classes';
 import type { InstructorProfile } from '@eightcount/contracts/instructors';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { StackActions } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -9,7 +10,7 @@ import { DiscardGuard } from '../../components/DiscardGuard';
 import { SubmitBar } from '../../components/SubmitBar';
 import { useCreateClass, useDeleteClass, useUpdateClass } from '../../data/classes';
 import { createClientId } from '../../data/createClientId';
-import { useStackNavigation } from '../../navigation/params';
+import { useExitForm } from '../../navigation/formExit';
 import { Divider } from '../../ui/Divider';
 import { ListRow } from '../../ui/ListRow';
 import { ScreenBody } from '../../ui/Screen';
@@ -28,7 +29,7 @@ interface ClassFormProps {
 }
 
 export function ClassForm({ initialClass, profile, danceStyles }: ClassFormProps): ReactNode {
-  const navigation = useStackNavigation();
+  const exitForm = useExitForm();
   const createClass = useCreateClass();
   const updateClass = useUpdateClass();
   const deleteClass = useDeleteClass();
@@ -45,16 +46,16 @@ export function ClassForm({ initialClass, profile, danceStyles }: ClassFormProps
   const submission = useFormSubmit(form, async (fields) => {
     if (danceClass) {
       await updateClass.mutateAsync({ ...fields, id: danceClass.id });
-      navigation.goBack();
+      exitForm();
     } else {
       const { id } = await createClass.mutateAsync({ ...fields, idempotencyKey });
-      navigation.replace('Availability', { classId: id });
+      exitForm(StackActions.replace('Availability', { classId: id }));
     }
   });
 
   async function confirmDeletion(classId: string): Promise<void> {
     const { isDeleted } = await deleteClass.mutateAsync(classId);
-    if (isDeleted) navigation.goBack();
+    if (isDeleted) exitForm();
     else form.resetField('active', { defaultValue: false });
   }
 
@@ -91,10 +92,7 @@ export function ClassForm({ initialClass, profile, danceStyles }: ClassFormProps
           )}
         </Column>
       )}
-      <DiscardGuard
-        hasChanges={form.formState.isDirty}
-        isSaving={submission.isPending || isDeleteSheetOpen}
-      />
+      <DiscardGuard hasChanges={form.formState.isDirty} isSaving={submission.isPending} />
     </ScreenBody>
   );
 }

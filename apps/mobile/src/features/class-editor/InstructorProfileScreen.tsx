@@ -1,18 +1,21 @@
+import { StackActions } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { FormSkeleton } from '../../components/FormSkeleton';
 import { QueryView } from '../../components/QueryView';
 import { ShareButton } from '../../components/ShareButton';
 import { useMyStyles } from '../../data/classes';
-import { combineQueries } from '../../data/combineQueries';
 import { useInstructorAccount } from '../../data/instructorAccount';
+import { combineQueries } from '../../data/queryState';
 import { useUser } from '../../data/session';
+import { useExitForm } from '../../navigation/formExit';
 import type { ScreenProps } from '../../navigation/params';
 import { AppBar } from '../../ui/AppBar';
 import { Screen } from '../../ui/Screen';
 import { InstructorProfileForm } from './InstructorProfileForm';
 
-export function InstructorProfileScreen({ navigation, route }: ScreenProps<'InstructorProfile'>): ReactNode {
+export function InstructorProfileScreen({ route }: ScreenProps<'InstructorProfile'>): ReactNode {
   const nextScreen = route.params?.nextScreen;
+  const exitForm = useExitForm();
   const user = useUser();
   const query = combineQueries({ account: useInstructorAccount(), danceStyles: useMyStyles() });
   const isPublished = query.data?.account.profile?.published;
@@ -31,7 +34,7 @@ export function InstructorProfileScreen({ navigation, route }: ScreenProps<'Inst
             profile={account.profile}
             danceStyles={danceStyles}
             submitLabel={nextScreen ? 'Save and continue' : 'Save profile'}
-            onSaved={() => (nextScreen ? navigation.replace(nextScreen) : navigation.goBack())}
+            onSaved={() => exitForm(nextScreen && StackActions.replace(nextScreen))}
           />
         )}
       </QueryView>

@@ -5,11 +5,11 @@ import Layers from 'lucide-react-native/icons/layers';
 import Star from 'lucide-react-native/icons/star';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
-import { RefreshControl, View } from 'react-native';
+import { View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { SetupChecklist } from '../../components/SetupChecklist';
-import { usePullToRefresh } from '../../components/usePullToRefresh';
+import { useRefreshControl } from '../../components/useRefreshControl';
 import { useRefetchBookings } from '../../data/bookings';
 import { useNow } from '../../data/clock';
 import { useLocale } from '../../data/locale';
@@ -23,6 +23,7 @@ import { ListRow } from '../../ui/ListRow';
 import { Screen, ScreenBody } from '../../ui/Screen';
 import { EqualColumns } from '../../ui/Stack';
 import { Touchable } from '../../ui/Touchable';
+import { useIsNarrowScreen } from '../../ui/useIsNarrowScreen';
 import { EarningsSection } from './EarningsSection';
 import { RequestsSection } from './RequestsSection';
 import { TodaySection } from './TodaySection';
@@ -31,8 +32,9 @@ function DashboardHeader(): ReactNode {
   const navigation = useStackNavigation();
   const user = useUser();
   const { minuteOfDay } = toLocalDateTime(useNow(), useLocale().timeZone);
+  const greeting = useIsNarrowScreen() ? 'Hi' : formatDayPeriod(minuteOfDay);
   return (
-    <LargeHeader title={`${formatDayPeriod(minuteOfDay)}, ${getFirstName(user.displayName)}`}>
+    <LargeHeader title={`${greeting}, ${getFirstName(user.displayName)}`}>
       <Touchable
         aria-label={`${getInitials(user.displayName)}, your profile`}
         hitSlop={2}
@@ -47,11 +49,11 @@ function DashboardHeader(): ReactNode {
 export function DashboardScreen(): ReactNode {
   const navigation = useStackNavigation();
   const instructorId = useUser().id;
-  const pullToRefresh = usePullToRefresh(useRefetchBookings());
+  const refreshControl = useRefreshControl(useRefetchBookings());
   return (
     <Screen header={<DashboardHeader />}>
       <OfflineBanner />
-      <ScreenBody gap={24} refreshControl={<RefreshControl {...pullToRefresh} />}>
+      <ScreenBody gap={24} refreshControl={refreshControl}>
         <EqualColumns>
           <Button
             label="My classes"

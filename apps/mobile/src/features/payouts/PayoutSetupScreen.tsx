@@ -2,13 +2,12 @@ import type { PayoutAccount } from '@eightcount/contracts/instructors';
 import Check from 'lucide-react-native/icons/check';
 import Landmark from 'lucide-react-native/icons/landmark';
 import { useState, type ReactNode } from 'react';
-import { RefreshControl } from 'react-native';
 import { FormSkeleton } from '../../components/FormSkeleton';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryView } from '../../components/QueryView';
-import { usePullToRefresh } from '../../components/usePullToRefresh';
+import { useRefreshControl } from '../../components/useRefreshControl';
 import { useInstructorAccount } from '../../data/instructorAccount';
-import type { ScreenProps } from '../../navigation/params';
+import { useExitForm } from '../../navigation/formExit';
 import { AppBar } from '../../ui/AppBar';
 import { BottomBar } from '../../ui/BottomBar';
 import { Button } from '../../ui/Button';
@@ -23,12 +22,12 @@ import { PayoutSetupForm } from './PayoutSetupForm';
 import { PayoutSetupTerms } from './PayoutSetupTerms';
 
 function LinkedAccount({ account, onReplace }: { account: PayoutAccount; onReplace: () => void }): ReactNode {
-  const pullToRefresh = usePullToRefresh(useInstructorAccount().refetch);
+  const refreshControl = useRefreshControl(useInstructorAccount().refetch);
   return (
     <>
       <OfflineBanner />
       <ScreenBody
-        refreshControl={<RefreshControl {...pullToRefresh} />}
+        refreshControl={refreshControl}
         footer={
           <BottomBar>
             <Button label="Replace account" variant="outlined" onPress={onReplace} />
@@ -54,7 +53,8 @@ function LinkedAccount({ account, onReplace }: { account: PayoutAccount; onRepla
   );
 }
 
-export function PayoutSetupScreen({ navigation }: ScreenProps<'PayoutSetup'>): ReactNode {
+export function PayoutSetupScreen(): ReactNode {
+  const exitForm = useExitForm();
   const accountQuery = useInstructorAccount();
   const [isReplacing, setIsReplacing] = useState(false);
   return (
@@ -66,7 +66,7 @@ export function PayoutSetupScreen({ navigation }: ScreenProps<'PayoutSetup'>): R
           ) : (
             <PayoutSetupForm
               isReplacing={isReplacing}
-              onSaved={() => (isReplacing ? setIsReplacing(false) : navigation.goBack())}
+              onSaved={() => (isReplacing ? setIsReplacing(false) : exitForm())}
             />
           )
         }

@@ -16,7 +16,7 @@ import { EmptyState, IconArtwork } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
 import { ListSkeleton } from '../../ui/Skeleton';
 import { Column, Row } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
+import { SecondaryText, Text } from '../../ui/Text';
 
 const ReviewRow = memo(function ReviewRow({ review }: { review: Review }): ReactNode {
   return (
@@ -40,6 +40,7 @@ export function ReviewsScreen({ route }: ScreenProps<'Reviews'>): ReactNode {
       <Column flex={1} gap={2}>
         <Text variant="title">{instructor.displayName}</Text>
         <Rating rating={instructor} />
+        {classId !== undefined && <SecondaryText>Across all classes</SecondaryText>}
       </Column>
       <Avatar user={instructor} size={48} />
     </Row>

@@ -11,6 +11,7 @@ import { QueryView } from '../../components/QueryView';
 import { useBooking } from '../../data/bookings';
 import { useIsOnline } from '../../data/connectivity';
 import { useCreateReview } from '../../data/reviews';
+import { useExitForm } from '../../navigation/formExit';
 import type { ScreenProps } from '../../navigation/params';
 import { usePorts } from '../../ports/Ports';
 import { AppBar } from '../../ui/AppBar';
@@ -25,14 +26,16 @@ import { useFormSubmit } from '../../ui/useSubmit';
 import { RatingInput } from './RatingInput';
 import { ReviewHeading } from './ReviewHeading';
 
-function ReviewForm({ booking, onPosted }: { booking: Booking; onPosted: () => void }): ReactNode {
+function ReviewForm({ booking }: { booking: Booking }): ReactNode {
+  const exitForm = useExitForm();
   const { haptics } = usePorts();
   const isOnline = useIsOnline();
   const createReview = useCreateReview(booking.id);
   const form = useForm({ resolver: zodResolver(reviewInputSchema), defaultValues: { stars: 0, text: '' } });
   const { submit, isPending, error } = useFormSubmit(form, async (values) => {
-    await createReview.mutateAsync(values, { onSuccess: onPosted });
+    await createReview.mutateAsync(values);
     haptics.trigger('notificationSuccess');
+    exitForm();
   });
 
   return (
@@ -77,12 +80,12 @@ function ReviewFormSkeleton(): ReactNode {
   );
 }
 
-export function WriteReviewScreen({ navigation, route }: ScreenProps<'WriteReview'>): ReactNode {
+export function WriteReviewScreen({ route }: ScreenProps<'WriteReview'>): ReactNode {
   const query = useBooking(route.params.bookingId);
   return (
     <Screen header={<AppBar backIcon="close" />}>
       <QueryView query={query} skeleton={<ReviewFormSkeleton />}>
-        {(booking) => <ReviewForm booking={booking} onPosted={() => navigation.goBack()} />}
+        {(booking) => <ReviewForm booking={booking} />}
       </QueryView>
     </Screen>
   );

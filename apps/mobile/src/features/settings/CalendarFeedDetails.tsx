@@ -3,11 +3,11 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
-import { Platform, RefreshControl, StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { OfflineBanner } from '../../components/OfflineBanner';
-import { usePullToRefresh } from '../../components/usePullToRefresh';
+import { useRefreshControl } from '../../components/useRefreshControl';
 import { useCreateCalendarFeed, useDeleteCalendarFeed } from '../../data/calendar';
 import { useIsOnline } from '../../data/connectivity';
 import { usePorts } from '../../ports/Ports';
@@ -50,7 +50,7 @@ export function CalendarFeedDetails({
 }): ReactNode {
   const { links } = usePorts();
   const isOnline = useIsOnline();
-  const pullToRefresh = usePullToRefresh(refetch);
+  const refreshControl = useRefreshControl(refetch);
   const [openSheet, setOpenSheet] = useState<'reset' | 'delete'>();
   const { mutateAsync: createFeed } = useCreateCalendarFeed();
   const { mutateAsync: deleteFeed } = useDeleteCalendarFeed();
@@ -69,7 +69,7 @@ export function CalendarFeedDetails({
     <>
       <OfflineBanner detail="Connect to use your link." />
       <ScreenBody
-        refreshControl={<RefreshControl {...pullToRefresh} />}
+        refreshControl={refreshControl}
         footer={
           <BottomBar notice={<ErrorNotice error={error} />}>
             <Button {...(hasAppleCalendar ? appleAction : googleAction)} isDisabled={!isOnline} />

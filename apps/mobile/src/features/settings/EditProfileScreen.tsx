@@ -8,8 +8,9 @@ import { Avatar } from '../../components/Avatar';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { PhotoButton } from '../../components/PhotoButton';
+import { usePhotoUpload } from '../../components/usePhotoUpload';
 import { useUpdateUser, useUser } from '../../data/session';
-import type { ScreenProps } from '../../navigation/params';
+import { useExitForm } from '../../navigation/formExit';
 import { AppBar } from '../../ui/AppBar';
 import { BottomBar } from '../../ui/BottomBar';
 import { Button } from '../../ui/Button';
@@ -24,11 +25,13 @@ import { useFormSubmit } from '../../ui/useSubmit';
 
 const formSchema = z.object({ displayName: displayNameSchema });
 
-export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): ReactNode {
+export function EditProfileScreen(): ReactNode {
+  const exitForm = useExitForm();
   const user = useUser();
   const updateUser = useUpdateUser();
   // Undefined keeps the current photo, and null removes it.
   const [newPhoto, setNewPhoto] = useState<Photo | null>();
+  const photoUpload = usePhotoUpload(setNewPhoto);
   const photoUrl = newPhoto === undefined ? user.photoUrl : newPhoto && newPhoto.url;
   const form = useForm({
     resolver: zodResolver(formSchema),
@@ -36,7 +39,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
   });
   const { submit, isPending, error } = useFormSubmit(form, async ({ displayName }) => {
     await updateUser.mutateAsync({ displayName, photoId: newPhoto && newPhoto.id });
-    navigation.goBack();
+    exitForm();
   });
 
   return (
@@ -52,10 +55,11 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
         <Row gap={20} isWrapping>
           <Avatar user={{ ...user, photoUrl }} size={96} />
           <Column gap={12} align="center">
-            <PhotoButton label={photoUrl ? 'Change photo' : 'Add photo'} onUploaded={setNewPhoto} />
+            <PhotoButton label={photoUrl ? 'Change photo' : 'Add photo'} upload={photoUpload} />
             {photoUrl !== null && <Link label="Remove photo" onPress={() => setNewPhoto(null)} />}
           </Column>
         </Row>
+        <ErrorNotice error={photoUpload.error} />
         <FormTextField
           control={form.control}
           name="displayName"

@@ -11,11 +11,11 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import Mail from 'lucide-react-native/icons/mail';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
-import { RefreshControl, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryView } from '../../components/QueryView';
-import { usePullToRefresh } from '../../components/usePullToRefresh';
+import { useRefreshControl } from '../../components/useRefreshControl';
 import { useIsOnline } from '../../data/connectivity';
 import {
   useNotificationPermission,
@@ -125,7 +125,7 @@ function SettingsSkeleton(): ReactNode {
 
 export function NotificationSettingsScreen(): ReactNode {
   const query = useNotificationSettings();
-  const pullToRefresh = usePullToRefresh(query.refetch);
+  const refreshControl = useRefreshControl(query.refetch);
   const { mutate: updateSetting, error } = useUpdateNotificationSetting();
   const isInstructor = useUser().roles.includes('instructor');
   const categories = NOTIFICATION_CATEGORIES.filter((category) => isInstructor || category !== 'reviews');
@@ -137,7 +137,7 @@ export function NotificationSettingsScreen(): ReactNode {
           <>
             <OfflineBanner detail="Connect to make changes." />
             <ScreenBody
-              refreshControl={<RefreshControl {...pullToRefresh} />}
+              refreshControl={refreshControl}
               footer={
                 error && (
                   <BottomBar>

@@ -1,4 +1,5 @@
-interface QueryState<Data> {
+/** The part of a query that a screen needs to show its loading, error and content states. */
+export interface QueryState<Data> {
   data: Data | undefined;
   error: Error | null;
   refetch: () => Promise<unknown>;
