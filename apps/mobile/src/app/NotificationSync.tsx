@@ -1,4 +1,5 @@
-import { useEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useIsForeground } from '../data/appLifecycle';
 import { useUpcomingLessons } from '../data/calendar';
 import { useIsOnline } from '../data/connectivity';
 import { clearReminders, scheduleReminders } from '../data/lessonReminders';
@@ -12,10 +13,10 @@ import { useForegroundPushes } from './useForegroundPushes';
 
 /** Registers the push token at each start, resume and reconnection, which also repeats a failed registration. */
 function useDeviceRegistration(): void {
-  const { notifications, appLifecycle } = usePorts();
+  const { notifications } = usePorts();
   const { uses24HourClock } = useLocale();
   const isOnline = useIsOnline();
-  const isForeground = useSyncExternalStore(appLifecycle.subscribe, appLifecycle.isForeground);
+  const isForeground = useIsForeground();
   const { mutate: registerDevice } = useRegisterDevice();
 
   useEffect(() => {

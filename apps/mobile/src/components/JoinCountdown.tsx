@@ -5,7 +5,6 @@ import Headphones from 'lucide-react-native/icons/headphones';
 import PersonStanding from 'lucide-react-native/icons/person-standing';
 import Video from 'lucide-react-native/icons/video';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { useNow } from '../data/clock';
 import { useLocale } from '../data/locale';
 import { formatCountdown } from '../format/countdowns';
@@ -20,7 +19,7 @@ export function JoinCountdown({ booking }: { booking: Booking }): ReactNode {
   return (
     <Column gap={16}>
       <Column gap={4}>
-        <Text role="timer" variant="headline" style={styles.countdown}>
+        <Text role="timer" variant="headline" isTabular>
           {formatCountdown(opensAt, useNow())}
         </Text>
         <Text color="textSecondary">You can join from {formatDateTime(opensAt, useLocale())} your time.</Text>
@@ -34,5 +33,3 @@ export function JoinCountdown({ booking }: { booking: Booking }): ReactNode {
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ countdown: { fontVariant: ['tabular-nums'] } });

@@ -6,7 +6,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../data/locale';
-import { formatMonthYear } from '../format/months';
+import { formatMonthYear } from '../format/dates';
 import { SectionHeading } from '../ui/Headings';
 import { IconButton } from '../ui/IconButton';
 import { Column, Row } from '../ui/Stack';

@@ -1,10 +1,10 @@
 import { DAY_MS, HOUR_MS } from '@eightcount/domain/durations';
-import { formatDayMonth, formatTime, formatWeekdayTime } from '@eightcount/domain/timeLabels';
-import { toLocalDateTime } from '@eightcount/domain/timeZones';
+import { formatWeekdayTime } from '@eightcount/domain/timeLabels';
 import type { ReactNode } from 'react';
 import { useNow } from '../data/clock';
 import { useIsOnline } from '../data/connectivity';
 import { useLocale } from '../data/locale';
+import { formatDayMonthTime } from '../format/dates';
 import { SecondaryText, Strong } from '../ui/Text';
 
 /** Beyond this, a weekday could be read as today's. */
@@ -31,6 +31,6 @@ export function NextOpenTime({ nextStartUtc, isEmphasized = false }: NextOpenTim
   const time =
     distanceMs < MAX_WEEKDAY_DISTANCE_MS
       ? formatWeekdayTime(start, locale)
-      : `${formatDayMonth(toLocalDateTime(start, locale.timeZone).date)}, ${formatTime(start, locale)}`;
+      : formatDayMonthTime(start, locale);
   return <SecondaryText>Next: {isEmphasized ? <Strong>{time}</Strong> : time} your time</SecondaryText>;
 }

@@ -27,7 +27,7 @@ export function RequestActions({ booking, isCompact, onConfirmed }: RequestActio
   const isOnline = useIsOnline();
   const actions = useBookingActions(booking);
   const confirmBooking = useConfirmBooking();
-  const [isDeclining, setIsDeclining] = useState(false);
+  const [isDeclineSheetOpen, setIsDeclineSheetOpen] = useState(false);
   const { submit, isPending, error } = useSubmit(async () => {
     const confirmedBooking = await confirmBooking.mutateAsync(booking.id);
     haptics.trigger('notificationSuccess');
@@ -52,7 +52,7 @@ export function RequestActions({ booking, isCompact, onConfirmed }: RequestActio
           variant="tonal"
           isCompact={isCompact}
           isDisabled={!isOnline || actions.decline !== 'enabled'}
-          onPress={() => setIsDeclining(true)}
+          onPress={() => setIsDeclineSheetOpen(true)}
         />
         <Button
           label="Confirm"
@@ -62,7 +62,7 @@ export function RequestActions({ booking, isCompact, onConfirmed }: RequestActio
           onPress={submit}
         />
       </EqualColumns>
-      {isDeclining && <DeclineSheet booking={booking} onClose={() => setIsDeclining(false)} />}
+      {isDeclineSheetOpen && <DeclineSheet booking={booking} onClose={() => setIsDeclineSheetOpen(false)} />}
     </Column>
   );
 }

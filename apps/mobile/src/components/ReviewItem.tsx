@@ -5,7 +5,7 @@ import { toLocalDateTime } from '@eightcount/domain/timeZones';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { useLocale } from '../data/locale';
-import { formatMonthYear } from '../format/months';
+import { formatMonthYear } from '../format/dates';
 import { Icon } from '../ui/Icon';
 import { Quote } from '../ui/Quote';
 import { Column, Row } from '../ui/Stack';

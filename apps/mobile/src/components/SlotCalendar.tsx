@@ -4,7 +4,7 @@ import { getMonth, type Month } from '@eightcount/domain/months';
 import { formatLongDate } from '@eightcount/domain/timeLabels';
 import { toLocalDateTime } from '@eightcount/domain/timeZones';
 import { useMemo, useState, type ReactNode } from 'react';
-import { useNow } from '../data/clock';
+import { useToday } from '../data/clock';
 import { formatCount } from '../format/counts';
 import { Divider } from '../ui/Divider';
 import { SectionHeading } from '../ui/Headings';
@@ -41,7 +41,7 @@ export function SlotCalendar({
   onSelect,
 }: SlotCalendarProps): ReactNode {
   const { timeZone } = slots;
-  const today = toLocalDateTime(useNow(), timeZone).date;
+  const today = useToday(timeZone);
   const slotsByDate = useMemo(() => groupSlotsByDate(slots), [slots]);
   const openDates = [...slotsByDate.keys()];
   const [selectedDate, setSelectedDate] = useState(openDates[0] ?? today);

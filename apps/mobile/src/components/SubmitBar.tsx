@@ -11,6 +11,8 @@ import { OfflineNotice } from './OfflineNotice';
 interface SubmitBarProps {
   label: string;
   submission: Submission;
+  /** Completes "Connect to …". Without it the button stays enabled while offline, and a failure offers Retry. */
+  offlineAction?: string;
   /** Pass them if a field cannot take the focus, which would scroll its error into view. */
   fieldErrors?: FieldErrors;
   /** Further notices. */
@@ -18,18 +20,29 @@ interface SubmitBarProps {
 }
 
 /** The `BottomBar` of a form that saves to the server. */
-export function SubmitBar({ label, submission, fieldErrors = {}, children }: SubmitBarProps): ReactNode {
+export function SubmitBar({
+  label,
+  submission,
+  offlineAction,
+  fieldErrors = {},
+  children,
+}: SubmitBarProps): ReactNode {
   const { submit, isPending, error } = submission;
-  const isOnline = useIsOnline();
+  const isBlockedOffline = !useIsOnline() && offlineAction !== undefined;
+  const notice = isBlockedOffline ? (
+    <OfflineNotice action={offlineAction} />
+  ) : (
+    <ErrorNotice error={error} onRetry={offlineAction ? undefined : submit} />
+  );
   return (
-    <BottomBar notice={isOnline ? <ErrorNotice error={error} /> : <OfflineNotice action="save" />}>
+    <BottomBar notice={notice}>
       {Object.keys(fieldErrors).length > 0 && (
         <SecondaryText color="error" align="center">
           Check the marked fields.
         </SecondaryText>
       )}
       {children}
-      <Button label={label} isDisabled={!isOnline} isLoading={isPending} onPress={submit} />
+      <Button label={label} isDisabled={isBlockedOffline} isLoading={isPending} onPress={submit} />
     </BottomBar>
   );
 }

@@ -32,17 +32,18 @@ export function TextEntrySheet({
   onClose,
 }: TextEntrySheetProps): ReactNode {
   const form = useForm({ resolver: zodResolver(schema), defaultValues: { text: initialText } });
-  const [isDiscarding, setIsDiscarding] = useState(false);
+  const [isDiscardSheetOpen, setIsDiscardSheetOpen] = useState(false);
   const { submit, isPending, error } = useFormSubmit(form, async (values) => {
     await onSave(values);
     onClose();
   });
 
-  if (isDiscarding) return <DiscardSheet onDiscard={onClose} onClose={() => setIsDiscarding(false)} />;
+  if (isDiscardSheetOpen)
+    return <DiscardSheet onDiscard={onClose} onClose={() => setIsDiscardSheetOpen(false)} />;
   return (
     <BottomSheet
       title={title}
-      onClose={form.formState.isDirty ? () => setIsDiscarding(true) : onClose}
+      onClose={form.formState.isDirty ? () => setIsDiscardSheetOpen(true) : onClose}
       footer={
         <>
           <ErrorNotice error={error} />

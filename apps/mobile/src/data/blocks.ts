@@ -4,6 +4,7 @@ import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/r
 import { useApi } from './api';
 import { conversationKeys } from './conversations';
 import { usePagedQuery, type PagedQuery } from './paging';
+import { invalidateQueries } from './queryClient';
 
 const blockKeys = { all: ['blocks'] };
 
@@ -21,11 +22,7 @@ function useBlockMutation(
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (userId) => api.request(route, { params: { userId } }),
-    onSuccess: () =>
-      Promise.all([
-        queryClient.invalidateQueries({ queryKey: blockKeys.all }),
-        queryClient.invalidateQueries({ queryKey: conversationKeys.all }),
-      ]),
+    onSuccess: () => invalidateQueries(queryClient, blockKeys.all, conversationKeys.all),
   });
 }
 

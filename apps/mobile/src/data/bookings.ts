@@ -22,7 +22,7 @@ import {
 import { useApi } from './api';
 import { catalogKeys } from './catalog';
 import { findCachedItem, usePagedQuery, type PagedQuery } from './paging';
-import { refreshQueries } from './queryClient';
+import { invalidateQueries, refreshQueries } from './queryClient';
 import { slotKeys } from './slots';
 
 /** The key of every query that a booking's change affects starts with `all`. */
@@ -72,7 +72,7 @@ export function usePendingCounts(): UseQueryResult<PendingCounts> {
 /** Returns a function that refetches every query under `bookingKeys.all`. */
 export function useRefetchBookings(): () => Promise<void> {
   const queryClient = useQueryClient();
-  return () => queryClient.invalidateQueries({ queryKey: bookingKeys.all });
+  return () => invalidateQueries(queryClient, bookingKeys.all);
 }
 
 /** Updates the lists too, so that no row offers an action again before its list is refetched. */
@@ -104,7 +104,7 @@ async function refetchAfterMutation(queryClient: QueryClient, error: Error | nul
   const queryKeys = [bookingKeys.all, slotKeys.all, catalogKeys.all];
   if (hasErrorCode(error, 'terms_changed')) {
     // The screen shows the new terms together with this error, so it waits for them.
-    await Promise.all(queryKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+    await invalidateQueries(queryClient, ...queryKeys);
   } else {
     refreshQueries(queryClient, ...queryKeys);
   }

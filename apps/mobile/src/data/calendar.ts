@@ -9,6 +9,7 @@ import {
 } from '@tanstack/react-query';
 import { useApi } from './api';
 import { bookingKeys } from './bookings';
+import { invalidateQueries } from './queryClient';
 
 const calendarKeys = {
   feed: ['calendarFeed'],
@@ -37,7 +38,7 @@ function useFeedMutation(
     mutationFn: sendRequest,
     onSuccess: (feed) => queryClient.setQueryData(calendarKeys.feed, feed),
     // If only the response was lost, the cached URL is revoked.
-    onError: () => void queryClient.invalidateQueries({ queryKey: calendarKeys.feed }),
+    onError: () => void invalidateQueries(queryClient, calendarKeys.feed),
   });
 }
 

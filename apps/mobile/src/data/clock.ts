@@ -1,5 +1,8 @@
 import { MINUTE_MS, SECOND_MS } from '@eightcount/domain/durations';
+import type { LocalDate } from '@eightcount/domain/localDates';
+import { toLocalDateTime } from '@eightcount/domain/timeZones';
 import { useCallback, useMemo, useSyncExternalStore } from 'react';
+import { useLocale } from './locale';
 import { useServices } from './services';
 
 /** Returns the server's time, rounded down to a multiple of `resolutionMs`, and re-renders when that changes. */
@@ -22,4 +25,11 @@ export function useNow(resolutionMs: number = MINUTE_MS): Date {
     () => Math.floor((Date.now() + clockStore.getState().offsetMs) / resolutionMs) * resolutionMs,
   );
   return useMemo(() => new Date(nowMs), [nowMs]);
+}
+
+/** Returns the current date in `timeZone`, or else in the device's zone. */
+export function useToday(timeZone?: string): LocalDate {
+  const deviceTimeZone = useLocale().timeZone;
+  // Midnight falls on a quarter of an hour in every zone.
+  return toLocalDateTime(useNow(15 * MINUTE_MS), timeZone ?? deviceTimeZone).date;
 }

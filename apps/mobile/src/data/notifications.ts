@@ -10,6 +10,7 @@ import {
 import type { NotificationPermission } from '../ports/Notifications';
 import { usePorts } from '../ports/Ports';
 import { useApi } from './api';
+import { invalidateQueries } from './queryClient';
 
 const notificationKeys = {
   permission: ['notifications', 'permission'],
@@ -81,7 +82,7 @@ export function useUpdateNotificationSetting(): UseMutationResult<
     },
     onError(_error, setting) {
       setCachedSetting({ ...setting, isEnabled: !setting.isEnabled });
-      void queryClient.invalidateQueries({ queryKey: notificationKeys.settings });
+      void invalidateQueries(queryClient, notificationKeys.settings);
     },
   });
 }

@@ -22,6 +22,11 @@ export function createQueryClient(): QueryClient {
   });
 }
 
+/** Resolves once the queries under `queryKeys` that are in use have been refetched. */
+export async function invalidateQueries(queryClient: QueryClient, ...queryKeys: QueryKey[]): Promise<void> {
+  await Promise.all(queryKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+}
+
 async function refreshQuery(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
   const filters = { queryKey, exact: true };
   await queryClient.refetchQueries({ ...filters, fetchStatus: 'fetching' }, { cancelRefetch: false });

@@ -11,6 +11,7 @@ import { useApi } from './api';
 import { bookingKeys, updateCachedBooking } from './bookings';
 import { catalogKeys } from './catalog';
 import { usePagedQuery, type PagedQuery } from './paging';
+import { invalidateQueries } from './queryClient';
 
 const reviewKeys = {
   all: [...bookingKeys.all, 'reviews'],
@@ -43,9 +44,9 @@ export function useCreateReview(bookingId: string): UseMutationResult<Review, Er
     onSuccess(review) {
       queryClient.setQueryData(reviewKeys.booking(bookingId), review);
       updateCachedBooking(queryClient, bookingId, { hasReview: true });
-      void queryClient.invalidateQueries({ queryKey: catalogKeys.all });
+      void invalidateQueries(queryClient, catalogKeys.all);
     },
-    onSettled: () => void queryClient.invalidateQueries({ queryKey: bookingKeys.all }),
+    onSettled: () => void invalidateQueries(queryClient, bookingKeys.all),
   });
 }
 
@@ -54,6 +55,6 @@ export function useReplyToReview(reviewId: string): UseMutationResult<Review, Er
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (body) => api.request(routes.replyToReview, { params: { id: reviewId }, body }),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: reviewKeys.all }),
+    onSuccess: () => invalidateQueries(queryClient, reviewKeys.all),
   });
 }

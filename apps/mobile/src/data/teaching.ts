@@ -1,6 +1,7 @@
 import { useMutation, useQueryClient, type QueryKey, type UseMutationResult } from '@tanstack/react-query';
 import { bookingKeys } from './bookings';
 import { catalogKeys } from './catalog';
+import { invalidateQueries } from './queryClient';
 import { slotKeys } from './slots';
 
 export const teachingKeys = {
@@ -17,16 +18,14 @@ export function useTeachingMutation<Result, Input>(
   sendRequest: (input: Input) => Promise<Result>,
 ): UseMutationResult<Result, Error, Input> {
   const queryClient = useQueryClient();
-  const invalidateQueries = (queryKeys: QueryKey[]): Promise<unknown> =>
-    Promise.all(queryKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
 
   return useMutation({
     mutationFn: sendRequest,
     onSuccess() {
-      void invalidateQueries([catalogKeys.all, slotKeys.all, teachingKeys.conflictingBookings]);
-      return invalidateQueries(changedKeys);
+      void invalidateQueries(queryClient, catalogKeys.all, slotKeys.all, teachingKeys.conflictingBookings);
+      return invalidateQueries(queryClient, ...changedKeys);
     },
     // A request whose response was lost may have been applied.
-    onError: () => void invalidateQueries(changedKeys),
+    onError: () => void invalidateQueries(queryClient, ...changedKeys),
   });
 }

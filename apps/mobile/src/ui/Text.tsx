@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import type { ColorName } from './theme/colors';
 import { FONTS, MAX_FONT_SCALE, TYPOGRAPHY, type TextVariant } from './theme/typography';
 import { useColors } from './theme/useColors';
@@ -8,12 +8,15 @@ interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   align?: 'center' | 'right';
+  /** Gives all digits one width, so that a running timer stays still. */
+  isTabular?: boolean;
 }
 
 export function Text({
   variant = 'body',
   color = 'textPrimary',
   align,
+  isTabular = false,
   style,
   ...props
 }: TextProps): ReactNode {
@@ -21,7 +24,12 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[TYPOGRAPHY[variant], { color: colors[color], textAlign: align }, style]}
+      style={[
+        TYPOGRAPHY[variant],
+        { color: colors[color], textAlign: align },
+        isTabular && styles.tabular,
+        style,
+      ]}
       {...props}
     />
   );
@@ -44,3 +52,5 @@ export function Strong({
     <NativeText style={{ fontFamily: FONTS.semiBold, color: useColors()[color] }}>{children}</NativeText>
   );
 }
+
+const styles = StyleSheet.create({ tabular: { fontVariant: ['tabular-nums'] } });

@@ -2,13 +2,11 @@ import { signUpSchema } from '@eightcount/contracts/auth';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { ErrorNotice } from '../../components/ErrorNotice';
+import { SubmitBar } from '../../components/SubmitBar';
 import { useSignUp } from '../../data/auth';
 import type { ScreenProps } from '../../navigation/params';
 import { usePorts } from '../../ports/Ports';
 import { AppBar } from '../../ui/AppBar';
-import { BottomBar } from '../../ui/BottomBar';
-import { Button } from '../../ui/Button';
 import { FormPasswordField } from '../../ui/FormPasswordField';
 import { FormTextField } from '../../ui/FormTextField';
 import { PageHeading } from '../../ui/Headings';
@@ -30,7 +28,7 @@ export function CreateAccountScreen({ navigation }: ScreenProps<'CreateAccount'>
     defaultValues: { email: '', password: '' },
     mode: 'onTouched',
   });
-  const { submit, isPending, error } = useFormSubmit(form, async (credentials) => {
+  const submission = useFormSubmit(form, async (credentials) => {
     await startChallenge(credentials.email, () => signUp.mutateAsync(credentials));
     if (navigation.isFocused()) navigation.navigate('Code', { purpose: 'signUp' });
   });
@@ -43,13 +41,7 @@ export function CreateAccountScreen({ navigation }: ScreenProps<'CreateAccount'>
         </AppBar>
       }
     >
-      <ScreenBody
-        footer={
-          <BottomBar notice={<ErrorNotice error={error} onRetry={submit} />}>
-            <Button label="Continue" isLoading={isPending} onPress={submit} />
-          </BottomBar>
-        }
-      >
+      <ScreenBody footer={<SubmitBar label="Continue" submission={submission} />}>
         <PageHeading title="Create your account">Joining is free. You only pay for lessons.</PageHeading>
         <FormTextField
           {...EMAIL_FIELD_PROPS}
@@ -64,7 +56,7 @@ export function CreateAccountScreen({ navigation }: ScreenProps<'CreateAccount'>
           label="Password"
           isNew
           returnKeyType="go"
-          onSubmitEditing={submit}
+          onSubmitEditing={submission.submit}
         />
         <Row gap={4} isWrapping>
           <Text color="textSecondary">Been here before?</Text>

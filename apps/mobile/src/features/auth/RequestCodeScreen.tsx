@@ -2,12 +2,10 @@ import { routes } from '@eightcount/contracts/routes';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { ErrorNotice } from '../../components/ErrorNotice';
+import { SubmitBar } from '../../components/SubmitBar';
 import { useRequestCode } from '../../data/auth';
 import type { ScreenProps } from '../../navigation/params';
 import { AppBar } from '../../ui/AppBar';
-import { BottomBar } from '../../ui/BottomBar';
-import { Button } from '../../ui/Button';
 import { FormTextField } from '../../ui/FormTextField';
 import { PageHeading } from '../../ui/Headings';
 import { Screen, ScreenBody } from '../../ui/Screen';
@@ -23,7 +21,7 @@ export function RequestCodeScreen({ navigation, route }: ScreenProps<'RequestCod
     resolver: zodResolver(routes.requestCode.body),
     defaultValues: { email: route.params.email },
   });
-  const { submit, isPending, error } = useFormSubmit(form, async ({ email }) => {
+  const submission = useFormSubmit(form, async ({ email }) => {
     await startChallenge(email, () => requestCode.mutateAsync({ email }));
     if (!navigation.isFocused()) return;
     if (isReset) navigation.navigate('ResetPassword');
@@ -32,13 +30,7 @@ export function RequestCodeScreen({ navigation, route }: ScreenProps<'RequestCod
 
   return (
     <Screen header={<AppBar />}>
-      <ScreenBody
-        footer={
-          <BottomBar notice={<ErrorNotice error={error} onRetry={submit} />}>
-            <Button label="Send code" isLoading={isPending} onPress={submit} />
-          </BottomBar>
-        }
-      >
+      <ScreenBody footer={<SubmitBar label="Send code" submission={submission} />}>
         <PageHeading title={isReset ? 'Reset your password' : 'Sign in with a code'}>
           We’ll e-mail you a 6-digit code.
         </PageHeading>
@@ -47,7 +39,7 @@ export function RequestCodeScreen({ navigation, route }: ScreenProps<'RequestCod
           control={form.control}
           autoFocus
           returnKeyType="send"
-          onSubmitEditing={submit}
+          onSubmitEditing={submission.submit}
         />
       </ScreenBody>
     </Screen>

@@ -1,7 +1,6 @@
 import { MIN_CODE_INTERVAL_MS } from '@eightcount/domain/accountLimits';
 import { SECOND_MS } from '@eightcount/domain/durations';
 import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { useStackNavigation } from '../../navigation/params';
 import { Link } from '../../ui/Link';
@@ -30,7 +29,7 @@ export function ResendCodeRow(): ReactNode {
     <>
       <Row gap={20} justify="space-between" isWrapping>
         {remainingSeconds > 0 ? (
-          <SecondaryText style={styles.timer}>
+          <SecondaryText isTabular>
             Send a new code in{' '}
             <Strong>{`${Math.floor(remainingSeconds / 60)}:${String(remainingSeconds % 60).padStart(2, '0')}`}</Strong>
           </SecondaryText>
@@ -43,5 +42,3 @@ export function ResendCodeRow(): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({ timer: { fontVariant: ['tabular-nums'] } });

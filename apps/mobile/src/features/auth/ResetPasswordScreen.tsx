@@ -2,11 +2,9 @@ import { routes } from '@eightcount/contracts/routes';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import { ErrorNotice } from '../../components/ErrorNotice';
+import { SubmitBar } from '../../components/SubmitBar';
 import { useResetPassword } from '../../data/auth';
 import { AppBar } from '../../ui/AppBar';
-import { BottomBar } from '../../ui/BottomBar';
-import { Button } from '../../ui/Button';
 import { FormPasswordField } from '../../ui/FormPasswordField';
 import { PageHeading } from '../../ui/Headings';
 import { Screen, ScreenBody } from '../../ui/Screen';
@@ -23,19 +21,13 @@ export function ResetPasswordScreen(): ReactNode {
   const { email, challengeIds } = useChallenge();
   const resetPassword = useResetPassword();
   const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { code: '', password: '' } });
-  const { submit, isPending, error } = useFormSubmit(form, (values) =>
+  const submission = useFormSubmit(form, (values) =>
     verifyAnyChallenge(challengeIds, (challengeId) => resetPassword.mutateAsync({ ...values, challengeId })),
   );
 
   return (
     <Screen header={<AppBar />}>
-      <ScreenBody
-        footer={
-          <BottomBar notice={<ErrorNotice error={error} onRetry={submit} />}>
-            <Button label="Save password" isLoading={isPending} onPress={submit} />
-          </BottomBar>
-        }
-      >
+      <ScreenBody footer={<SubmitBar label="Save password" submission={submission} />}>
         <PageHeading title="Set a new password">
           Enter the code we sent to <Strong>{email}</Strong>. Your other devices will be signed out.
         </PageHeading>
@@ -52,7 +44,7 @@ export function ResetPasswordScreen(): ReactNode {
           label="New password"
           isNew
           returnKeyType="go"
-          onSubmitEditing={submit}
+          onSubmitEditing={submission.submit}
         />
         <ResendCodeRow />
       </ScreenBody>

@@ -7,12 +7,11 @@ import Globe from 'lucide-react-native/icons/globe';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
-import { ErrorNotice } from '../../components/ErrorNotice';
+import { DISPLAY_NAME_FIELD_PROPS } from '../../components/displayNameField';
+import { SubmitBar } from '../../components/SubmitBar';
 import { useLocale } from '../../data/locale';
 import { useSignOut, useUpdateUser } from '../../data/session';
 import { AppBar } from '../../ui/AppBar';
-import { BottomBar } from '../../ui/BottomBar';
-import { Button } from '../../ui/Button';
 import { FormTextField } from '../../ui/FormTextField';
 import { PageHeading } from '../../ui/Headings';
 import { IconLine } from '../../ui/IconLine';
@@ -34,7 +33,7 @@ export function RoleAndNameScreen(): ReactNode {
     defaultValues: { role: 'dancer' as const, displayName: '' },
   });
   const selectedRole = useWatch({ control: form.control, name: 'role' });
-  const { submit, isPending, error } = useFormSubmit(form, ({ role, displayName }) =>
+  const submission = useFormSubmit(form, ({ role, displayName }) =>
     updateUser.mutateAsync({ roles: [role], displayName, timeZone }),
   );
 
@@ -48,13 +47,10 @@ export function RoleAndNameScreen(): ReactNode {
     >
       <ScreenBody
         footer={
-          <BottomBar notice={<ErrorNotice error={error} onRetry={submit} />}>
-            <Button
-              label={selectedRole === 'dancer' ? 'Start dancing' : 'Start teaching'}
-              isLoading={isPending}
-              onPress={submit}
-            />
-          </BottomBar>
+          <SubmitBar
+            label={selectedRole === 'dancer' ? 'Start dancing' : 'Start teaching'}
+            submission={submission}
+          />
         }
       >
         <PageHeading title="What brings you here?">Start with one. You can switch any time.</PageHeading>
@@ -69,14 +65,9 @@ export function RoleAndNameScreen(): ReactNode {
           ))}
         </Column>
         <FormTextField
+          {...DISPLAY_NAME_FIELD_PROPS}
           control={form.control}
-          name="displayName"
-          label="Your name"
-          helper="Shown on your bookings, messages and reviews."
-          autoComplete="name"
-          autoCapitalize="words"
-          returnKeyType="done"
-          onSubmitEditing={submit}
+          onSubmitEditing={submission.submit}
         />
         <IconLine icon={Globe}>
           Your time zone is <Strong>{formatCity(timeZone)}</Strong>

@@ -2,12 +2,10 @@ import { signInSchema } from '@eightcount/contracts/auth';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { ErrorNotice } from '../../components/ErrorNotice';
+import { SubmitBar } from '../../components/SubmitBar';
 import { useSignIn } from '../../data/auth';
 import type { ScreenProps, StackParams } from '../../navigation/params';
 import { AppBar } from '../../ui/AppBar';
-import { BottomBar } from '../../ui/BottomBar';
-import { Button } from '../../ui/Button';
 import { FormPasswordField } from '../../ui/FormPasswordField';
 import { FormTextField } from '../../ui/FormTextField';
 import { PageHeading } from '../../ui/Headings';
@@ -21,7 +19,7 @@ import { EMAIL_FIELD_PROPS } from './emailField';
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   const signIn = useSignIn();
   const form = useForm({ resolver: zodResolver(signInSchema), defaultValues: { email: '', password: '' } });
-  const { submit, isPending, error } = useFormSubmit(form, signIn.mutateAsync);
+  const submission = useFormSubmit(form, signIn.mutateAsync);
 
   function openRequestCode(purpose: StackParams['RequestCode']['purpose']): void {
     navigation.navigate('RequestCode', { purpose, email: form.getValues('email') });
@@ -29,13 +27,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
 
   return (
     <Screen header={<AppBar />}>
-      <ScreenBody
-        footer={
-          <BottomBar notice={<ErrorNotice error={error} onRetry={submit} />}>
-            <Button label="Sign in" isLoading={isPending} onPress={submit} />
-          </BottomBar>
-        }
-      >
+      <ScreenBody footer={<SubmitBar label="Sign in" submission={submission} />}>
         <PageHeading title="Welcome back">Sign in to get to your lessons.</PageHeading>
         <FormTextField
           {...EMAIL_FIELD_PROPS}
@@ -49,7 +41,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
           name="password"
           label="Password"
           returnKeyType="go"
-          onSubmitEditing={submit}
+          onSubmitEditing={submission.submit}
         />
         <Row gap={20} justify="space-between" isWrapping>
           <Link label="Sign in with a code" onPress={() => openRequestCode('signIn')} />

@@ -69,7 +69,7 @@ export function AvailabilityForm({
   return (
     <ScreenBody
       refreshControl={refreshControl}
-      footer={selectedClass && <SubmitBar label="Save hours" submission={submission} />}
+      footer={selectedClass && <SubmitBar label="Save hours" offlineAction="save" submission={submission} />}
     >
       <TimeZoneRow timeZone={profile.timeZone} onSaved={conflictCheck.submit} />
       {conflictCheck.error && (

@@ -5,13 +5,12 @@ import { addDays, countDates, type LocalDate } from '@eightcount/domain/localDat
 import { getMonth } from '@eightcount/domain/months';
 import type { LocalTimeRange } from '@eightcount/domain/slots';
 import { formatCity } from '@eightcount/domain/timeLabels';
-import { toLocalDateTime } from '@eightcount/domain/timeZones';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import { useState, type ReactNode } from 'react';
 import type { DayState } from '../../components/DayCell';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { MonthGrid } from '../../components/MonthGrid';
-import { useNow } from '../../data/clock';
+import { useToday } from '../../data/clock';
 import { BottomSheet } from '../../ui/BottomSheet';
 import { Button } from '../../ui/Button';
 import { InfoRow } from '../../ui/InfoRow';
@@ -43,7 +42,7 @@ function getSelectionState(selection: DateRange | undefined, date: LocalDate): D
 
 /** Picks the dates of a blackout and then, unless it lasts all day, its times. */
 export function BlackoutSheet({ timeZone, onSave, onClose }: BlackoutSheetProps): ReactNode {
-  const today = toLocalDateTime(useNow(), timeZone).date;
+  const today = useToday(timeZone);
   const lastDate = addDays(today, MAX_BLACKOUT_DAY_COUNT - 1);
   const [month, setMonth] = useState(getMonth(today));
   const [dates, setDates] = useState<DateRange>();

@@ -5,7 +5,6 @@ import { formatMoney } from '@eightcount/domain/money';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Video from 'lucide-react-native/icons/video';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { OfflineNotice } from '../../components/OfflineNotice';
 import { RequestActions } from '../../components/RequestActions';
@@ -51,7 +50,7 @@ function JoinBar({ booking, isOpen }: { booking: Booking; isOpen: boolean }): Re
       summary={
         <>
           <SecondaryText>{label}</SecondaryText>
-          <Text variant="title" style={styles.countdown}>
+          <Text variant="title" isTabular>
             {formatCountdown(deadline, now)}
           </Text>
           {countdownSheet}
@@ -143,5 +142,3 @@ export function BookingBottomBar({ booking }: { booking: Booking }): ReactNode {
     </BottomBar>
   );
 }
-
-const styles = StyleSheet.create({ countdown: { fontVariant: ['tabular-nums'] } });

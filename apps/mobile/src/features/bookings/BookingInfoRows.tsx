@@ -22,7 +22,7 @@ function formatEarnings({ priceMinor, feeMinor, currency }: Booking): string {
 export function BookingInfoRows({ booking }: { booking: Booking }): ReactNode {
   const navigation = useStackNavigation();
   const { role } = useParticipants(booking);
-  const [isReporting, setIsReporting] = useState(false);
+  const [isReportSheetOpen, setIsReportSheetOpen] = useState(false);
   const hasEarnings = booking.paymentStatus === 'authorized' || booking.paymentStatus === 'captured';
   return (
     <View>
@@ -39,10 +39,13 @@ export function BookingInfoRows({ booking }: { booking: Booking }): ReactNode {
             onPress={() => navigation.navigate('Class', { classId: booking.classId })}
           />
         )}
-        <ListRow icon={Flag} label="Report a problem" onPress={() => setIsReporting(true)} />
+        <ListRow icon={Flag} label="Report a problem" onPress={() => setIsReportSheetOpen(true)} />
       </DividedList>
-      {isReporting && (
-        <ReportSheet subject={{ type: 'booking', id: booking.id }} onClose={() => setIsReporting(false)} />
+      {isReportSheetOpen && (
+        <ReportSheet
+          subject={{ type: 'booking', id: booking.id }}
+          onClose={() => setIsReportSheetOpen(false)}
+        />
       )}
     </View>
   );

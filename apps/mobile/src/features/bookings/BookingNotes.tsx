@@ -16,7 +16,7 @@ export function BookingNotes({ booking }: { booking: Booking }): ReactNode {
   const { role, otherFirstName } = useParticipants(booking);
   const canWriteNote = useBookingActions(booking).writeNote === 'enabled';
   const saveNote = useSaveInstructorNote(booking.id);
-  const [isEditing, setIsEditing] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const instructorNoteLabel = `Notes ${role === 'dancer' ? 'from' : 'for'} ${otherFirstName}`;
   if (!dancerNote && !instructorNote && !canWriteNote) return null;
 
@@ -33,7 +33,7 @@ export function BookingNotes({ booking }: { booking: Booking }): ReactNode {
           <Quote
             label={instructorNoteLabel}
             text={instructorNote}
-            action={canWriteNote ? { label: 'Edit', onPress: () => setIsEditing(true) } : undefined}
+            action={canWriteNote ? { label: 'Edit', onPress: () => setIsSheetOpen(true) } : undefined}
           />
         )}
         {instructorNote === null && canWriteNote && (
@@ -41,10 +41,10 @@ export function BookingNotes({ booking }: { booking: Booking }): ReactNode {
             icon={NotebookPen}
             title={instructorNoteLabel}
             detail="What to practise next"
-            action={{ label: 'Add notes', onPress: () => setIsEditing(true) }}
+            action={{ label: 'Add notes', onPress: () => setIsSheetOpen(true) }}
           />
         )}
-        {isEditing && (
+        {isSheetOpen && (
           <TextEntrySheet
             title={instructorNoteLabel}
             label="What went well, and what to practise"
@@ -53,7 +53,7 @@ export function BookingNotes({ booking }: { booking: Booking }): ReactNode {
             schema={instructorNoteSchema}
             initialText={instructorNote ?? ''}
             onSave={saveNote.mutateAsync}
-            onClose={() => setIsEditing(false)}
+            onClose={() => setIsSheetOpen(false)}
           />
         )}
       </Column>

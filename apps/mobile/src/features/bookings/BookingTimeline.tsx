@@ -1,6 +1,4 @@
 import type { Booking, BookingEvent } from '@eightcount/contracts/bookings';
-import { formatDayMonth, formatTime } from '@eightcount/domain/timeLabels';
-import { toLocalDateTime } from '@eightcount/domain/timeZones';
 import type { UseQueryResult } from '@tanstack/react-query';
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
@@ -10,6 +8,7 @@ import { SectionQueryView } from '../../components/SectionQueryView';
 import { useNow } from '../../data/clock';
 import { useLocale } from '../../data/locale';
 import { useParticipants } from '../../data/participants';
+import { formatDayMonthTime } from '../../format/dates';
 import { Icon } from '../../ui/Icon';
 import { Column, Row } from '../../ui/Stack';
 import { SecondaryText, Text } from '../../ui/Text';
@@ -54,11 +53,7 @@ function StepRow({ step, isLast }: { step: TimelineStep; isLast: boolean }): Rea
           <Text variant="bodyStrong" style={styles.title}>
             {title}
           </Text>
-          {instant && (
-            <SecondaryText>
-              {formatDayMonth(toLocalDateTime(instant, locale.timeZone).date)}, {formatTime(instant, locale)}
-            </SecondaryText>
-          )}
+          {instant && <SecondaryText>{formatDayMonthTime(instant, locale)}</SecondaryText>}
         </Row>
         {detail !== undefined && <SecondaryText>{detail}</SecondaryText>}
       </Column>

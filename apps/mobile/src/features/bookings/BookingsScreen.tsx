@@ -1,9 +1,8 @@
 import type { BookingView } from '@eightcount/contracts/bookings';
-import { toLocalDateTime } from '@eightcount/domain/timeZones';
 import { useMemo, type ReactNode } from 'react';
 import { PagedList } from '../../components/PagedList';
 import { useBookings, usePendingCounts } from '../../data/bookings';
-import { useNow } from '../../data/clock';
+import { useToday } from '../../data/clock';
 import { useLocale } from '../../data/locale';
 import { useActiveRole } from '../../data/session';
 import type { TabScreenProps } from '../../navigation/params';
@@ -20,7 +19,7 @@ export function BookingsScreen({ navigation, route }: TabScreenProps<'Bookings'>
   const view = route.params?.view ?? 'upcoming';
   const role = useActiveRole();
   const locale = useLocale();
-  const today = toLocalDateTime(useNow(), locale.timeZone).date;
+  const today = useToday();
   const query = useBookings({ role, view });
   const pendingCount = usePendingCounts().data?.[role] ?? 0;
   const sectionTitles = useMemo(

@@ -25,7 +25,7 @@ export function ChangeActions({ booking }: { booking: Booking }): ReactNode {
   const hasIcons = !useIsNarrowScreen();
   const { role } = useParticipants(booking);
   const actions = useBookingActions(booking);
-  const [isCancelling, setIsCancelling] = useState(false);
+  const [isCancelSheetOpen, setIsCancelSheetOpen] = useState(false);
   const isConfirmed = booking.status === 'confirmed';
   if (actions.cancel !== 'enabled' && actions.join !== 'enabled') return null;
 
@@ -50,11 +50,11 @@ export function ChangeActions({ booking }: { booking: Booking }): ReactNode {
             variant="outlined"
             isCompact
             isDisabled={!isOnline || actions.cancel !== 'enabled'}
-            onPress={() => setIsCancelling(true)}
+            onPress={() => setIsCancelSheetOpen(true)}
           />
         </EqualColumns>
         <SecondaryText>{formatChangeHint(toBookingState(booking), role, now, locale)}</SecondaryText>
-        {isCancelling && <CancelSheet booking={booking} onClose={() => setIsCancelling(false)} />}
+        {isCancelSheetOpen && <CancelSheet booking={booking} onClose={() => setIsCancelSheetOpen(false)} />}
       </Column>
     </>
   );

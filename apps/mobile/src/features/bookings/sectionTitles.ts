@@ -3,7 +3,7 @@ import { addDays, type LocalDate } from '@eightcount/domain/localDates';
 import { getWeekStart } from '@eightcount/domain/months';
 import { formatDayMonth } from '@eightcount/domain/timeLabels';
 import { toLocalDateTime } from '@eightcount/domain/timeZones';
-import { formatMonthYear } from '../../format/months';
+import { formatMonthYear } from '../../format/dates';
 import type { LocaleSettings } from '../../ports/Localization';
 
 function formatWeek(date: LocalDate, today: LocalDate, firstWeekday: number): string {

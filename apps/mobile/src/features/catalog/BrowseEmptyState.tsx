@@ -15,7 +15,7 @@ interface Criteria {
 
 const SUGGESTION_COUNT = 4;
 
-function describeEmptyResult({ danceStyle, query, hasFilters }: Criteria): {
+function getEmptyResultLabels({ danceStyle, query, hasFilters }: Criteria): {
   title: string;
   message: string;
 } {
@@ -48,7 +48,7 @@ export function BrowseEmptyState({
   return (
     <Column>
       <EmptyState
-        {...describeEmptyResult(criteria)}
+        {...getEmptyResultLabels(criteria)}
         artwork={<CoverArtwork styleId={danceStyle?.id ?? 'default'} />}
         action={
           danceStyle || query || hasFilters ? { label: 'Show all classes', onPress: onShowAll } : undefined

@@ -1,7 +1,7 @@
 import type { DanceStyle } from '@eightcount/contracts/classes';
 import Heart from 'lucide-react-native/icons/heart';
 import { useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useDebounce } from 'use-debounce';
 import { useLocale } from '../../data/locale';
 import { useStackNavigation } from '../../navigation/params';
@@ -11,6 +11,7 @@ import { Screen } from '../../ui/Screen';
 import { SearchField } from '../../ui/SearchField';
 import { Column, Row } from '../../ui/Stack';
 import { SCREEN_PADDING } from '../../ui/theme/metrics';
+import { useIsNarrowScreen } from '../../ui/useIsNarrowScreen';
 import { BrowseEmptyState } from './BrowseEmptyState';
 import { BrowseResults } from './BrowseResults';
 import { FilterButton } from './FilterButton';
@@ -19,20 +20,19 @@ import { FilterSheet } from './FilterSheet';
 import { StyleChips } from './StyleChips';
 
 const SEARCH_DEBOUNCE_MS = 200;
-const FULL_TITLE_MIN_WIDTH = 360;
 
 export function BrowseScreen(): ReactNode {
   const navigation = useStackNavigation();
   const { timeZone } = useLocale();
-  const isNarrow = useWindowDimensions().width < FULL_TITLE_MIN_WIDTH;
-  const [style, setStyle] = useState<DanceStyle>();
+  const isNarrowScreen = useIsNarrowScreen();
+  const [danceStyle, setDanceStyle] = useState<DanceStyle>();
   const [searchText, setSearchText] = useState('');
   const [selection, setSelection] = useState<FilterSelection>({});
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [debouncedText] = useDebounce(searchText.trim(), SEARCH_DEBOUNCE_MS);
   // Clearing the field takes effect at once.
   const query = searchText && debouncedText ? debouncedText : undefined;
-  const baseFilter = { styleId: style?.id, query };
+  const baseFilter = { styleId: danceStyle?.id, query };
   const filterCount = countActiveFilters(selection);
 
   function openSheet(): void {
@@ -41,14 +41,14 @@ export function BrowseScreen(): ReactNode {
   }
 
   function showAllClasses(): void {
-    setStyle(undefined);
+    setDanceStyle(undefined);
     setSearchText('');
     setSelection({});
   }
 
   return (
     <Screen>
-      <LargeHeader title={isNarrow ? 'Find a class' : 'Find your next move'}>
+      <LargeHeader title={isNarrowScreen ? 'Find a class' : 'Find your next move'}>
         <View style={styles.savedButton}>
           <IconButton
             icon={Heart}
@@ -67,14 +67,14 @@ export function BrowseScreen(): ReactNode {
         </Column>
         <FilterButton filterCount={filterCount} onPress={openSheet} />
       </Row>
-      <StyleChips selectedStyle={style} onSelect={setStyle} />
+      <StyleChips selectedStyle={danceStyle} onSelect={setDanceStyle} />
       <BrowseResults
         // Only typing keeps the previous results on screen while the next ones load.
-        key={JSON.stringify([style?.id, selection])}
+        key={JSON.stringify([danceStyle?.id, selection])}
         filter={{ ...baseFilter, ...toClassFilter(selection, timeZone) }}
         emptyState={
           <BrowseEmptyState
-            danceStyle={style}
+            danceStyle={danceStyle}
             query={query}
             hasFilters={filterCount > 0}
             onShowAll={showAllClasses}

@@ -65,6 +65,7 @@ export function ClassForm({ initialClass, profile, danceStyles }: ClassFormProps
       footer={
         <SubmitBar
           label={danceClass ? 'Save changes' : 'Save and set hours'}
+          offlineAction="save"
           submission={submission}
           fieldErrors={form.formState.errors}
         >

@@ -71,7 +71,14 @@ export function InstructorProfileForm({
 
   return (
     <ScreenBody
-      footer={<SubmitBar label={submitLabel} submission={submission} fieldErrors={form.formState.errors} />}
+      footer={
+        <SubmitBar
+          label={submitLabel}
+          offlineAction="save"
+          submission={submission}
+          fieldErrors={form.formState.errors}
+        />
+      }
     >
       {profile ? (
         <PublicPageRow isPublished={profile.published} />

@@ -34,7 +34,7 @@ function JoinControl({ booking }: { booking: Booking }): ReactNode {
         <Button label="Join" isCompact onPress={joinLesson} />
       ) : (
         <Touchable aria-label={`Join, starts ${countdown}`} onPress={joinLesson} style={styles.countdown}>
-          <Text variant="label" color="primary" style={styles.digits}>
+          <Text variant="label" color="primary" isTabular>
             {countdown}
           </Text>
         </Touchable>
@@ -57,7 +57,7 @@ export const TodayLessonRow = memo(function TodayLessonRow({
         onPress={() => navigation.navigate('Booking', { bookingId: booking.id })}
         style={styles.lesson}
       >
-        <Text variant="bodyStrong" style={styles.digits}>
+        <Text variant="bodyStrong" isTabular>
           {formatTime(new Date(booking.startUtc), locale)}
         </Text>
         {!isNarrowScreen && <Avatar user={booking.dancer} size={36} />}
@@ -84,5 +84,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     alignItems: 'flex-end',
   },
-  digits: { fontVariant: ['tabular-nums'] },
 });

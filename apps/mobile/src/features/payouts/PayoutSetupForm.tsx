@@ -34,14 +34,15 @@ export function PayoutSetupForm({
     await savePayoutAccount.mutateAsync(account);
     onSaved();
   });
-  const isPasswordWrong = hasErrorCode(submission.error, 'wrong_password');
+  const isWrongPassword = hasErrorCode(submission.error, 'wrong_password');
 
   return (
     <ScreenBody
       footer={
         <SubmitBar
           label={isReplacing ? 'Save new account' : 'Link account'}
-          submission={isPasswordWrong ? { ...submission, error: null } : submission}
+          offlineAction="save"
+          submission={isWrongPassword ? { ...submission, error: null } : submission}
         />
       }
     >
@@ -54,6 +55,7 @@ export function PayoutSetupForm({
         label="Account holder"
         autoComplete="name"
         autoCapitalize="words"
+        autoCorrect={false}
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('accountReference')}
@@ -75,7 +77,7 @@ export function PayoutSetupForm({
           control={form.control}
           name="password"
           label="Your Eightcount password"
-          error={isPasswordWrong ? ERROR_MESSAGES.wrong_password : undefined}
+          error={isWrongPassword ? ERROR_MESSAGES.wrong_password : undefined}
           returnKeyType="done"
           onSubmitEditing={submission.submit}
         />

@@ -5,18 +5,14 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { DiscardGuard } from '../../components/DiscardGuard';
-import { ErrorNotice } from '../../components/ErrorNotice';
-import { OfflineNotice } from '../../components/OfflineNotice';
 import { QueryView } from '../../components/QueryView';
+import { SubmitBar } from '../../components/SubmitBar';
 import { useBooking } from '../../data/bookings';
-import { useIsOnline } from '../../data/connectivity';
 import { useCreateReview } from '../../data/reviews';
 import { useExitForm } from '../../navigation/formExit';
 import type { ScreenProps } from '../../navigation/params';
 import { usePorts } from '../../ports/Ports';
 import { AppBar } from '../../ui/AppBar';
-import { BottomBar } from '../../ui/BottomBar';
-import { Button } from '../../ui/Button';
 import { FormTextField } from '../../ui/FormTextField';
 import { Screen, ScreenBody } from '../../ui/Screen';
 import { Skeleton, SkeletonBlock } from '../../ui/Skeleton';
@@ -29,10 +25,9 @@ import { ReviewHeading } from './ReviewHeading';
 function ReviewForm({ booking }: { booking: Booking }): ReactNode {
   const exitForm = useExitForm();
   const { haptics } = usePorts();
-  const isOnline = useIsOnline();
   const createReview = useCreateReview(booking.id);
   const form = useForm({ resolver: zodResolver(reviewInputSchema), defaultValues: { stars: 0, text: '' } });
-  const { submit, isPending, error } = useFormSubmit(form, async (values) => {
+  const submission = useFormSubmit(form, async (values) => {
     await createReview.mutateAsync(values);
     haptics.trigger('notificationSuccess');
     exitForm();
@@ -40,12 +35,7 @@ function ReviewForm({ booking }: { booking: Booking }): ReactNode {
 
   return (
     <ScreenBody
-      footer={
-        <BottomBar notice={<ErrorNotice error={error} />}>
-          <OfflineNotice action="post your review" />
-          <Button label="Post review" isDisabled={!isOnline} isLoading={isPending} onPress={submit} />
-        </BottomBar>
-      }
+      footer={<SubmitBar label="Post review" offlineAction="post your review" submission={submission} />}
     >
       <ReviewHeading booking={booking} />
       <Controller
@@ -63,7 +53,7 @@ function ReviewForm({ booking }: { booking: Booking }): ReactNode {
         isOptional
         multiline
       />
-      <DiscardGuard hasChanges={form.formState.isDirty} isSaving={isPending} />
+      <DiscardGuard hasChanges={form.formState.isDirty} isSaving={submission.isPending} />
     </ScreenBody>
   );
 }

@@ -1,14 +1,10 @@
 import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
-import { ErrorNotice } from '../../components/ErrorNotice';
-import { OfflineNotice } from '../../components/OfflineNotice';
 import { QueryView } from '../../components/QueryView';
+import { SubmitBar } from '../../components/SubmitBar';
 import { useCalendarFeed, useCreateCalendarFeed } from '../../data/calendar';
-import { useIsOnline } from '../../data/connectivity';
 import { AppBar } from '../../ui/AppBar';
-import { BottomBar } from '../../ui/BottomBar';
-import { Button } from '../../ui/Button';
 import { PageHeading } from '../../ui/Headings';
 import { InfoRow } from '../../ui/InfoRow';
 import { Screen, ScreenBody } from '../../ui/Screen';
@@ -19,22 +15,12 @@ import { CALENDAR_ARTWORK_HEIGHT, CalendarArtwork } from './CalendarArtwork';
 import { CalendarFeedDetails } from './CalendarFeedDetails';
 
 function CalendarFeedOffer(): ReactNode {
-  const isOnline = useIsOnline();
   const { mutateAsync: createFeed } = useCreateCalendarFeed();
-  const { submit, isPending, error } = useSubmit(() => createFeed());
+  const submission = useSubmit(() => createFeed());
   return (
     <ScreenBody
       footer={
-        <BottomBar
-          notice={isOnline ? <ErrorNotice error={error} /> : <OfflineNotice action="create your link" />}
-        >
-          <Button
-            label="Create calendar link"
-            isDisabled={!isOnline}
-            isLoading={isPending}
-            onPress={submit}
-          />
-        </BottomBar>
+        <SubmitBar label="Create calendar link" offlineAction="create your link" submission={submission} />
       }
     >
       <CalendarArtwork />

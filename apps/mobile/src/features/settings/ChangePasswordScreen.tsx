@@ -5,13 +5,11 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { DiscardGuard } from '../../components/DiscardGuard';
-import { ErrorNotice } from '../../components/ErrorNotice';
+import { SubmitBar } from '../../components/SubmitBar';
 import { useChangePassword } from '../../data/account';
-import { getErrorMessage } from '../../format/errorMessages';
+import { ERROR_MESSAGES } from '../../format/errorMessages';
 import type { ScreenProps } from '../../navigation/params';
 import { AppBar } from '../../ui/AppBar';
-import { BottomBar } from '../../ui/BottomBar';
-import { Button } from '../../ui/Button';
 import { EmptyState, IconArtwork } from '../../ui/EmptyState';
 import { FormPasswordField } from '../../ui/FormPasswordField';
 import { PageHeading } from '../../ui/Headings';
@@ -24,8 +22,8 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
     resolver: zodResolver(passwordChangeSchema),
     defaultValues: { currentPassword: '', newPassword: '' },
   });
-  const { submit, isPending, error } = useFormSubmit(form, changePassword.mutateAsync);
-  const isWrongPassword = hasErrorCode(error, 'wrong_password');
+  const submission = useFormSubmit(form, changePassword.mutateAsync);
+  const isWrongPassword = hasErrorCode(submission.error, 'wrong_password');
 
   if (changePassword.isSuccess) {
     return (
@@ -43,9 +41,10 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
     <Screen header={<AppBar />}>
       <ScreenBody
         footer={
-          <BottomBar notice={!isWrongPassword && <ErrorNotice error={error} onRetry={submit} />}>
-            <Button label="Save password" isLoading={isPending} onPress={submit} />
-          </BottomBar>
+          <SubmitBar
+            label="Save password"
+            submission={isWrongPassword ? { ...submission, error: null } : submission}
+          />
         }
       >
         <PageHeading title="Change your password">Your other devices will be signed out.</PageHeading>
@@ -54,7 +53,7 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
           name="currentPassword"
           label="Current password"
           helper="Forgot it? Sign out and reset it with a code."
-          error={isWrongPassword ? getErrorMessage(error) : undefined}
+          error={isWrongPassword ? ERROR_MESSAGES.wrong_password : undefined}
           returnKeyType="next"
           submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('newPassword')}
@@ -65,10 +64,10 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
           label="New password"
           isNew
           returnKeyType="done"
-          onSubmitEditing={submit}
+          onSubmitEditing={submission.submit}
         />
       </ScreenBody>
-      <DiscardGuard hasChanges={form.formState.isDirty} isSaving={isPending} />
+      <DiscardGuard hasChanges={form.formState.isDirty} isSaving={submission.isPending} />
     </Screen>
   );
 }

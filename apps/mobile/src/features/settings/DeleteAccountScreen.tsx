@@ -46,7 +46,7 @@ function DeletionSummary({
   const isOnline = useIsOnline();
   const deleteAccount = useDeleteAccount();
   const signOut = useSignOutAndClear();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <ScreenBody
       footer={
@@ -55,7 +55,7 @@ function DeletionSummary({
             label="Delete account"
             variant="destructive"
             isDisabled={!isOnline}
-            onPress={() => setIsConfirming(true)}
+            onPress={() => setIsSheetOpen(true)}
           />
         </BottomBar>
       }
@@ -85,14 +85,14 @@ function DeletionSummary({
           detail="We keep your payout account until that’s paid."
         />
       )}
-      {isConfirming && (
+      {isSheetOpen && (
         <ConfirmationSheet
           title="Delete your account for good?"
           message="You’ll be signed out on every device."
           confirmLabel="Delete for good"
           dismissLabel="Keep my account"
           onConfirm={() => deleteAccount.mutateAsync().then(signOut)}
-          onClose={() => setIsConfirming(false)}
+          onClose={() => setIsSheetOpen(false)}
         />
       )}
     </ScreenBody>

@@ -6,14 +6,14 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { Avatar } from '../../components/Avatar';
 import { DiscardGuard } from '../../components/DiscardGuard';
+import { DISPLAY_NAME_FIELD_PROPS } from '../../components/displayNameField';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { PhotoButton } from '../../components/PhotoButton';
+import { SubmitBar } from '../../components/SubmitBar';
 import { usePhotoUpload } from '../../components/usePhotoUpload';
 import { useUpdateUser, useUser } from '../../data/session';
 import { useExitForm } from '../../navigation/formExit';
 import { AppBar } from '../../ui/AppBar';
-import { BottomBar } from '../../ui/BottomBar';
-import { Button } from '../../ui/Button';
 import { Divider } from '../../ui/Divider';
 import { FormTextField } from '../../ui/FormTextField';
 import { PageHeading } from '../../ui/Headings';
@@ -37,20 +37,14 @@ export function EditProfileScreen(): ReactNode {
     resolver: zodResolver(formSchema),
     defaultValues: { displayName: user.displayName },
   });
-  const { submit, isPending, error } = useFormSubmit(form, async ({ displayName }) => {
+  const submission = useFormSubmit(form, async ({ displayName }) => {
     await updateUser.mutateAsync({ displayName, photoId: newPhoto && newPhoto.id });
     exitForm();
   });
 
   return (
     <Screen header={<AppBar />}>
-      <ScreenBody
-        footer={
-          <BottomBar notice={<ErrorNotice error={error} onRetry={submit} />}>
-            <Button label="Save profile" isLoading={isPending} onPress={submit} />
-          </BottomBar>
-        }
-      >
+      <ScreenBody footer={<SubmitBar label="Save profile" submission={submission} />}>
         <PageHeading title="Edit your profile">This is how others see you.</PageHeading>
         <Row gap={20} isWrapping>
           <Avatar user={{ ...user, photoUrl }} size={96} />
@@ -61,19 +55,17 @@ export function EditProfileScreen(): ReactNode {
         </Row>
         <ErrorNotice error={photoUpload.error} />
         <FormTextField
+          {...DISPLAY_NAME_FIELD_PROPS}
           control={form.control}
-          name="displayName"
-          label="Your name"
-          helper="Shown on your bookings, messages and reviews."
-          autoComplete="name"
-          autoCapitalize="words"
-          returnKeyType="done"
-          onSubmitEditing={submit}
+          onSubmitEditing={submission.submit}
         />
         <Divider />
         <InfoRow icon={Mail} title={user.email} detail="Only you can see your e-mail address." />
       </ScreenBody>
-      <DiscardGuard hasChanges={form.formState.isDirty || newPhoto !== undefined} isSaving={isPending} />
+      <DiscardGuard
+        hasChanges={form.formState.isDirty || newPhoto !== undefined}
+        isSaving={submission.isPending}
+      />
     </Screen>
   );
 }

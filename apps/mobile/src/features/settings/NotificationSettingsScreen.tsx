@@ -38,7 +38,7 @@ import { Switch } from '../../ui/Switch';
 import { SecondaryText, Text } from '../../ui/Text';
 import { FONTS } from '../../ui/theme/typography';
 
-const CATEGORY_COPY: Record<NotificationCategory, { title: string; detail: string }> = {
+const CATEGORY_LABELS: Record<NotificationCategory, { title: string; detail: string }> = {
   bookings: { title: 'Bookings', detail: 'Requests, answers, new times and cancellations.' },
   reminders: { title: 'Reminders', detail: 'Before a deadline. Push also reminds you of lessons.' },
   messages: { title: 'Messages', detail: 'E-mail only if still unread after 15 minutes.' },
@@ -78,7 +78,7 @@ interface CategorySectionProps {
 }
 
 function CategorySection({ category, settings, onChange }: CategorySectionProps): ReactNode {
-  const { title, detail } = CATEGORY_COPY[category];
+  const { title, detail } = CATEGORY_LABELS[category];
   const isOnline = useIsOnline();
   return (
     <Column gap={2}>

@@ -9,23 +9,23 @@ import { useSignOutAndClear } from './useSignOutAndClear';
 export function SignOutRow(): ReactNode {
   const signOut = useSignOutAndClear();
   const queuedMessageCount = useQueuedMessageCount();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
       <ListRow
         icon={LogOut}
         label="Sign out"
         variant="action"
-        onPress={queuedMessageCount > 0 ? () => setIsConfirming(true) : signOut}
+        onPress={queuedMessageCount > 0 ? () => setIsSheetOpen(true) : signOut}
       />
-      {isConfirming && (
+      {isSheetOpen && (
         <ConfirmationSheet
           title="Sign out before sending?"
           message={`Signing out deletes ${formatCount(queuedMessageCount, 'unsent message')} from this phone.`}
           confirmLabel="Sign out anyway"
           dismissLabel="Stay signed in"
           onConfirm={signOut}
-          onClose={() => setIsConfirming(false)}
+          onClose={() => setIsSheetOpen(false)}
         />
       )}
     </>
