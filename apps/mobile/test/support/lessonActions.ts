@@ -13,13 +13,14 @@ export async function joinFromLobby() {
   await pressButton('Join lesson');
 }
 
-afterEach(() => Date.now.mockRestore?.());
-
-/** Moves the server's clock and the device's forward. */
+/**
+ * Moves the server's clock and the device's forward. The device's stays ahead for the rest of the file:
+ * setting it back would leave the cache persister waiting on a timer of that length.
+ */
 export async function advanceClocks(server, minuteCount) {
   const durationMs = minuteCount * 60_000;
   const { headers } = await server.anonymous.get('/health');
   await server.freezeClock(new Date(Date.parse(headers['x-server-time']) + durationMs).toISOString());
-  const getRealNow = Date.now;
-  jest.spyOn(Date, 'now').mockImplementation(() => getRealNow() + durationMs);
+  const getPreviousNow = Date.now;
+  Date.now = () => getPreviousNow() + durationMs;
 }
