@@ -1,5 +1,5 @@
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { startAppClient } from '../support/appClient.ts';
+import { startAppClient } from '../../../mobile/test/support/appClient.ts';
 import { createConversation, createNumberedTexts } from '../support/messagingFactories.ts';
 import { startInstance } from '../support/serverInstance.ts';
 import { startTestServer } from '../support/testServer.ts';
@@ -45,6 +45,8 @@ test(
     const instructorInstance = await startInstance(server);
     const dancerClient = startAppClient(dancerInstance.url, dancer, conversation);
     const instructorClient = startAppClient(instructorInstance.url, instructor, conversation);
+    onTestFinished(dancerClient.stop);
+    onTestFinished(instructorClient.stop);
     const texts = createNumberedTexts(500);
     closeSocketsPeriodically(dancerClient, 900);
     closeSocketsPeriodically(instructorClient, 1300);
