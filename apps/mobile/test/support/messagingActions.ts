@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { createUnreadConversation } from '../../../server/test/support/messagingFactories';
 import { fillField, pressButton, pressControl } from './actions';
-import { launchApp } from './renderApp';
+import { launchApp, renderApp } from './renderApp';
 
 export function openMessagesTab() {
   return pressControl('tab', /^Messages/);
@@ -10,6 +11,23 @@ export async function openThread(memberName = 'Lucía Reyes') {
   await openMessagesTab();
   await pressButton(new RegExp(memberName));
   await screen.findByRole('heading', { name: memberName });
+}
+
+/** Starts the app of a dancer who has an unread message. */
+export async function renderConversation(server, fields) {
+  const fixture = await createUnreadConversation(server, fields);
+  return { ...fixture, device: await renderApp(server, fixture.dancer) };
+}
+
+export async function renderThread(server, fields) {
+  const fixture = await renderConversation(server, fields);
+  await openThread();
+  return fixture;
+}
+
+/** `Text` passes a new style array each time it renders, so the same array means that it has not rendered again. */
+export async function findTextStyle(text) {
+  return (await screen.findByText(text)).props.style;
 }
 
 export async function sendText(text) {

@@ -1,7 +1,7 @@
 import nativeMethods from '@react-native/jest-preset/jest/MockNativeMethods';
 
 const VIEWPORT_HEIGHT = 720;
-const VIEW_HEIGHT = 60;
+const VIEW_HEIGHT = 120;
 
 /** Removes two differences between Jest and a phone, for the calling test file. */
 export function setUpThreadEnvironment() {

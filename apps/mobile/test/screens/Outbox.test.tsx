@@ -1,0 +1,206 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { createBookableClass } from '../../../server/test/support/bookingFactories';
+import {
+  blockUser,
+  createUnreadConversation,
+  listMessageTexts,
+  unblockUser,
+} from '../../../server/test/support/messagingFactories';
+import { PASSWORD, signUpUser } from '../../../server/test/support/userFactories';
+import { fillField, pressButton, pressControl } from '../support/actions';
+import {
+  getStoredText,
+  openMessagesTab,
+  openThread,
+  renderThread,
+  restartApp,
+  sendText,
+  waitForStoredText,
+} from '../support/messagingActions';
+import { createDevice, launchApp, renderApp } from '../support/renderApp';
+import { setUpTestServer } from '../support/testServer';
+import { setUpThreadEnvironment } from '../support/threadEnvironment';
+
+const server = setUpTestServer();
+setUpThreadEnvironment();
+
+const SEND_PATTERN = /^POST .*\/messages/;
+const QUEUED_CAPTION = 'Sends when you’re back online';
+
+function expectServerTexts({ instructor, conversation }, expectedTexts) {
+  return waitFor(async () => expect(await listMessageTexts(instructor, conversation)).toEqual(expectedTexts));
+}
+
+describe('outbox', () => {
+  async function queueTwoMessagesAndRestart() {
+    const fixture = await renderThread(server);
+    await waitForStoredText(fixture.device, 'Socks are perfect.');
+    fixture.device.network.setOnline(false);
+    await sendText('First');
+    await sendText('Second');
+    await restartApp(fixture.device);
+    return fixture;
+  }
+
+  async function sendRefusedMessage() {
+    const fixture = await renderThread(server);
+    await blockUser(fixture.instructor, fixture.dancer);
+    await sendText('Hello');
+    await screen.findByText('Not sent. You can’t message this person.');
+    return fixture;
+  }
+
+  test('shows a message before the server answers', async () => {
+    const { device } = await renderThread(server);
+    device.network.injectFault(SEND_PATTERN, 'stall');
+
+    await sendText('Hello');
+
+    expect(await screen.findByText('Hello')).toBeOnTheScreen();
+  });
+
+  test('shows two offline messages as queued after a restart', async () => {
+    await queueTwoMessagesAndRestart();
+
+    await openThread();
+
+    await waitFor(() => expect(screen.getAllByText(QUEUED_CAPTION)).toHaveLength(2));
+  });
+
+  test('sends two offline messages once, in order, after a restart', async () => {
+    const fixture = await queueTwoMessagesAndRestart();
+
+    fixture.device.network.setOnline(true);
+
+    await expectServerTexts(fixture, ['Second', 'First', 'Socks are perfect.']);
+  });
+
+  test('shows a message once while its acknowledgement is lost', async () => {
+    const { device } = await renderThread(server);
+    device.network.injectFault(SEND_PATTERN, 'lose_response');
+
+    await sendText('Hello');
+
+    await waitFor(() => expect(screen.getAllByText('15:00')).toHaveLength(2));
+    expect(screen.getAllByText('Hello')).toHaveLength(1);
+  });
+
+  test('starts the conversation of a first message that was written offline', async () => {
+    const { dancer } = await createBookableClass(server);
+    const device = await renderApp(server, dancer);
+    await pressButton(/Salsa On2 from step one/);
+    device.network.setOnline(false);
+    await pressButton(/^Message/);
+    await sendText('Hello');
+    await restartApp(device);
+
+    device.network.setOnline(true);
+
+    await openMessagesTab();
+    expect(await screen.findByText('You: Hello')).toBeOnTheScreen();
+  });
+
+  test('sends a refused message on Retry', async () => {
+    const fixture = await sendRefusedMessage();
+    await unblockUser(fixture.instructor, fixture.dancer);
+
+    await pressButton('Retry');
+
+    await expectServerTexts(fixture, ['Hello', 'Socks are perfect.']);
+  });
+
+  test('removes a refused message on Delete', async () => {
+    await sendRefusedMessage();
+
+    await pressButton('Delete');
+
+    await waitFor(() => expect(screen.queryByText('Hello')).toBeNull());
+  });
+
+  test('points out a refused message in the conversation list', async () => {
+    await sendRefusedMessage();
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('Not sent: Hello')).toBeOnTheScreen();
+  });
+
+  test('sends a message that was stored in the form of version 1', async () => {
+    const fixture = await createUnreadConversation(server);
+    const { id: conversationId, dancerId, instructorId } = fixture.conversation;
+    const device = await createDevice(server, fixture.dancer);
+    const destination = { conversationId, dancerId, instructorId };
+    const messages = [{ clientMessageId: 'first', text: 'Hello', destination, refusalCode: null }];
+    device.storage.setItem(
+      `outbox:${dancerId}`,
+      JSON.stringify({ version: 1, state: { messages, drafts: {} } }),
+    );
+
+    await launchApp(device);
+
+    await expectServerTexts(fixture, ['Hello', 'Socks are perfect.']);
+  });
+});
+
+describe('end of a session', () => {
+  async function createDancerWithPassword() {
+    const dancer = await signUpUser(server);
+    await dancer.patch('/v1/me', { displayName: 'Tom Ellis', roles: ['dancer'] });
+    return dancer;
+  }
+
+  async function signIn({ email }) {
+    await pressButton('Sign in');
+    await fillField('E-mail', email);
+    await fillField('Password', PASSWORD);
+    await pressButton('Sign in');
+  }
+
+  /** `releaseRequest` lets the request of the first message reach the server. */
+  async function signOutWithUnsentMessages() {
+    const fixture = await renderThread(server);
+    await waitForStoredText(fixture.device, 'Socks are perfect.');
+    const releaseRequest = fixture.device.network.injectFault(SEND_PATTERN, 'stall');
+    await sendText('In flight');
+    await sendText('Queued');
+    await pressButton('Back');
+    await pressControl('tab', 'Profile');
+    await pressButton('Sign out');
+    await pressButton('Sign out anyway');
+    return { ...fixture, releaseRequest };
+  }
+
+  async function switchAccount() {
+    const { releaseRequest, ...fixture } = await signOutWithUnsentMessages();
+    await signIn(await createDancerWithPassword());
+    await openMessagesTab();
+    releaseRequest();
+    await screen.findByText('No messages yet');
+    await waitForStoredText(fixture.device, '"totalUnreadCount":0');
+    return fixture;
+  }
+
+  test('leaves none of an account’s data on the device for the next account', async () => {
+    const { device } = await switchAccount();
+
+    expect(getStoredText(device)).not.toMatch(/Socks|In flight|Queued/);
+  });
+
+  test('sends none of an account’s messages under the next account', async () => {
+    const { device } = await switchAccount();
+
+    expect(device.network.requestLines.filter((line) => SEND_PATTERN.test(line))).toHaveLength(1);
+  });
+
+  test('sends the outbox at the next sign-in after a rejected refresh', async () => {
+    const fixture = await renderThread(server, { dancer: await createDancerWithPassword() });
+    fixture.device.network.setOnline(false);
+    await sendText('Hello');
+    await server.freezeClock('2027-06-01T00:00:00Z');
+    fixture.device.network.setOnline(true);
+
+    await signIn(fixture.dancer);
+
+    await expectServerTexts(fixture, ['Hello', 'Socks are perfect.']);
+  });
+});
