@@ -61,7 +61,7 @@ describe('an anonymous caller', () => {
   test.each(listEntries('own', 'listed', 'private'))('is refused by $name', async (entry) => {
     const response = await callRoute(server.anonymous, entry);
 
-    expect(response.body.error.code).toBe('unauthenticated');
+    expect(response).toMatchObject({ status: 401, body: { error: { code: 'unauthenticated' } } });
   });
 
   test.each(listEntries('public'))('reaches $name', async (entry) => {
@@ -75,7 +75,7 @@ describe('an unrelated user', () => {
   test.each(listEntries('private'))('gets not_found from $name', async (entry) => {
     const response = await callRoute(await createInstructor(server), entry);
 
-    expect(response.body.error?.code).toBe('not_found');
+    expect(response).toMatchObject({ status: 404, body: { error: { code: 'not_found' } } });
   });
 
   test.each(listEntries('listed'))('is served by $name', async (entry) => {

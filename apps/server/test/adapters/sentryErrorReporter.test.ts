@@ -11,6 +11,8 @@ const errorReporter = createSentryErrorReporter(logger, { dsn, environment: 'sta
 async function reportError(error, tags = {}) {
   errorReporter.report(error, tags);
   await errorReporter.flush();
+  // `flush` gives up after 2 s.
+  await expect.poll(() => events).toHaveLength(1);
   return events.pop();
 }
 

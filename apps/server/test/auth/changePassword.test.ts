@@ -1,16 +1,15 @@
 import { expect, test } from 'vitest';
-import { listConcurrentStatuses, signInWithPassword } from '../support/authRequests.ts';
+import {
+  changePassword,
+  listConcurrentStatuses,
+  NEW_PASSWORD,
+  signInWithPassword,
+} from '../support/authRequests.ts';
 import { holdLock, waitForBlockedQueries } from '../support/databaseLocks.ts';
 import { startTestServer } from '../support/testServer.ts';
 import { PASSWORD, signUpUser } from '../support/userFactories.ts';
 
-const NEW_PASSWORD = 'a new long password';
-
 const server = await startTestServer();
-
-function changePassword(user, fields = {}) {
-  return user.put('/v1/me/password', { currentPassword: PASSWORD, newPassword: NEW_PASSWORD, ...fields });
-}
 
 test.each([
   [NEW_PASSWORD, 200],

@@ -1,23 +1,15 @@
 import { describe, expect, test } from 'vitest';
 import {
+  createWrongVerification,
   listConcurrentStatuses,
+  requestCode,
+  requestCodeEachMinute,
   requestNextCode,
-  startSignUp,
-  verifyCode,
-  withWrongCode,
 } from '../support/authRequests.ts';
 import { startTestServer } from '../support/testServer.ts';
-import { createDancer, createEmail } from '../support/userFactories.ts';
+import { createDancer, createEmail, startSignUp, verifyCode } from '../support/userFactories.ts';
 
 const server = await startTestServer();
-
-function requestCode(email) {
-  return server.anonymous.post('/v1/auth/codes', { email });
-}
-
-async function requestCodeEachMinute(email, codeCount) {
-  for (let index = 0; index < codeCount; index++) await requestNextCode(server, email);
-}
 
 describe('verifying a code', () => {
   test('signs in', async () => {
@@ -53,7 +45,9 @@ describe('verifying a code', () => {
     [5, 401],
   ])('after %i wrong attempts answers %i', async (attemptCount, expectedStatus) => {
     const verification = await startSignUp(server, createEmail());
-    await listConcurrentStatuses(attemptCount, () => verifyCode(server, withWrongCode(verification)));
+    await listConcurrentStatuses(attemptCount, () =>
+      verifyCode(server, createWrongVerification(verification)),
+    );
 
     const response = await verifyCode(server, verification);
 
@@ -91,7 +85,7 @@ describe('requesting a code', () => {
   });
 
   test('answers for an unknown address as for a known one', async () => {
-    const response = await requestCode(createEmail());
+    const response = await requestCode(server, createEmail());
 
     expect(response.body).toEqual({ challengeId: expect.any(String) });
   });
@@ -99,7 +93,7 @@ describe('requesting a code', () => {
   test('sends an unknown address an e-mail without a code', async () => {
     const email = createEmail();
 
-    await requestCode(email);
+    await requestCode(server, email);
 
     expect(server.mailSender.listMails(email)[0].text).not.toMatch(/\d{6}/);
   });
@@ -109,10 +103,10 @@ describe('requesting a code', () => {
     [60_000, 200],
   ])('%i ms after the previous one answers %i', async (elapsedMs, expectedStatus) => {
     const email = createEmail();
-    await requestCode(email);
+    await requestCode(server, email);
     server.clock.advance(elapsedMs);
 
-    const response = await requestCode(email);
+    const response = await requestCode(server, email);
 
     expect(response.status).toBe(expectedStatus);
   });
@@ -120,7 +114,7 @@ describe('requesting a code', () => {
   test('sends one code for concurrent requests', async () => {
     const email = createEmail();
 
-    const statuses = await listConcurrentStatuses(3, () => requestCode(email));
+    const statuses = await listConcurrentStatuses(3, () => requestCode(server, email));
 
     expect(statuses).toEqual([200, 429, 429]);
   });
@@ -130,10 +124,10 @@ describe('requesting a code', () => {
     ['2027-01-12T15:01:00.000Z', 200],
   ])('at %s, after five codes from 14:01, answers %i', async (now, expectedStatus) => {
     const { email } = await createDancer(server);
-    await requestCodeEachMinute(email, 5);
+    await requestCodeEachMinute(server, email, 5);
     server.clock.freeze(now);
 
-    const response = await requestCode(email);
+    const response = await requestCode(server, email);
 
     expect(response.status).toBe(expectedStatus);
   });

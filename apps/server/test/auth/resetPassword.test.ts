@@ -1,21 +1,16 @@
 import { expect, test } from 'vitest';
 import {
+  createWrongVerification,
   listConcurrentStatuses,
+  NEW_PASSWORD,
   requestNextCode,
+  resetPassword,
   signInWithPassword,
-  startSignUp,
-  withWrongCode,
 } from '../support/authRequests.ts';
 import { startTestServer } from '../support/testServer.ts';
-import { createEmail, PASSWORD, signUpUser } from '../support/userFactories.ts';
-
-const NEW_PASSWORD = 'a new long password';
+import { createEmail, PASSWORD, signUpUser, startSignUp } from '../support/userFactories.ts';
 
 const server = await startTestServer();
-
-function resetPassword(verification, password = NEW_PASSWORD) {
-  return server.anonymous.post('/v1/auth/reset-password', { ...verification, password });
-}
 
 async function createUserWithCode() {
   const user = await signUpUser(server);
@@ -28,7 +23,7 @@ test.each([
 ])('makes a sign-in with %j answer %i', async (password, expectedStatus) => {
   const { user, verification } = await createUserWithCode();
 
-  await resetPassword(verification);
+  await resetPassword(server, verification);
 
   const response = await signInWithPassword(server, user.email, password);
   expect(response.status).toBe(expectedStatus);
@@ -37,7 +32,7 @@ test.each([
 test('returns a working session', async () => {
   const { user, verification } = await createUserWithCode();
 
-  const { body: session } = await resetPassword(verification);
+  const { body: session } = await resetPassword(server, verification);
 
   const response = await server.createClient(session).get('/v1/me');
   expect(response.body.id).toBe(user.id);
@@ -46,7 +41,7 @@ test('returns a working session', async () => {
 test('ends every other session', async () => {
   const { user, verification } = await createUserWithCode();
 
-  await resetPassword(verification);
+  await resetPassword(server, verification);
 
   const response = await user.get('/v1/me');
   expect(response.status).toBe(401);
@@ -56,7 +51,7 @@ test('lifts the limit on wrong passwords', async () => {
   const { user, verification } = await createUserWithCode();
   await listConcurrentStatuses(10, () => signInWithPassword(server, user.email, 'wrong password'));
 
-  await resetPassword(verification);
+  await resetPassword(server, verification);
 
   const response = await signInWithPassword(server, user.email, NEW_PASSWORD);
   expect(response.status).toBe(200);
@@ -65,22 +60,22 @@ test('lifts the limit on wrong passwords', async () => {
 test('refuses a wrong code', async () => {
   const { verification } = await createUserWithCode();
 
-  const response = await resetPassword(withWrongCode(verification));
+  const response = await resetPassword(server, createWrongVerification(verification));
 
   expect(response.body.error.code).toBe('invalid_code');
 });
 
 test('keeps the code usable after a password that is too short', async () => {
   const { verification } = await createUserWithCode();
-  await resetPassword(verification, 'short');
+  await resetPassword(server, verification, 'short');
 
-  const response = await resetPassword(verification);
+  const response = await resetPassword(server, verification);
 
   expect(response.status).toBe(200);
 });
 
 test('refuses the code of a sign-up that has no account yet', async () => {
-  const response = await resetPassword(await startSignUp(server, createEmail()));
+  const response = await resetPassword(server, await startSignUp(server, createEmail()));
 
   expect(response.body.error.code).toBe('invalid_code');
 });

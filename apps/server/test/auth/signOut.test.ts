@@ -1,17 +1,14 @@
 import { expect, test } from 'vitest';
+import { refreshSession, signOut } from '../support/authRequests.ts';
 import { startTestServer } from '../support/testServer.ts';
 import { createDancer } from '../support/userFactories.ts';
 
 const server = await startTestServer();
 
-function signOut({ refreshToken }) {
-  return server.anonymous.post('/v1/auth/sign-out', { refreshToken });
-}
-
 test('invalidates the access token at once', async () => {
   const dancer = await createDancer(server);
 
-  await signOut(dancer.session);
+  await signOut(server, dancer.session);
 
   const response = await dancer.get('/v1/me');
   expect(response.body.error.code).toBe('unauthenticated');
@@ -20,9 +17,9 @@ test('invalidates the access token at once', async () => {
 test('invalidates the refresh token', async () => {
   const { session } = await createDancer(server);
 
-  await signOut(session);
+  await signOut(server, session);
 
-  const response = await server.anonymous.post('/v1/auth/refresh', { refreshToken: session.refreshToken });
+  const response = await refreshSession(server, session);
   expect(response.body.error.code).toBe('unauthenticated');
 });
 
@@ -30,7 +27,7 @@ test('keeps the sessions of other devices', async () => {
   const dancer = await createDancer(server);
   const otherDevice = await server.signIn(dancer.email);
 
-  await signOut(dancer.session);
+  await signOut(server, dancer.session);
 
   const response = await otherDevice.get('/v1/me');
   expect(response.status).toBe(200);
@@ -38,9 +35,9 @@ test('keeps the sessions of other devices', async () => {
 
 test('succeeds when it is repeated', async () => {
   const { session } = await createDancer(server);
-  await signOut(session);
+  await signOut(server, session);
 
-  const response = await signOut(session);
+  const response = await signOut(server, session);
 
   expect(response.status).toBe(204);
 });

@@ -1,24 +1,24 @@
 import { expect, test } from 'vitest';
-import { createBookableClass, createConfirmedBooking, requestSlot } from '../support/bookingFactories.ts';
+import {
+  createBookableClass,
+  createConfirmedBooking,
+  getOutcome,
+  requestSlot,
+  saveRules,
+} from '../support/bookingFactories.ts';
 import { getSuccessBody } from '../support/httpClient.ts';
 import { CAPTURED_ONCE, getPaymentState } from '../support/ledgerQueries.ts';
 import {
+  acceptReschedule,
   addConfirmedBooking,
   createProposedReschedule,
   proposeReschedule,
+  rejectReschedule,
 } from '../support/lifecycleFactories.ts';
 import { startTestServer } from '../support/testServer.ts';
 import { createDancer } from '../support/userFactories.ts';
 
 const server = await startTestServer();
-
-function acceptReschedule(user, reschedule) {
-  return user.post(`/v1/reschedules/${reschedule.id}/accept`);
-}
-
-function rejectReschedule(user, reschedule) {
-  return user.post(`/v1/reschedules/${reschedule.id}/reject`);
-}
 
 test('acceptance moves the booking', async () => {
   const { instructor, reschedule } = await createProposedReschedule(server);
@@ -62,7 +62,7 @@ test('acceptance keeps the booking’s duration after the class’s changed', as
 test('a booking does not conflict with itself when it moves from 18:00 to 18:30', async () => {
   const { instructor, dancer, danceClass, booking } = await createConfirmedBooking(server);
   const rules = [{ weekday: 1, startLocal: '18:30', endLocal: '20:30' }];
-  await instructor.put(`/v1/classes/${danceClass.id}/availability`, { rules });
+  await saveRules(instructor, danceClass, rules);
   const reschedule = await getSuccessBody(proposeReschedule(dancer, booking, '2027-01-18T23:30:00Z'));
 
   const response = await acceptReschedule(instructor, reschedule);
@@ -116,9 +116,9 @@ test.each([
   const { instructor, reschedule } = await createProposedReschedule(server, { newStartUtc });
   server.clock.freeze(now);
 
-  const { body } = await acceptReschedule(instructor, reschedule);
+  const response = await acceptReschedule(instructor, reschedule);
 
-  expect(body.status ?? body.error.code).toBe(expectedOutcome);
+  expect(getOutcome(response)).toBe(expectedOutcome);
 });
 
 test.each(['dancer', 'instructor'])('rejection by the %s leaves the booking as it was', async (role) => {

@@ -7,6 +7,7 @@ import {
   createCancelledBooking,
   createProposedReschedule,
 } from '../support/lifecycleFactories.ts';
+import { blockUser } from '../support/messagingFactories.ts';
 import { startTestServer } from '../support/testServer.ts';
 
 const server = await startTestServer();
@@ -104,7 +105,7 @@ test('rejects the pending proposal', async () => {
 
 test('cancels as usual after a block', async () => {
   const { instructor, dancer, booking } = await createConfirmedBooking(server);
-  await getSuccessBody(instructor.put(`/v1/me/blocks/${dancer.id}`));
+  await getSuccessBody(blockUser(instructor, dancer));
 
   const response = await cancelBooking(dancer, booking, 4800);
 

@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import {
   createBookableClass,
   createClass,
+  getOutcome,
   listPaymentStatuses,
   requestSlot,
 } from '../support/bookingFactories.ts';
@@ -41,7 +42,7 @@ function requestOverlappingSlots({ longClass, shortClass }, dancers) {
 test('accepts one of 50 concurrent requests for overlapping slots', async () => {
   const responses = await requestOverlappingSlots(await createOverlappingClasses(), await createDancers(50));
 
-  const outcomes = responses.map(({ body }) => body.status ?? body.error.code).sort();
+  const outcomes = responses.map(getOutcome).sort();
   expect(outcomes).toEqual(['requested', ...Array(49).fill('slot_taken')]);
 });
 
@@ -73,7 +74,7 @@ test('accepts one of a dancer’s concurrent requests for the same time with dif
 
   const responses = await Promise.all(classes.map((danceClass) => requestSlot(dancer, danceClass)));
 
-  const outcomes = responses.map(({ body }) => body.status ?? body.error.code).sort();
+  const outcomes = responses.map(getOutcome).sort();
   expect(outcomes).toEqual(['requested', ...Array(5).fill('schedule_conflict')]);
 });
 

@@ -4,6 +4,7 @@ import {
   createConfirmedBooking,
   createRequestedBooking,
   requestSlot,
+  saveRules,
 } from '../support/bookingFactories.ts';
 import { getSuccessBody } from '../support/httpClient.ts';
 import { createCancelledBooking } from '../support/lifecycleFactories.ts';
@@ -24,7 +25,7 @@ test.each([
 ])('lists, unchanged, a %s booking outside the new weekly rules', async (_status, createBooking) => {
   const { instructor, danceClass, booking } = await createBooking(server);
 
-  await instructor.put(`/v1/classes/${danceClass.id}/availability`, { rules: MORNING_RULES });
+  await saveRules(instructor, danceClass, MORNING_RULES);
 
   expect(await listConflicts(instructor)).toEqual([booking]);
 });

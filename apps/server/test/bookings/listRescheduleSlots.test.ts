@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createConfirmedBooking } from '../support/bookingFactories.ts';
+import { createConfirmedBooking, saveRules } from '../support/bookingFactories.ts';
 import { getSuccessBody } from '../support/httpClient.ts';
 import { createCancelledBooking } from '../support/lifecycleFactories.ts';
 import { startTestServer } from '../support/testServer.ts';
@@ -9,7 +9,7 @@ const server = await startTestServer();
 async function createBookingWithRules(startLocal, endLocal) {
   const fixture = await createConfirmedBooking(server);
   const rules = [{ weekday: 1, startLocal, endLocal }];
-  await fixture.instructor.put(`/v1/classes/${fixture.danceClass.id}/availability`, { rules });
+  await saveRules(fixture.instructor, fixture.danceClass, rules);
   return fixture;
 }
 

@@ -5,14 +5,10 @@ import {
   createRequestedBooking,
   requestSlot,
 } from '../support/bookingFactories.ts';
-import { createCompletedBooking, reloadBooking } from '../support/lifecycleFactories.ts';
+import { createCompletedBooking, reloadBooking, saveInstructorNote } from '../support/lifecycleFactories.ts';
 import { startTestServer } from '../support/testServer.ts';
 
 const server = await startTestServer();
-
-function saveInstructorNote({ instructor, booking }, text) {
-  return instructor.put(`/v1/bookings/${booking.id}/instructor-note`, { text });
-}
 
 test('shows the dancer’s note to the instructor as it was typed', async () => {
   const { instructor, booking } = await createRequestedBooking(server, {
@@ -36,19 +32,19 @@ test.each([
 });
 
 test('shows the instructor’s note to the dancer', async () => {
-  const fixture = await createCompletedBooking(server);
+  const { instructor, dancer, booking } = await createCompletedBooking(server);
 
-  await saveInstructorNote(fixture, 'Keep your steps small.');
+  await saveInstructorNote(instructor, booking, 'Keep your steps small.');
 
-  const { instructorNote } = await reloadBooking(fixture.dancer, fixture.booking);
+  const { instructorNote } = await reloadBooking(dancer, booking);
   expect(instructorNote).toBe('Keep your steps small.');
 });
 
 test('removes the instructor’s note when its text is blank', async () => {
-  const fixture = await createCompletedBooking(server);
-  await saveInstructorNote(fixture, 'Keep your steps small.');
+  const { instructor, booking } = await createCompletedBooking(server);
+  await saveInstructorNote(instructor, booking, 'Keep your steps small.');
 
-  const response = await saveInstructorNote(fixture, ' ');
+  const response = await saveInstructorNote(instructor, booking, ' ');
 
   expect(response.body.instructorNote).toBeNull();
 });
@@ -57,10 +53,10 @@ test.each([
   ['2027-01-18T22:59:59.999Z', 409],
   ['2027-01-18T23:00:00.000Z', 200],
 ])('at %s, around the start, answers the instructor’s note with %i', async (now, expectedStatus) => {
-  const fixture = await createConfirmedBooking(server);
+  const { instructor, booking } = await createConfirmedBooking(server);
   server.clock.freeze(now);
 
-  const response = await saveInstructorNote(fixture, 'Keep your steps small.');
+  const response = await saveInstructorNote(instructor, booking, 'Keep your steps small.');
 
   expect(response.status).toBe(expectedStatus);
 });

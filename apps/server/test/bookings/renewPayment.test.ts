@@ -1,15 +1,11 @@
 import { expect, test } from 'vitest';
 import { FAULT_MODES } from '../../dev/fakes/faultInjectingGateway.ts';
-import { createRequestedBooking, listPaymentStatuses } from '../support/bookingFactories.ts';
+import { confirmBooking, createRequestedBooking, listPaymentStatuses } from '../support/bookingFactories.ts';
 import { listLedgerAmounts } from '../support/ledgerQueries.ts';
-import { createRenewableBooking, reloadBooking } from '../support/lifecycleFactories.ts';
+import { createRenewableBooking, reloadBooking, renewPayment } from '../support/lifecycleFactories.ts';
 import { startTestServer } from '../support/testServer.ts';
 
 const server = await startTestServer();
-
-function renewPayment({ dancer, booking }) {
-  return dancer.post(`/v1/bookings/${booking.id}/renew-payment`);
-}
 
 test('a declined capture requires a renewal', async () => {
   const { booking } = await createRenewableBooking(server);
@@ -20,85 +16,91 @@ test('a declined capture requires a renewal', async () => {
 test('refuses a confirmation until the payment is renewed', async () => {
   const { instructor, booking } = await createRenewableBooking(server);
 
-  const response = await instructor.post(`/v1/bookings/${booking.id}/confirm`);
+  const response = await confirmBooking(instructor, booking);
 
   expect(response.body.error.code).toBe('invalid_transition');
 });
 
 test('replaces the authorization', async () => {
-  const fixture = await createRenewableBooking(server);
+  const { dancer, booking } = await createRenewableBooking(server);
 
-  await renewPayment(fixture);
+  await renewPayment(dancer, booking);
 
-  expect(await listPaymentStatuses(server, fixture.dancer)).toEqual(['authorized', 'voided']);
+  expect(await listPaymentStatuses(server, dancer)).toEqual(['authorized', 'voided']);
 });
 
 test('authorizes the original price after the class’s price changed', async () => {
-  const fixture = await createRenewableBooking(server);
-  await fixture.instructor.patch(`/v1/classes/${fixture.danceClass.id}`, { priceMinor: 9900 });
+  const { instructor, dancer, danceClass, booking } = await createRenewableBooking(server);
+  await instructor.patch(`/v1/classes/${danceClass.id}`, { priceMinor: 9900 });
 
-  await renewPayment(fixture);
+  await renewPayment(dancer, booking);
 
-  expect(await listLedgerAmounts(server, fixture.dancer)).toEqual([-4800, -4800, 4800]);
+  expect(await listLedgerAmounts(server, dancer)).toEqual([-4800, -4800, 4800]);
 });
 
 test('keeps expiresAt', async () => {
-  const fixture = await createRenewableBooking(server);
+  const { dancer, booking } = await createRenewableBooking(server);
   server.clock.freeze('2027-01-14T14:00:00Z');
 
-  const response = await renewPayment(fixture);
+  const response = await renewPayment(dancer, booking);
 
   expect(response.body.expiresAt).toBe('2027-01-15T14:00:00.000Z');
 });
 
 test('lets the instructor capture the new authorization', async () => {
-  const fixture = await createRenewableBooking(server);
-  await renewPayment(fixture);
+  const { instructor, dancer, booking } = await createRenewableBooking(server);
+  await renewPayment(dancer, booking);
 
-  await fixture.instructor.post(`/v1/bookings/${fixture.booking.id}/confirm`);
+  await confirmBooking(instructor, booking);
 
-  expect(await listPaymentStatuses(server, fixture.dancer)).toEqual(['captured', 'voided']);
+  expect(await listPaymentStatuses(server, dancer)).toEqual(['captured', 'voided']);
 });
 
 test('leaves one authorization after concurrent renewals', async () => {
-  const fixture = await createRenewableBooking(server);
+  const { dancer, booking } = await createRenewableBooking(server);
 
-  await Promise.all([renewPayment(fixture), renewPayment(fixture), renewPayment(fixture)]);
+  await Promise.all([
+    renewPayment(dancer, booking),
+    renewPayment(dancer, booking),
+    renewPayment(dancer, booking),
+  ]);
 
-  const paymentStatuses = await listPaymentStatuses(server, fixture.dancer);
+  const paymentStatuses = await listPaymentStatuses(server, dancer);
   expect(paymentStatuses.filter((status) => status !== 'voided')).toEqual(['authorized']);
 });
 
 test('refuses a request whose capture was not declined', async () => {
-  const response = await renewPayment(await createRequestedBooking(server));
+  const { dancer, booking } = await createRequestedBooking(server);
+
+  const response = await renewPayment(dancer, booking);
 
   expect(response.body.error.code).toBe('invalid_transition');
 });
 
 test('refuses a renewal at expiresAt', async () => {
-  const fixture = await createRenewableBooking(server);
+  const { dancer, booking } = await createRenewableBooking(server);
   server.clock.freeze('2027-01-15T14:00:00Z');
 
-  const response = await renewPayment(fixture);
+  const response = await renewPayment(dancer, booking);
 
   expect(response.body.error.code).toBe('invalid_transition');
 });
 
 test.each(FAULT_MODES)('leaves the booking unchanged after a %s of the new authorization', async (mode) => {
-  const fixture = await createRenewableBooking(server);
+  const { dancer, booking } = await createRenewableBooking(server);
   server.paymentGateway.failNextCall('authorize', mode);
 
-  await renewPayment(fixture);
+  await renewPayment(dancer, booking);
 
-  expect(await reloadBooking(fixture.dancer, fixture.booking)).toEqual(fixture.booking);
+  expect(await reloadBooking(dancer, booking)).toEqual(booking);
 });
 
 test.each(FAULT_MODES)('voids the old authorization later after a %s of its void', async (mode) => {
-  const fixture = await createRenewableBooking(server);
+  const { dancer, booking } = await createRenewableBooking(server);
   server.paymentGateway.failNextCall('void', mode);
-  await renewPayment(fixture);
+  await renewPayment(dancer, booking);
 
   await server.runJobs();
 
-  expect(await listPaymentStatuses(server, fixture.dancer)).toEqual(['authorized', 'voided']);
+  expect(await listPaymentStatuses(server, dancer)).toEqual(['authorized', 'voided']);
 });

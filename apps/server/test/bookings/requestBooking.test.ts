@@ -11,6 +11,7 @@ import {
   createDeclinedBooking,
   createExpiredBooking,
 } from '../support/lifecycleFactories.ts';
+import { blockUser } from '../support/messagingFactories.ts';
 import { startTestServer } from '../support/testServer.ts';
 import { createDancer } from '../support/userFactories.ts';
 
@@ -132,7 +133,7 @@ test.each([
   ['instructor', 'dancer'],
 ])('refuses a request after the %s blocked the %s', async (blockerRole, blockedRole) => {
   const fixture = await createBookableClass(server);
-  await fixture[blockerRole].put(`/v1/me/blocks/${fixture[blockedRole].id}`);
+  await blockUser(fixture[blockerRole], fixture[blockedRole]);
 
   const response = await requestSlot(fixture.dancer, fixture.danceClass);
 

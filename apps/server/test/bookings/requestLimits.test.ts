@@ -4,6 +4,7 @@ import {
   createClass,
   createConfirmedBooking,
   createRequestedBooking,
+  getOutcome,
   requestSlot,
 } from '../support/bookingFactories.ts';
 import { startTestServer } from '../support/testServer.ts';
@@ -18,7 +19,7 @@ async function requestEachClass(dancer, classes) {
       requestSlot(dancer, danceClass, { startUtc: new Date(Date.UTC(2027, 1, 1 + index)).toISOString() }),
     ),
   );
-  return responses.map(({ body }) => body.status ?? body.error.code).sort();
+  return responses.map(getOutcome).sort();
 }
 
 test('refuses a fourth pending request with one instructor', async () => {

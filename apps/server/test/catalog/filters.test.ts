@@ -1,17 +1,18 @@
 import { expect, test } from 'vitest';
-import { CLASS_FIELDS, createClass } from '../support/bookingFactories.ts';
-import { createIndexedClass, listClassTitles, MONDAY_EVENING_RULES } from '../support/catalogFactories.ts';
+import { createClass } from '../support/bookingFactories.ts';
+import { createIndexedClass, insertClasses, listClassTitles } from '../support/catalogFactories.ts';
 import { startCatalogServer } from '../support/catalogServer.ts';
 import { runJobsAt } from '../support/lifecycleFactories.ts';
+import { MONDAY_RULE } from '../support/teachingFactories.ts';
 import { createInstructor } from '../support/userFactories.ts';
 
 const { server, dancer } = await startCatalogServer();
 
-async function createShinesAndOchos() {
-  await createIndexedClass(server, { title: 'Shines', rules: MONDAY_EVENING_RULES });
+async function createSalsaAndTangoClasses() {
+  await createIndexedClass(server, { title: 'Shines', rules: [MONDAY_RULE] });
   await createIndexedClass(
     server,
-    { title: 'Ochos', styleId: 'tango', level: 'advanced', durationMin: 90, rules: MONDAY_EVENING_RULES },
+    { title: 'Ochos', styleId: 'tango', level: 'advanced', durationMin: 90, rules: [MONDAY_RULE] },
     { currency: 'EUR', timeZone: 'Europe/Madrid', languages: ['es'] },
   );
 }
@@ -31,7 +32,7 @@ test.each([
   ['styleId=tango&query=lucia&durationsMin=90', ['Ochos']],
   ['styleId=tango&query=shines', []],
 ])('%s lists %j', async (query, expectedTitles) => {
-  await createShinesAndOchos();
+  await createSalsaAndTangoClasses();
 
   expect(await listClassTitles(dancer, query)).toEqual(expectedTitles);
 });
@@ -66,7 +67,7 @@ test.each([
 });
 
 test('counts the matching classes', async () => {
-  await createShinesAndOchos();
+  await createSalsaAndTangoClasses();
 
   const response = await dancer.get('/v1/class-count?query=lucia&levels=beginner');
 
@@ -77,14 +78,7 @@ test.each([
   [100, false],
   [101, true],
 ])('with %i classes, the count is 100 and hasMore is %s', async (classCount, hasMore) => {
-  const instructor = await createInstructor(server);
-  const row = {
-    ...CLASS_FIELDS,
-    instructorId: instructor.id,
-    currency: 'USD',
-    createdAt: server.clock.now(),
-  };
-  await server.database.insertInto('classes').values(Array(classCount).fill(row)).execute();
+  await insertClasses(server, await createInstructor(server), Array(classCount).fill({}));
 
   const response = await dancer.get('/v1/class-count');
 

@@ -1,6 +1,5 @@
 import { expect, test } from 'vitest';
-import { CLASS_FIELDS } from '../support/bookingFactories.ts';
-import { listClassTitles } from '../support/catalogFactories.ts';
+import { insertClasses, listClassTitles } from '../support/catalogFactories.ts';
 import { startCatalogServer } from '../support/catalogServer.ts';
 import { createInstructor } from '../support/userFactories.ts';
 
@@ -8,20 +7,11 @@ const { server, dancer } = await startCatalogServer();
 
 /** Creates 600 classes of equal rank, whose title and price are their position in Browse. */
 async function createNumberedClasses() {
-  const instructor = await createInstructor(server);
-  const fields = {
-    ...CLASS_FIELDS,
-    instructorId: instructor.id,
-    currency: 'USD',
-    createdAt: server.clock.now(),
-  };
-  await server.runJobs();
-  const rows = Array.from({ length: 600 }, (_value, index) => ({
-    ...fields,
+  const fieldsPerClass = Array.from({ length: 600 }, (_, index) => ({
     title: `${600 - index}`,
     priceMinor: 600 - index,
   }));
-  await server.database.insertInto('classes').values(rows).execute();
+  await insertClasses(server, await createInstructor(server), fieldsPerClass);
 }
 
 test.each([

@@ -1,15 +1,16 @@
 import { expect, test } from 'vitest';
-import { createClass, requestSlot } from '../support/bookingFactories.ts';
-import { createIndexedClass, MONDAY_EVENING_RULES } from '../support/catalogFactories.ts';
+import { createClass, declineBooking, requestSlot, saveRules } from '../support/bookingFactories.ts';
+import { createIndexedClass } from '../support/catalogFactories.ts';
 import { startCatalogServer } from '../support/catalogServer.ts';
 import { getSuccessBody } from '../support/httpClient.ts';
+import { MONDAY_RULE } from '../support/teachingFactories.ts';
 import { INSTRUCTOR_PROFILE } from '../support/userFactories.ts';
 
 const { server, dancer } = await startCatalogServer();
 
 /** The refresh job has stored this class's next start, so each test also checks that it is invalidated. */
 function createMondayClass() {
-  return createIndexedClass(server, { rules: MONDAY_EVENING_RULES });
+  return createIndexedClass(server, { rules: [MONDAY_RULE] });
 }
 
 async function getNextStart(danceClass) {
@@ -61,7 +62,7 @@ test('offers a slot again once its request is declined', async () => {
   const booking = await getSuccessBody(requestSlot(dancer, danceClass));
   await getNextStart(danceClass);
 
-  await instructor.post(`/v1/bookings/${booking.id}/decline`);
+  await declineBooking(instructor, booking);
 
   expect(await getNextStart(danceClass)).toBe('2027-01-18T23:00:00.000Z');
 });
@@ -85,7 +86,7 @@ test('follows a change of the teaching zone', async () => {
 test('is null once the weekly rules are removed', async () => {
   const { instructor, danceClass } = await createMondayClass();
 
-  await instructor.put(`/v1/classes/${danceClass.id}/availability`, { rules: [] });
+  await saveRules(instructor, danceClass, []);
 
   expect(await getNextStart(danceClass)).toBeNull();
 });

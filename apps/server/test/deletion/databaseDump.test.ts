@@ -2,9 +2,17 @@ import { sql } from 'kysely';
 import { beforeAll, expect, test } from 'vitest';
 import { runAdminCommand } from '../support/adminCommands.ts';
 import { requestNextCode, signInWithPassword } from '../support/authRequests.ts';
-import { createClass, requestSlot } from '../support/bookingFactories.ts';
+import { confirmBooking, createClass, requestSlot } from '../support/bookingFactories.ts';
 import { getSuccessBody } from '../support/httpClient.ts';
-import { addConfirmedBooking, runJobsAt } from '../support/lifecycleFactories.ts';
+import {
+  addConfirmedBooking,
+  replyToReview,
+  reviewBooking,
+  runJobsAt,
+  saveInstructorNote,
+} from '../support/lifecycleFactories.ts';
+import { blockUser, createConversation, sendMessage } from '../support/messagingFactories.ts';
+import { disableNotifications, registerDevice } from '../support/notificationFactories.ts';
 import { createPhoto } from '../support/photoFactories.ts';
 import { START_TIME } from '../support/startTime.ts';
 import { startTestServer } from '../support/testServer.ts';
@@ -67,44 +75,37 @@ async function createProfileAndClass() {
 }
 
 async function completeLessonInEachRole(otherUser, ownClass, otherClass) {
-  const taught = await addConfirmedBooking(
+  const bookingAsInstructor = await addConfirmedBooking(
     { instructor: user, dancer: otherUser, danceClass: ownClass },
     '2027-01-17T23:00:00Z',
   );
-  const taken = await getSuccessBody(requestSlot(user, otherClass, { dancerNote: INPUT.dancerNote }));
-  await getSuccessBody(otherUser.post(`/v1/bookings/${taken.id}/confirm`));
+  const bookingAsDancer = await getSuccessBody(
+    requestSlot(user, otherClass, { dancerNote: INPUT.dancerNote }),
+  );
+  await getSuccessBody(confirmBooking(otherUser, bookingAsDancer));
   await runJobsAt(server, '2027-01-20T00:00:00Z');
 
-  await getSuccessBody(user.post(`/v1/bookings/${taken.id}/review`, { stars: 5, text: INPUT.review }));
-  await getSuccessBody(user.put(`/v1/bookings/${taught.id}/instructor-note`, { text: INPUT.instructorNote }));
-  const review = await getSuccessBody(otherUser.post(`/v1/bookings/${taught.id}/review`, { stars: 5 }));
-  await getSuccessBody(user.post(`/v1/reviews/${review.id}/reply`, { text: INPUT.reply }));
+  await getSuccessBody(reviewBooking(user, bookingAsDancer, { stars: 5, text: INPUT.review }));
+  await getSuccessBody(saveInstructorNote(user, bookingAsInstructor, INPUT.instructorNote));
+  const review = await getSuccessBody(reviewBooking(otherUser, bookingAsInstructor, { stars: 5 }));
+  await getSuccessBody(replyToReview(user, review, INPUT.reply));
   await runAdminCommand(server, 'record-payout', user.id, '4080', 'TRANSFER-1');
 }
 
 async function createOtherRecords(otherUser, otherClass) {
-  const conversation = await getSuccessBody(
-    user.post('/v1/conversations', { dancerId: user.id, instructorId: otherUser.id }),
-  );
+  const { conversation } = await createConversation(server, { dancer: user, instructor: otherUser });
   const report = {
     subject: { type: 'class', id: otherClass.id },
     reason: 'other',
     details: INPUT.reportDetails,
   };
-  await getSuccessBody(
-    user.post(`/v1/conversations/${conversation.id}/messages`, {
-      clientMessageId: 'first',
-      text: INPUT.message,
-    }),
-  );
+  await getSuccessBody(sendMessage(user, conversation, { text: INPUT.message }));
   await getSuccessBody(user.post('/v1/reports', report));
-  await getSuccessBody(user.put('/v1/me/device-token', { token: INPUT.deviceToken, platform: 'ios' }));
-  await getSuccessBody(
-    user.patch('/v1/me/notification-settings', { category: 'reviews', channel: 'push', isEnabled: false }),
-  );
+  await registerDevice(server, user, { token: INPUT.deviceToken });
+  await disableNotifications(user, 'reviews', 'push');
   await getSuccessBody(user.put(`/v1/me/saved-classes/${otherClass.id}`));
   await getSuccessBody(user.put('/v1/me/blackouts/2027-02-01', {}));
-  await getSuccessBody(user.put(`/v1/me/blocks/${otherUser.id}`));
+  await getSuccessBody(blockUser(user, otherUser));
   await getSuccessBody(user.post('/v1/me/calendar-feed'));
   await requestNextCode(server, user.email);
   await signInWithPassword(server, user.email, 'wrong password');

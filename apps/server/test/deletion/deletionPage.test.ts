@@ -1,8 +1,8 @@
 import { load } from 'cheerio';
 import { expect, test } from 'vitest';
+import { createWrongVerification } from '../support/authRequests.ts';
 import { createBookableClass } from '../support/bookingFactories.ts';
 import { addConfirmedBooking, createCompletedBooking } from '../support/lifecycleFactories.ts';
-import { withWrongCode } from '../support/authRequests.ts';
 import { startTestServer } from '../support/testServer.ts';
 import { createDancer, createEmail, getLatestCode } from '../support/userFactories.ts';
 
@@ -34,7 +34,7 @@ async function submitEmailAndCode(email) {
 
 async function submitEmailAndWrongCode(email) {
   const codePage = await submitEmail(email);
-  const { code } = withWrongCode({ code: await getLatestCode(server, email) });
+  const { code } = createWrongVerification({ code: await getLatestCode(server, email) });
   return submitForm(codePage, { code });
 }
 

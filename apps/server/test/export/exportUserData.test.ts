@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { createLessonHistory } from '../support/accountFactories.ts';
+import { signOut } from '../support/authRequests.ts';
 import { getSuccessBody } from '../support/httpClient.ts';
 import { createPhoto } from '../support/photoFactories.ts';
 import { startTestServer } from '../support/testServer.ts';
@@ -60,7 +61,7 @@ describe('the link', () => {
   test('ends with its session', async () => {
     const dancer = await createDancer(server);
     const url = await createExportUrl(dancer);
-    await server.anonymous.post('/v1/auth/sign-out', { refreshToken: dancer.session.refreshToken });
+    await signOut(server, dancer.session);
 
     const response = await server.anonymous.get(url);
 

@@ -42,9 +42,9 @@ test.each([
 
 test.each(['message', 'booking'])('answers not_found for a %s between other users', async (type) => {
   const fixture = await createLessonHistory(server);
-  const stranger = await createDancer(server);
+  const unrelatedUser = await createDancer(server);
 
-  const response = await stranger.post('/v1/reports', {
+  const response = await unrelatedUser.post('/v1/reports', {
     subject: { type, id: fixture[type].id },
     reason: 'spam',
   });

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { listDevices } from '../../src/modules/notifications/queries.ts';
+import { signOut } from '../support/authRequests.ts';
 import { createBookableClass, requestSlot } from '../support/bookingFactories.ts';
 import { listDeliveredPushTypes, registerDevice } from '../support/notificationFactories.ts';
 import { startTestServer } from '../support/testServer.ts';
@@ -42,7 +43,7 @@ test('stops pushing to a token that its session replaced', async () => {
 
 test('stops pushing to a device after its sign-out', async () => {
   const { instructor, token, notifyInstructor } = await createInstructorDevice();
-  await server.anonymous.post('/v1/auth/sign-out', { refreshToken: instructor.session.refreshToken });
+  await signOut(server, instructor.session);
 
   await notifyInstructor();
 
@@ -61,7 +62,7 @@ test('stops pushing to a token that another user registered', async () => {
 test('keeps a token when the session that registered it earlier is revoked late', async () => {
   const { instructor, token, notifyInstructor } = await createInstructorDevice();
   await registerDevice(server, await server.signIn(instructor.email), { token });
-  await server.anonymous.post('/v1/auth/sign-out', { refreshToken: instructor.session.refreshToken });
+  await signOut(server, instructor.session);
 
   await notifyInstructor();
 

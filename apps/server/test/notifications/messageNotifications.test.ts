@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { runJobsAt } from '../support/lifecycleFactories.ts';
-import { createConversation, sendMessage } from '../support/messagingFactories.ts';
+import { blockUser, createConversation, markRead, sendMessage } from '../support/messagingFactories.ts';
 import {
   disableNotifications,
   getLatestMail,
@@ -47,10 +47,6 @@ describe('e-mail about a message sent at 14:00', () => {
     return fixture;
   }
 
-  function readFirstMessage(user, conversation) {
-    return user.put(`/v1/conversations/${conversation.id}/read-position`, { sequence: 1 });
-  }
-
   test.each([
     ['2027-01-12T14:14:59.999Z', 0],
     ['2027-01-12T14:15:00.000Z', 1],
@@ -74,7 +70,7 @@ describe('e-mail about a message sent at 14:00', () => {
 
   test('is not sent once the message is read', async () => {
     const { instructor, conversation } = await createUnreadMessage();
-    await readFirstMessage(instructor, conversation);
+    await markRead(instructor, conversation, 1);
 
     server.clock.freeze(DUE_TIME);
 
@@ -83,7 +79,7 @@ describe('e-mail about a message sent at 14:00', () => {
 
   test('is not sent once the sender is blocked', async () => {
     const { instructor, dancer } = await createUnreadMessage();
-    await instructor.put(`/v1/me/blocks/${dancer.id}`);
+    await blockUser(instructor, dancer);
 
     server.clock.freeze(DUE_TIME);
 
@@ -112,7 +108,7 @@ describe('e-mail about a message sent at 14:00', () => {
   test('is sent again for a message that follows the reading', async () => {
     const { instructor, dancer, conversation } = await createUnreadMessage();
     await runJobsAt(server, DUE_TIME);
-    await readFirstMessage(instructor, conversation);
+    await markRead(instructor, conversation, 1);
 
     await sendMessage(dancer, conversation, { text: 'Or will socks do?' });
     server.clock.freeze('2027-01-12T15:00:00Z');

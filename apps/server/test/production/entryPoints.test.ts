@@ -2,7 +2,7 @@ import { pino } from 'pino';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { createTemporaryDatabase, dropDatabase } from '../../dev/databases.ts';
 import { createDatabase } from '../../src/db/database.ts';
-import { createClass, requestSlot } from '../support/bookingFactories.ts';
+import { confirmBooking, createClass, requestSlot } from '../support/bookingFactories.ts';
 import { holdLock, waitForBlockedQueries } from '../support/databaseLocks.ts';
 import { getSuccessBody } from '../support/httpClient.ts';
 import { REQUIRED_VARIABLES, spawnEntryPoint, startProductionServer } from '../support/productionProcess.ts';
@@ -49,7 +49,7 @@ async function bookLesson() {
   const startUtc = new Date();
   startUtc.setUTCHours(72, 0, 0, 0);
   const request = await getSuccessBody(requestSlot(dancer, await createClass(instructor), { startUtc }));
-  return { dancer, booking: await getSuccessBody(instructor.post(`/v1/bookings/${request.id}/confirm`)) };
+  return { dancer, booking: await getSuccessBody(confirmBooking(instructor, request)) };
 }
 
 async function startOwnServer(variables = {}) {
@@ -141,7 +141,7 @@ describe('on SIGTERM, the server', () => {
     const { closeCode } = await openSessionSocket(ownServer.url, user);
     const releaseLock = await holdLock(databaseUrl, 'lock table calendar_feeds');
     const response = user.get('/v1/me/calendar-feed');
-    await waitForBlockedQueries(database);
+    await waitForBlockedQueries(database, 1, 'calendar_feeds');
 
     const exited = ownServer.stop();
     await closeCode;

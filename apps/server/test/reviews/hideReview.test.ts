@@ -5,14 +5,14 @@ import { startTestServer } from '../support/testServer.ts';
 
 const server = await startTestServer();
 
-function hideAsOperator(review) {
+function hideReviewInTransaction(review) {
   return server.database.transaction().execute((transaction) => hideReview(server, transaction, review.id));
 }
 
 test('removes the review from the list', async () => {
   const { instructor, dancer, review } = await createReviewedBooking(server);
 
-  await hideAsOperator(review);
+  await hideReviewInTransaction(review);
 
   const response = await dancer.get(`/v1/instructors/${instructor.id}/reviews`);
   expect(response.body.items).toEqual([]);
@@ -21,12 +21,12 @@ test('removes the review from the list', async () => {
 test('subtracts the review from the rating once', async () => {
   const { instructor, review } = await createReviewedBooking(server);
 
-  await Promise.all([hideAsOperator(review), hideAsOperator(review)]);
+  await Promise.all([hideReviewInTransaction(review), hideReviewInTransaction(review)]);
 
   const response = await instructor.get('/v1/me/instructor');
   expect(response.body.profile).toMatchObject({ ratingAvg: 0, ratingCount: 0 });
 });
 
 test('refuses an unknown review', async () => {
-  await expect(hideAsOperator({ id: 'unknown' })).rejects.toMatchObject({ code: 'not_found' });
+  await expect(hideReviewInTransaction({ id: 'unknown' })).rejects.toMatchObject({ code: 'not_found' });
 });

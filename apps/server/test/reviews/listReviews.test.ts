@@ -5,6 +5,7 @@ import {
   addConfirmedBooking,
   createDailyLessons,
   createReviewedBooking,
+  reviewBooking,
   runJobsAt,
 } from '../support/lifecycleFactories.ts';
 import { startTestServer } from '../support/testServer.ts';
@@ -19,8 +20,8 @@ test('lists the reviews of one class', async () => {
     '2027-01-19T23:00:00Z',
   );
   await runJobsAt(server, '2027-01-21T00:00:00Z');
-  await getSuccessBody(dancer.post(`/v1/bookings/${booking.id}/review`, { stars: 5 }));
-  await getSuccessBody(dancer.post(`/v1/bookings/${otherBooking.id}/review`, { stars: 3 }));
+  await getSuccessBody(reviewBooking(dancer, booking, { stars: 5 }));
+  await getSuccessBody(reviewBooking(dancer, otherBooking, { stars: 3 }));
 
   const response = await dancer.get(`/v1/instructors/${instructor.id}/reviews?classId=${danceClass.id}`);
 
@@ -30,9 +31,9 @@ test('lists the reviews of one class', async () => {
 test('lists the newest review first', async () => {
   const { instructor, dancer, bookings } = await createDailyLessons(server, 2);
   await runJobsAt(server, '2027-02-03T00:00:00Z');
-  await dancer.post(`/v1/bookings/${bookings[1].id}/review`, { stars: 3 });
+  await reviewBooking(dancer, bookings[1], { stars: 3 });
   server.clock.freeze('2027-02-04T00:00:00Z');
-  await dancer.post(`/v1/bookings/${bookings[0].id}/review`, { stars: 5 });
+  await reviewBooking(dancer, bookings[0], { stars: 5 });
 
   const response = await dancer.get(`/v1/instructors/${instructor.id}/reviews`);
 
@@ -42,9 +43,7 @@ test('lists the newest review first', async () => {
 test('pages through 21 reviews of the same instant, each once', async () => {
   const { instructor, dancer, bookings } = await createDailyLessons(server, 21);
   await runJobsAt(server, '2027-03-01T00:00:00Z');
-  await Promise.all(
-    bookings.map((booking) => dancer.post(`/v1/bookings/${booking.id}/review`, { stars: 5 })),
-  );
+  await Promise.all(bookings.map((booking) => reviewBooking(dancer, booking, { stars: 5 })));
   const path = `/v1/instructors/${instructor.id}/reviews`;
 
   const firstPage = await getSuccessBody(dancer.get(path));

@@ -1,32 +1,46 @@
 import { getSuccessBody } from './httpClient.ts';
 import { getLatestCode, PASSWORD } from './userFactories.ts';
 
+export const NEW_PASSWORD = 'a new long password';
+
 const CODE_INTERVAL_MS = 60_000;
 
 export function signInWithPassword(server, email, password = PASSWORD) {
   return server.anonymous.post('/v1/auth/sign-in', { email, password });
 }
 
-/** Starts a sign-up, and returns its `challengeId` and `code`. */
-export async function startSignUp(server, email, password = PASSWORD) {
-  const { challengeId } = await getSuccessBody(
-    server.anonymous.post('/v1/auth/sign-up', { email, password }),
-  );
-  return { challengeId, code: await getLatestCode(server, email) };
+export function refreshSession(server, { refreshToken }) {
+  return server.anonymous.post('/v1/auth/refresh', { refreshToken });
+}
+
+export function signOut(server, { refreshToken }) {
+  return server.anonymous.post('/v1/auth/sign-out', { refreshToken });
+}
+
+export function resetPassword(server, verification, password = NEW_PASSWORD) {
+  return server.anonymous.post('/v1/auth/reset-password', { ...verification, password });
+}
+
+export function changePassword(user, fields = {}) {
+  return user.put('/v1/me/password', { currentPassword: PASSWORD, newPassword: NEW_PASSWORD, ...fields });
+}
+
+export function requestCode(server, email) {
+  return server.anonymous.post('/v1/auth/codes', { email });
 }
 
 /** Advances the clock until the next code is allowed, requests one, and returns its `challengeId` and `code`. */
 export async function requestNextCode(server, email) {
   server.clock.advance(CODE_INTERVAL_MS);
-  const { challengeId } = await getSuccessBody(server.anonymous.post('/v1/auth/codes', { email }));
+  const { challengeId } = await getSuccessBody(requestCode(server, email));
   return { challengeId, code: await getLatestCode(server, email) };
 }
 
-export function verifyCode(server, verification) {
-  return server.anonymous.post('/v1/auth/verify', verification);
+export async function requestCodeEachMinute(server, email, codeCount) {
+  for (let index = 0; index < codeCount; index++) await requestNextCode(server, email);
 }
 
-export function withWrongCode({ challengeId, code }) {
+export function createWrongVerification({ challengeId, code }) {
   return { challengeId, code: code === '000000' ? '000001' : '000000' };
 }
 

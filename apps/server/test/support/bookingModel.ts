@@ -4,27 +4,33 @@
 
 const PAYMENT_STATUS_BY_OPERATION = { capture: 'captured', void: 'voided', refund: 'refunded' };
 
-function isSlotOpen(model, lesson, start, ignoredBooking) {
+function isSlotOpen(model, lesson, startHour, ignoredBooking) {
   const userNames = [lesson.dancer, lesson.instructor];
   const hasOverlap = model.bookings.some(
     (other) =>
       other !== ignoredBooking &&
       ['requested', 'confirmed'].includes(other.status) &&
       (userNames.includes(other.dancer) || userNames.includes(other.instructor)) &&
-      other.start < start + lesson.duration &&
-      start < other.start + other.duration,
+      other.startHour < startHour + lesson.durationHours &&
+      startHour < other.startHour + other.durationHours,
   );
-  return !hasOverlap && start - model.now >= 12;
+  return !hasOverlap && startHour - model.nowHour >= 12;
 }
 
 function isPending(model, booking) {
-  return booking.status === 'requested' && model.now < booking.expiresAt;
+  return booking.status === 'requested' && model.nowHour < booking.expiryHour;
 }
 
 function finishAttempt(booking) {
   const { status, operation } = booking.attempt;
   const paymentStatus = PAYMENT_STATUS_BY_OPERATION[operation] ?? booking.paymentStatus;
-  Object.assign(booking, { status, paymentStatus, attempt: null, proposal: null, needsRenewal: false });
+  Object.assign(booking, {
+    status,
+    paymentStatus,
+    attempt: null,
+    proposal: null,
+    paymentRenewalRequired: false,
+  });
   return 200;
 }
 
@@ -36,7 +42,7 @@ function sendAttempt(booking, faults) {
 
   attempt.isApplied ||= mode === 'timeout_after_commit';
   if (mode === 'decline' && attempt.operation === 'capture')
-    Object.assign(booking, { attempt: null, needsRenewal: true });
+    Object.assign(booking, { attempt: null, paymentRenewalRequired: true });
   return 402;
 }
 
@@ -54,15 +60,15 @@ function settleAttempt(booking, faults) {
   return !booking.attempt;
 }
 
-/** `act` decides the action once the booking is settled, unless settling has already done what `role` asks. */
-function actWhenSettled(booking, faults, { status, role }, act) {
+/** `runAction` decides the action once the booking is settled, unless settling has already done what `role` asks. */
+function runActionWhenSettled(booking, faults, { status, role }, runAction) {
   const isRetry = booking.attempt && booking.attempt.status === status && booking.attempt.role === role;
   if (!settleAttempt(booking, faults)) return 402;
-  return isRetry && booking.status === status ? 200 : act();
+  return isRetry && booking.status === status ? 200 : runAction();
 }
 
 function expireRequest(booking, faults) {
-  return actWhenSettled(booking, faults, {}, () =>
+  return runActionWhenSettled(booking, faults, {}, () =>
     booking.status === 'requested'
       ? startAttempt(booking, faults, { status: 'expired', operation: 'void' })
       : 200,
@@ -72,21 +78,21 @@ function expireRequest(booking, faults) {
 function answerRequest(model, booking, faults, attempt) {
   const isOverdue = booking.status === 'requested' && !isPending(model, booking);
   if (isOverdue && expireRequest(booking, faults) === 402) return 402;
-  return actWhenSettled(booking, faults, attempt, () => {
-    const awaitsRenewal = attempt.operation === 'capture' && booking.needsRenewal;
+  return runActionWhenSettled(booking, faults, attempt, () => {
+    const awaitsRenewal = attempt.operation === 'capture' && booking.paymentRenewalRequired;
     return isPending(model, booking) && !awaitsRenewal ? startAttempt(booking, faults, attempt) : 409;
   });
 }
 
 export function getModelRefundMinor(model, booking, role) {
-  const isRefundable = role === 'instructor' || booking.start - model.now > 24;
+  const isRefundable = role === 'instructor' || booking.startHour - model.nowHour > 24;
   return booking.paymentStatus === 'captured' && isRefundable ? 4800 : 0;
 }
 
-function canReschedule(model, booking, start) {
+function canReschedule(model, booking, startHour) {
   const isAllowed =
-    booking.status === 'confirmed' && booking.rescheduleCount < 2 && booking.start - model.now >= 24;
-  return isAllowed && start !== booking.start && isSlotOpen(model, booking, start, booking);
+    booking.status === 'confirmed' && booking.rescheduleCount < 2 && booking.startHour - model.nowHour >= 24;
+  return isAllowed && startHour !== booking.startHour && isSlotOpen(model, booking, startHour, booking);
 }
 
 export const modelActions = {
@@ -96,15 +102,15 @@ export const modelActions = {
       (other) =>
         other.dancer === lesson.dancer && other.instructor === lesson.instructor && isPending(model, other),
     );
-    if (!isSlotOpen(model, lesson, lesson.start) || pendingRequests.length >= 3) return 409;
+    if (!isSlotOpen(model, lesson, lesson.startHour) || pendingRequests.length >= 3) return 409;
 
     model.bookings.push({
       ...lesson,
       status: 'requested',
       paymentStatus: 'authorized',
-      expiresAt: Math.min(model.now + 72, lesson.start - 2),
+      expiryHour: Math.min(model.nowHour + 72, lesson.startHour - 2),
       rescheduleCount: 0,
-      needsRenewal: false,
+      paymentRenewalRequired: false,
     });
     return 200;
   },
@@ -118,11 +124,11 @@ export const modelActions = {
   cancel(model, booking, faults, role) {
     const displayedStatus = booking.status;
     const attempt = { status: 'cancelled', role };
-    return actWhenSettled(booking, faults, attempt, () => {
+    return runActionWhenSettled(booking, faults, attempt, () => {
       if (booking.status === 'requested' && role === 'instructor') return 403;
-      const deadline = role === 'dancer' ? booking.start : booking.start + booking.duration + 1;
-      const isLive = ['requested', 'confirmed'].includes(booking.status);
-      if (!isLive || model.now >= deadline || booking.status !== displayedStatus) return 409;
+      const deadline = role === 'dancer' ? booking.startHour : booking.startHour + booking.durationHours + 1;
+      const isActive = ['requested', 'confirmed'].includes(booking.status);
+      if (!isActive || model.nowHour >= deadline || booking.status !== displayedStatus) return 409;
 
       if (booking.status === 'requested') attempt.operation = 'void';
       if (getModelRefundMinor(model, booking, role) > 0) attempt.operation = 'refund';
@@ -131,26 +137,26 @@ export const modelActions = {
   },
 
   renewPayment(model, booking, faults) {
-    if (!booking.needsRenewal || !isPending(model, booking)) return 409;
+    if (!booking.paymentRenewalRequired || !isPending(model, booking)) return 409;
     if (faults.has('authorize')) return 402;
-    return actWhenSettled(booking, faults, {}, () => {
-      if (!booking.needsRenewal) return 409;
-      booking.needsRenewal = false;
+    return runActionWhenSettled(booking, faults, {}, () => {
+      if (!booking.paymentRenewalRequired) return 409;
+      booking.paymentRenewalRequired = false;
       return 200;
     });
   },
 
   propose: (model, booking, faults, proposal) =>
-    actWhenSettled(expireProposal(model, booking), faults, {}, () => {
-      if (booking.proposal || !canReschedule(model, booking, proposal.start)) return 409;
+    runActionWhenSettled(expireProposal(model, booking), faults, {}, () => {
+      if (booking.proposal || !canReschedule(model, booking, proposal.startHour)) return 409;
       booking.proposal = proposal;
       return 200;
     }),
 
   accept: (model, booking, faults) =>
-    actWhenSettled(booking, faults, {}, () => {
-      if (!booking.proposal || !canReschedule(model, booking, booking.proposal.start)) return 409;
-      Object.assign(booking, { start: booking.proposal.start, proposal: null });
+    runActionWhenSettled(booking, faults, {}, () => {
+      if (!booking.proposal || !canReschedule(model, booking, booking.proposal.startHour)) return 409;
+      Object.assign(booking, { startHour: booking.proposal.startHour, proposal: null });
       booking.rescheduleCount++;
       return 200;
     }),
@@ -162,7 +168,8 @@ export const modelActions = {
 };
 
 function expireProposal(model, booking) {
-  if (booking.start - model.now < 24 || booking.proposal?.start - model.now < 12) booking.proposal = null;
+  if (booking.startHour - model.nowHour < 24 || booking.proposal?.startHour - model.nowHour < 12)
+    booking.proposal = null;
   return booking;
 }
 
@@ -170,8 +177,8 @@ export function runModelJobs(model) {
   for (const booking of model.bookings) {
     settleAttempt(booking, new Map());
     expireProposal(model, booking);
-    if (model.now >= booking.expiresAt) expireRequest(booking, new Map());
-    if (booking.status === 'confirmed' && model.now >= booking.start + booking.duration + 1)
+    if (model.nowHour >= booking.expiryHour) expireRequest(booking, new Map());
+    if (booking.status === 'confirmed' && model.nowHour >= booking.startHour + booking.durationHours + 1)
       booking.status = 'completed';
   }
 }

@@ -2,19 +2,25 @@
 import * as fc from 'fast-check';
 import { expect } from 'vitest';
 import { FAULT_MODES, GATEWAY_OPERATIONS } from '../../dev/fakes/faultInjectingGateway.ts';
-import { createClass, requestSlot } from './bookingFactories.ts';
+import { confirmBooking, createClass, declineBooking, requestSlot } from './bookingFactories.ts';
 import { getModelRefundMinor, modelActions, runModelJobs } from './bookingModel.ts';
-import { cancelBooking, proposeReschedule } from './lifecycleFactories.ts';
+import {
+  acceptReschedule,
+  cancelBooking,
+  proposeReschedule,
+  rejectReschedule,
+  renewPayment,
+} from './lifecycleFactories.ts';
 import { createDancer, createInstructor } from './userFactories.ts';
 
 const HOUR_MS = 3_600_000;
 
 /** Marcus both teaches and dances, and Lucía's two classes have overlapping slots. */
 const LESSONS = [
-  { dancer: 'hanna', instructor: 'lucia', className: 'salsa', duration: 1 },
-  { dancer: 'tom', instructor: 'lucia', className: 'bachata', duration: 1.5 },
-  { dancer: 'marcus', instructor: 'lucia', className: 'bachata', duration: 1.5 },
-  { dancer: 'hanna', instructor: 'marcus', className: 'house', duration: 1 },
+  { dancer: 'hanna', instructor: 'lucia', className: 'salsa', durationHours: 1 },
+  { dancer: 'tom', instructor: 'lucia', className: 'bachata', durationHours: 1.5 },
+  { dancer: 'marcus', instructor: 'lucia', className: 'bachata', durationHours: 1.5 },
+  { dancer: 'hanna', instructor: 'marcus', className: 'house', durationHours: 1 },
 ];
 
 const WEIGHT_BY_ACTION = {
@@ -35,7 +41,7 @@ const TARGET_FILTER_BY_ACTION = {
   confirm: ({ status }) => status === 'requested',
   decline: ({ status }) => status === 'requested',
   cancel: ({ status }) => status === 'requested' || status === 'confirmed',
-  renewPayment: ({ needsRenewal }) => needsRenewal,
+  renewPayment: ({ paymentRenewalRequired }) => paymentRenewalRequired,
   propose: ({ status }) => status === 'confirmed',
   accept: ({ proposal }) => proposal,
   reject: ({ proposal }) => proposal,
@@ -80,14 +86,14 @@ function toDate(hours) {
   return new Date(hours * HOUR_MS);
 }
 
-function getSlotStart(model, { dayOffset, slotIndex }, duration) {
-  return (Math.floor(model.now / 24) + dayOffset) * 24 + slotIndex * duration;
+function getSlotStart(model, { dayOffset, slotIndex }, durationHours) {
+  return (Math.floor(model.nowHour / 24) + dayOffset) * 24 + slotIndex * durationHours;
 }
 
 async function runRequestStep({ users, classes }, model, step, faults) {
-  const lesson = { ...step.lesson, start: getSlotStart(model, step, step.lesson.duration) };
+  const lesson = { ...step.lesson, startHour: getSlotStart(model, step, step.lesson.durationHours) };
   const response = await requestSlot(users[lesson.dancer], classes[lesson.className], {
-    startUtc: toDate(lesson.start),
+    startUtc: toDate(lesson.startHour),
   });
 
   expect(response.status).toBe(modelActions.request(model, lesson, faults));
@@ -106,15 +112,15 @@ async function runBookingStep({ users }, model, step, faults) {
   const booking = candidates.at(-1 - (step.bookingOffset % candidates.length));
   const actor = users[booking[role]];
   const recipient = role === 'dancer' ? booking.instructor : booking.dancer;
-  const proposal = { recipient, start: getSlotStart(model, step, booking.duration) };
+  const proposal = { recipient, startHour: getSlotStart(model, step, booking.durationHours) };
   const response = await {
-    confirm: () => users[booking.instructor].post(`/v1/bookings/${booking.id}/confirm`),
-    decline: () => users[booking.instructor].post(`/v1/bookings/${booking.id}/decline`),
+    confirm: () => confirmBooking(users[booking.instructor], booking),
+    decline: () => declineBooking(users[booking.instructor], booking),
     cancel: () => cancelBooking(actor, booking, getModelRefundMinor(model, booking, role)),
-    renewPayment: () => users[booking.dancer].post(`/v1/bookings/${booking.id}/renew-payment`),
-    propose: () => proposeReschedule(actor, booking, toDate(proposal.start)),
-    accept: () => users[booking.proposal.recipient].post(`/v1/reschedules/${booking.proposal.id}/accept`),
-    reject: () => actor.post(`/v1/reschedules/${booking.proposal.id}/reject`),
+    renewPayment: () => renewPayment(users[booking.dancer], booking),
+    propose: () => proposeReschedule(actor, booking, toDate(proposal.startHour)),
+    accept: () => acceptReschedule(users[booking.proposal.recipient], booking.proposal),
+    reject: () => rejectReschedule(actor, booking.proposal),
   }[action]();
 
   const argument = action === 'propose' ? { ...proposal, id: response.body.id } : role;
@@ -138,12 +144,12 @@ async function expectBookingsToMatch(server, model) {
     .select(['id', 'status', 'paymentStatus', 'paymentRenewalRequired', 'startUtc', 'rescheduleCount'])
     .execute();
   const expectedRows = model.bookings.map(
-    ({ id, status, paymentStatus, needsRenewal, start, rescheduleCount }) => ({
+    ({ id, status, paymentStatus, paymentRenewalRequired, startHour, rescheduleCount }) => ({
       id,
       status,
       paymentStatus,
-      paymentRenewalRequired: needsRenewal,
-      startUtc: toDate(start),
+      paymentRenewalRequired,
+      startUtc: toDate(startHour),
       rescheduleCount,
     }),
   );
@@ -153,11 +159,11 @@ async function expectBookingsToMatch(server, model) {
 /** Runs `steps` from the clock's time, on a database without bookings. */
 export async function runSteps(marketplace, steps) {
   const { server } = marketplace;
-  const model = { now: server.clock.now().getTime() / HOUR_MS, bookings: [] };
+  const model = { nowHour: server.clock.now().getTime() / HOUR_MS, bookings: [] };
   for (const step of steps) {
     if (step.action === 'advanceClock') {
-      model.now += step.hourCount;
-      server.clock.freeze(toDate(model.now));
+      model.nowHour += step.hourCount;
+      server.clock.freeze(toDate(model.nowHour));
     } else if (step.action === 'runJobs') {
       runModelJobs(model);
       await server.runJobs();

@@ -1,4 +1,4 @@
-import { createClass } from './bookingFactories.ts';
+import { CLASS_FIELDS, createClass } from './bookingFactories.ts';
 import { getSuccessBody } from './httpClient.ts';
 import { createInstructor } from './userFactories.ts';
 
@@ -20,6 +20,22 @@ export async function createIndexedClasses(server, instructor, count, classField
   );
   await server.runJobs();
   return classes;
+}
+
+/** Inserts one unranked class without rules for each element of `fieldsPerClass`, in one statement. */
+export async function insertClasses(server, instructor, fieldsPerClass) {
+  const row = {
+    ...CLASS_FIELDS,
+    instructorId: instructor.id,
+    currency: 'USD',
+    createdAt: server.clock.now(),
+  };
+  // A refresh that is still queued for the instructor would rank the new classes.
+  await server.runJobs();
+  await server.database
+    .insertInto('classes')
+    .values(fieldsPerClass.map((fields) => ({ ...row, ...fields })))
+    .execute();
 }
 
 /** Returns the titles on the first page of Browse. `query` is a query string or its parameters. */

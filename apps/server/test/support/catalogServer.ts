@@ -9,7 +9,6 @@ export async function startCatalogServer(settings = {}) {
   const dancer = {};
   beforeEach(async () => {
     await deleteAllData(server);
-    await server.database.deleteFrom('vocabulary').execute();
     Object.assign(dancer, await createDancer(server));
   });
   return { server, dancer };

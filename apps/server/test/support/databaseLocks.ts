@@ -11,9 +11,12 @@ export async function holdLock(databaseUrl, statement, values = []) {
   return () => client.query('commit');
 }
 
-/** Resolves once `queryCount` queries wait for a lock in `database`. */
-export async function waitForBlockedQueries(database, queryCount = 1) {
-  const query = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+/** Resolves once `queryCount` queries whose text contains `queryText` wait for a lock in `database`. */
+export async function waitForBlockedQueries(database, queryCount = 1, queryText = '') {
+  const query = sql`
+    select from pg_stat_activity
+    where datname = current_database() and wait_event_type = 'Lock' and strpos(query, ${queryText}) > 0
+  `;
   await expect
     .poll(async () => (await query.execute(database)).rows.length, { timeout: 20_000 })
     .toBeGreaterThanOrEqual(queryCount);

@@ -1,10 +1,16 @@
 import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
+import pg from 'pg';
 import { onTestFinished } from 'vitest';
+
+/** Returns the TCP address or the Unix socket to which `pg` connects for `databaseUrl`. */
+function getServerAddress(databaseUrl) {
+  const { host, port } = new pg.Client(databaseUrl);
+  return host.startsWith('/') ? { path: `${host}/.s.PGSQL.${port}` } : { host, port };
+}
 
 /** Starts, for the calling test, a TCP proxy to the test database that can simulate an outage. */
 export async function startDatabaseProxy(databaseUrl) {
-  const { hostname, port } = new URL(databaseUrl);
   const sockets = new Set();
   let state = 'forwarding';
 
@@ -22,7 +28,7 @@ export async function startDatabaseProxy(databaseUrl) {
 
   const proxy = createServer((socket) => {
     if (state === 'disconnected') return socket.destroy();
-    const upstream = connect(Number(port || 5432), hostname);
+    const upstream = connect(getServerAddress(databaseUrl));
     forwardData(socket, upstream);
     forwardData(upstream, socket);
   });
@@ -33,7 +39,8 @@ export async function startDatabaseProxy(databaseUrl) {
   });
 
   const url = new URL(databaseUrl);
-  url.host = `127.0.0.1:${proxy.address().port}`;
+  url.searchParams.set('host', '127.0.0.1');
+  url.searchParams.set('port', proxy.address().port);
   return {
     url: url.href,
     disconnect: () => resetConnections('disconnected'),

@@ -1,12 +1,15 @@
 // These use the /dev routes, so that they also accept a server in another process.
 import { getCompletesAt } from '@eightcount/domain/bookingDeadlines';
 import {
+  confirmBooking,
   createBookableClass,
   createConfirmedBooking,
   createRequestedBooking,
+  declineBooking,
   requestSlot,
 } from './bookingFactories.ts';
 import { getSuccessBody } from './httpClient.ts';
+import { createDancer } from './userFactories.ts';
 
 /** Wednesday 18:00 in New York. */
 const PROPOSED_START = '2027-01-20T23:00:00.000Z';
@@ -29,16 +32,40 @@ export function proposeReschedule(user, booking, newStartUtc = PROPOSED_START) {
   return user.post(`/v1/bookings/${booking.id}/reschedules`, { newStartUtc });
 }
 
+export function acceptReschedule(user, reschedule) {
+  return user.post(`/v1/reschedules/${reschedule.id}/accept`);
+}
+
+export function rejectReschedule(user, reschedule) {
+  return user.post(`/v1/reschedules/${reschedule.id}/reject`);
+}
+
+export function renewPayment(user, booking) {
+  return user.post(`/v1/bookings/${booking.id}/renew-payment`);
+}
+
+export function saveInstructorNote(user, booking, text) {
+  return user.put(`/v1/bookings/${booking.id}/instructor-note`, { text });
+}
+
+export function reviewBooking(user, booking, fields) {
+  return user.post(`/v1/bookings/${booking.id}/review`, fields);
+}
+
+export function replyToReview(user, review, text) {
+  return user.post(`/v1/reviews/${review.id}/reply`, { text });
+}
+
 /** The dancer proposes `newStartUtc`, and the instructor accepts. */
 export async function rescheduleBooking({ instructor, dancer, booking }, newStartUtc) {
   const reschedule = await getSuccessBody(proposeReschedule(dancer, booking, newStartUtc));
-  await getSuccessBody(instructor.post(`/v1/reschedules/${reschedule.id}/accept`));
+  await getSuccessBody(acceptReschedule(instructor, reschedule));
 }
 
 /** Returns another confirmed booking between the parties of a fixture. */
 export async function addConfirmedBooking({ instructor, dancer, danceClass }, startUtc) {
   const request = await getSuccessBody(requestSlot(dancer, danceClass, { startUtc }));
-  return getSuccessBody(instructor.post(`/v1/bookings/${request.id}/confirm`));
+  return getSuccessBody(confirmBooking(instructor, request));
 }
 
 async function reloadFixture(fixture) {
@@ -47,7 +74,7 @@ async function reloadFixture(fixture) {
 
 export async function createDeclinedBooking(server, requestFields = {}) {
   const fixture = await createRequestedBooking(server, requestFields);
-  await getSuccessBody(fixture.instructor.post(`/v1/bookings/${fixture.booking.id}/decline`));
+  await getSuccessBody(declineBooking(fixture.instructor, fixture.booking));
   return reloadFixture(fixture);
 }
 
@@ -76,7 +103,7 @@ export async function createCompletedBooking(server, requestFields = {}) {
 export async function createRenewableBooking(server, requestFields = {}) {
   const fixture = await createRequestedBooking(server, requestFields);
   await getSuccessBody(server.anonymous.put('/dev/payment-fault', { operation: 'capture', mode: 'decline' }));
-  await fixture.instructor.post(`/v1/bookings/${fixture.booking.id}/confirm`);
+  await confirmBooking(fixture.instructor, fixture.booking);
   return reloadFixture(fixture);
 }
 
@@ -95,9 +122,7 @@ export async function createProposedReschedule(
 /** Creates a completed booking with a review, which is returned as `review`. */
 export async function createReviewedBooking(server, { stars = 5, text = 'I finally hear the two.' } = {}) {
   const fixture = await createCompletedBooking(server);
-  const review = await getSuccessBody(
-    fixture.dancer.post(`/v1/bookings/${fixture.booking.id}/review`, { stars, text }),
-  );
+  const review = await getSuccessBody(reviewBooking(fixture.dancer, fixture.booking, { stars, text }));
   return reloadFixture({ ...fixture, review });
 }
 
@@ -109,4 +134,14 @@ export async function createDailyLessons(server, count) {
     bookings.push(await addConfirmedBooking(fixture, new Date(Date.UTC(2027, 1, day)).toISOString()));
   }
   return { ...fixture, bookings };
+}
+
+/** Creates `count` requests for consecutive hours of one class from 1 February, each by another dancer. */
+export async function createHourlyRequests(server, count) {
+  const { instructor, danceClass } = await createBookableClass(server);
+  for (let hourIndex = 0; hourIndex < count; hourIndex++) {
+    const startUtc = new Date(Date.UTC(2027, 1, 1, hourIndex)).toISOString();
+    await getSuccessBody(requestSlot(await createDancer(server), danceClass, { startUtc }));
+  }
+  return { instructor };
 }

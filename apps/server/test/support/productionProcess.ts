@@ -17,9 +17,16 @@ export const REQUIRED_VARIABLES = {
   SUPPORT_EMAIL: 'support@eightcount.example',
 };
 
-/** Runs an entry point of `src/` as a child process whose only variables are `env`. */
+/** The variables from which `pg` takes what `DATABASE_URL` leaves out, such as the user or the password. */
+const POSTGRES_VARIABLES = Object.fromEntries(
+  Object.entries(process.env).filter(([name]) => /^(PG\w+|USER|HOME)$/.test(name)),
+);
+
+/** Runs an entry point of `src/` as a child process whose only configuration is `env`. */
 export function spawnEntryPoint(fileName, env, args = []) {
-  const child = spawn(process.execPath, [join(SOURCE_DIRECTORY, fileName), ...args], { env });
+  const child = spawn(process.execPath, [join(SOURCE_DIRECTORY, fileName), ...args], {
+    env: { ...POSTGRES_VARIABLES, ...env },
+  });
   let output = '';
   for (const stream of [child.stdout, child.stderr])
     stream.setEncoding('utf8').on('data', (text) => (output += text));

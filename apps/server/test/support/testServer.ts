@@ -24,7 +24,10 @@ export async function startTestServer(settings = {}) {
     );
   }
 
-  beforeEach(() => server.clock.freeze(START_TIME));
+  beforeEach(() => {
+    server.clock.freeze(START_TIME);
+    server.paymentGateway.clearFaults();
+  });
   afterAll(async () => {
     await server.stop();
     await dropDatabase(databaseUrl);

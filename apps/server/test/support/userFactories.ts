@@ -12,15 +12,22 @@ export async function getLatestCode(server, email) {
   return items.at(-1).text.match(/\d{6}/)[0];
 }
 
+/** Starts a sign-up, and returns its `challengeId` and `code`. */
+export async function startSignUp(server, email, password = PASSWORD) {
+  const { challengeId } = await getSuccessBody(
+    server.anonymous.post('/v1/auth/sign-up', { email, password }),
+  );
+  return { challengeId, code: await getLatestCode(server, email) };
+}
+
+export function verifyCode(server, verification) {
+  return server.anonymous.post('/v1/auth/verify', verification);
+}
+
 /** Creates an account through the sign-up routes, with `PASSWORD`. */
 export async function signUpUser(server, email = createEmail()) {
-  const { challengeId } = await getSuccessBody(
-    server.anonymous.post('/v1/auth/sign-up', { email, password: PASSWORD }),
-  );
-  const code = await getLatestCode(server, email);
-  return server.createClient(
-    await getSuccessBody(server.anonymous.post('/v1/auth/verify', { challengeId, code })),
-  );
+  const verification = await startSignUp(server, email);
+  return server.createClient(await getSuccessBody(verifyCode(server, verification)));
 }
 
 export async function createDancer(server, fields = {}) {

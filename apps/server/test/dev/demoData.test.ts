@@ -1,17 +1,11 @@
-import { beforeAll, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { DEMO_DANCER_EMAIL, DEMO_INSTRUCTOR_EMAIL } from '../../dev/demo/credentials.ts';
-import { seedDemoData } from '../../dev/demo/seedDemoData.ts';
+import { getStyleCoverUrl } from '../../src/modules/catalog/pages/staticFiles.ts';
 import { verifyLedger } from '../../src/modules/payments/verifyLedger.ts';
+import { startDemoServer } from '../support/demoServer.ts';
 import { getSuccessBody } from '../support/httpClient.ts';
-import { START_TIME } from '../support/startTime.ts';
-import { startTestServer } from '../support/testServer.ts';
 
-const server = await startTestServer();
-
-beforeAll(() => {
-  server.clock.freeze(START_TIME);
-  return seedDemoData(server);
-});
+const server = await startDemoServer();
 
 async function listDancerBookings() {
   const dancer = await server.signIn(DEMO_DANCER_EMAIL);
@@ -67,4 +61,23 @@ test.each(['pendingMinor', 'availableMinor', 'paidMinor'])(
 
 test('leaves a consistent ledger', async () => {
   expect(await verifyLedger(server.database)).toEqual([]);
+});
+
+async function listDemoClasses() {
+  const dancer = await server.signIn(DEMO_DANCER_EMAIL);
+  const firstPage = await getSuccessBody(dancer.get('/v1/classes'));
+  const secondPage = await getSuccessBody(dancer.get(`/v1/classes?cursor=${firstPage.nextCursor}`));
+  return [...firstPage.items, ...secondPage.items];
+}
+
+test('opens Browse on the demo instructor’s salsa class', async () => {
+  const [listing] = await listDemoClasses();
+
+  expect(listing.title).toBe('Salsa On2 from step one');
+});
+
+test('gives no two adjacent cards the same cover', async () => {
+  const coverUrls = (await listDemoClasses()).map((listing) => getStyleCoverUrl(listing.styleId));
+
+  expect(coverUrls.filter((url, index) => url === coverUrls[index - 1])).toEqual([]);
 });
