@@ -19,7 +19,13 @@ function SignedInData({ userId, children }: { userId: string; children: ReactNod
   const { storage } = usePorts();
   const { sessionStore } = useServices();
   const [queryClient] = useState(createQueryClient);
-  const [cacheOptions] = useState(() => createOfflineCacheOptions(storage, userId));
+  const [cacheOptions] = useState(() => {
+    // The persister throttles its writes, so the last one can come after the sign-out.
+    function setItem(key: string, value: string): void {
+      if (sessionStore.getState().session?.user.id === userId) storage.setItem(key, value);
+    }
+    return createOfflineCacheOptions({ ...storage, setItem }, userId);
+  });
   const [outboxStore] = useState(() => createOutboxStore(storage, userId));
 
   // The stored cache ends with the session. The outbox does not: it outlives a rejected refresh.

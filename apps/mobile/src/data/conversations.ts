@@ -2,6 +2,7 @@ import type { Booking } from '@eightcount/contracts/bookings';
 import type { Conversation, ConversationPage, MemberPair } from '@eightcount/contracts/messaging';
 import { routes } from '@eightcount/contracts/routes';
 import {
+  keepPreviousData,
   useInfiniteQuery,
   useMutation,
   useQuery,
@@ -14,6 +15,7 @@ import {
 } from '@tanstack/react-query';
 import { useApi } from './api';
 import { bookingKeys } from './bookings';
+import { useIsOnline } from './connectivity';
 import { getPairKey } from './outboxStore';
 import { flattenPages, usePagedQuery, type PagedQuery } from './paging';
 import { refreshQueries } from './queryClient';
@@ -38,6 +40,7 @@ function useConversationPages<Result>(
     queryFn: ({ pageParam: cursor }) => api.request(routes.listConversations, { query: { query, cursor } }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
+    placeholderData: useIsOnline() ? keepPreviousData : undefined,
     select,
   });
 }

@@ -1,6 +1,7 @@
 import type { Conversation, Message } from '@eightcount/contracts/messaging';
 import { routes } from '@eightcount/contracts/routes';
 import {
+  noop,
   useMutation,
   useQuery,
   useQueryClient,
@@ -9,6 +10,7 @@ import {
   type UnusedSkipTokenOptions,
   type UseMutationResult,
 } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { shallow } from 'zustand/shallow';
 import type { ApiClient } from '../api/apiClient';
 import { useApi } from './api';
@@ -59,6 +61,16 @@ export function useThread({ id, lastMessage }: Conversation): DefinedUseQueryRes
     ...createThreadQueryOptions(useApi(), id),
     initialData: lastMessage ? [lastMessage] : [],
   });
+}
+
+/** Loads the messages of a linked conversation together with the conversation, not after it. */
+export function usePrefetchThread(conversationId: string | undefined): void {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  useEffect(() => {
+    // `useThread` repeats a failed request, and shows its error.
+    if (conversationId) queryClient.query(createThreadQueryOptions(api, conversationId)).catch(noop);
+  }, [api, conversationId, queryClient]);
 }
 
 export async function loadOlderMessages(

@@ -6,7 +6,7 @@ import type { ColorName } from './theme/colors';
 import { SCREEN_PADDING } from './theme/metrics';
 import { useColors } from './theme/useColors';
 
-export const BOTTOM_BAR_PADDING = 12;
+const BOTTOM_BAR_PADDING = 12;
 
 interface BottomBarProps {
   /** A full-width line above the action: an error, or the reason why the action is disabled. */

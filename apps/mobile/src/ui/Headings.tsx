@@ -13,7 +13,14 @@ interface HeadingProps {
 export function LargeHeader({ title, children }: HeadingProps): ReactNode {
   return (
     <Row gap={8} style={styles.largeHeader}>
-      <Text role="heading" variant="headline" numberOfLines={1} adjustsFontSizeToFit style={styles.fill}>
+      <Text
+        role="heading"
+        variant="headline"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.2}
+        style={styles.fill}
+      >
         {title}
       </Text>
       {children}
@@ -37,7 +44,7 @@ export function PageHeading({ title, children }: HeadingProps): ReactNode {
 export function SectionHeading({ title, children }: HeadingProps): ReactNode {
   return (
     <Row justify="space-between" isWrapping style={styles.sectionHeading}>
-      <Text role="heading" variant="title">
+      <Text role="heading" variant="title" style={styles.sectionTitle}>
         {title}
       </Text>
       {children}
@@ -49,5 +56,6 @@ const styles = StyleSheet.create({
   largeHeader: { minHeight: 52, paddingHorizontal: SCREEN_PADDING },
   pageHeading: { marginBottom: 8 },
   sectionHeading: { columnGap: 12 },
+  sectionTitle: { flexShrink: 1 },
   fill: { flex: 1 },
 });

@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Cover } from '../../components/Cover';
-import { Column, Row } from '../../ui/Stack';
+import { Column, Row, useIsLargeText } from '../../ui/Stack';
 import { RADII } from '../../ui/theme/metrics';
 
 const TALL_SCREEN_HEIGHT = 700;
 
-/** Drops its last row on a short screen, so that the buttons below it stay visible. */
+/** Drops its last row on a short screen and at large text, so that the buttons below it stay visible. */
 export function WelcomeCollage(): ReactNode {
-  const hasLastRow = useWindowDimensions().height >= TALL_SCREEN_HEIGHT;
+  const isLargeText = useIsLargeText();
+  const hasLastRow = useWindowDimensions().height >= TALL_SCREEN_HEIGHT && !isLargeText;
   return (
     <Row gap={8} align="stretch" style={styles.collage}>
       <Column flex={224} gap={8}>

@@ -2,7 +2,7 @@ import type { DanceStyle } from '@eightcount/contracts/classes';
 import Heart from 'lucide-react-native/icons/heart';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { useDebounce } from 'use-debounce';
+import { useSearchText } from '../../components/useSearchText';
 import { useLocale } from '../../data/locale';
 import { useStackNavigation } from '../../navigation/params';
 import { LargeHeader } from '../../ui/Headings';
@@ -19,20 +19,16 @@ import { countActiveFilters, toClassFilter, type FilterSelection } from './filte
 import { FilterSheet } from './FilterSheet';
 import { StyleChips } from './StyleChips';
 
-const SEARCH_DEBOUNCE_MS = 200;
-
 export function BrowseScreen(): ReactNode {
   const navigation = useStackNavigation();
   const { timeZone } = useLocale();
   const isNarrowScreen = useIsNarrowScreen();
   const [danceStyle, setDanceStyle] = useState<DanceStyle>();
-  const [searchText, setSearchText] = useState('');
+  const { searchText, setSearchText, query } = useSearchText();
   const [selection, setSelection] = useState<FilterSelection>({});
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const [debouncedText] = useDebounce(searchText.trim(), SEARCH_DEBOUNCE_MS);
-  // Clearing the field takes effect at once.
-  const query = searchText && debouncedText ? debouncedText : undefined;
-  const baseFilter = { styleId: danceStyle?.id, query };
+
+  const baseFilter = { styleId: danceStyle?.id, query: query || undefined };
   const filterCount = countActiveFilters(selection);
 
   function openSheet(): void {

@@ -7,6 +7,8 @@ import { QueryView } from '../../components/QueryView';
 import { ReviewsSection } from '../../components/ReviewsSection';
 import { ShareButton } from '../../components/ShareButton';
 import { useRefreshControl } from '../../components/useRefreshControl';
+import { UserMenu } from '../../components/UserMenu';
+import { useBlockedUsers } from '../../data/blocks';
 import { useInstructorPage } from '../../data/catalog';
 import { useReviews } from '../../data/reviews';
 import { useUser } from '../../data/session';
@@ -21,7 +23,6 @@ import { Column, Row } from '../../ui/Stack';
 import { RADII } from '../../ui/theme/metrics';
 import { ClassRowSection } from './ClassRowSection';
 import { InstructorIntroduction } from './InstructorIntroduction';
-import { InstructorMenu } from './InstructorMenu';
 
 function InstructorSkeleton(): ReactNode {
   return (
@@ -39,6 +40,11 @@ function InstructorSkeleton(): ReactNode {
       <SkeletonRow imageSize={64} imageRadius={RADII.medium} />
     </Skeleton>
   );
+}
+
+function InstructorMenu({ instructor }: { instructor: PublicUser }): ReactNode {
+  const isBlocked = useBlockedUsers().data?.some((user) => user.id === instructor.id) ?? false;
+  return <UserMenu user={instructor} isBlocked={isBlocked} reportLabel="Report profile" />;
 }
 
 function InstructorBottomBar({ instructor }: { instructor: PublicUser }): ReactNode {

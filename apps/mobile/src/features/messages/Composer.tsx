@@ -2,15 +2,15 @@ import { messageTextSchema } from '@eightcount/contracts/messaging';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useDraft, useOutboxStore } from '../../data/outbox';
 import { enqueueDraft, saveDraft, type Draft, type MessageDestination } from '../../data/outboxStore';
 import { BottomBar } from '../../ui/BottomBar';
 import { Field } from '../../ui/Field';
 import { IconButton } from '../../ui/IconButton';
 import { Row } from '../../ui/Stack';
+import { TextInput } from '../../ui/TextInput';
 import { MIN_TARGET_SIZE } from '../../ui/theme/metrics';
-import { FONTS, MAX_FONT_SCALE, TYPOGRAPHY } from '../../ui/theme/typography';
 import { useColors } from '../../ui/theme/useColors';
 import { AttachBookingSheet } from './AttachBookingSheet';
 import { DraftAttachment } from './DraftAttachment';
@@ -24,7 +24,7 @@ export function Composer({ destination, placeholder }: ComposerProps): ReactNode
   const colors = useColors();
   const outboxStore = useOutboxStore();
   const draft = useDraft(destination);
-  const [isAttaching, setIsAttaching] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { conversationId } = destination;
   const { success: isValid, error } = messageTextSchema.safeParse(draft.text);
   const isUntouched = draft.text === '' && !draft.attachment;
@@ -35,7 +35,7 @@ export function Composer({ destination, placeholder }: ComposerProps): ReactNode
 
   function attachBooking(bookingId: string): void {
     updateDraft({ attachment: { type: 'booking', bookingId }, text: draft.text || 'About this lesson' });
-    setIsAttaching(false);
+    setIsSheetOpen(false);
   }
 
   return (
@@ -53,19 +53,17 @@ export function Composer({ destination, placeholder }: ComposerProps): ReactNode
               icon={CalendarPlus}
               label="Attach a lesson"
               tone="neutral"
-              onPress={() => setIsAttaching(true)}
+              onPress={() => setIsSheetOpen(true)}
             />
           )}
           <TextInput
             multiline
             aria-label={placeholder}
             placeholder={placeholder}
-            placeholderTextColor={colors.textSecondary}
-            cursorColor={colors.primary}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+
             value={draft.text}
             onChangeText={(text) => updateDraft({ text })}
-            style={[styles.input, { color: colors.textPrimary, backgroundColor: colors.surfaceVariant }]}
+            style={[styles.input, { backgroundColor: colors.surfaceVariant }]}
           />
           <IconButton
             icon={ArrowUp}
@@ -76,11 +74,11 @@ export function Composer({ destination, placeholder }: ComposerProps): ReactNode
           />
         </Row>
       </Field>
-      {isAttaching && conversationId !== null && (
+      {isSheetOpen && conversationId !== null && (
         <AttachBookingSheet
           conversationId={conversationId}
           onSelect={attachBooking}
-          onClose={() => setIsAttaching(false)}
+          onClose={() => setIsSheetOpen(false)}
         />
       )}
     </BottomBar>
@@ -89,15 +87,11 @@ export function Composer({ destination, placeholder }: ComposerProps): ReactNode
 
 const styles = StyleSheet.create({
   input: {
-    flex: 1,
-    minWidth: 0,
     minHeight: MIN_TARGET_SIZE,
     maxHeight: 124,
     paddingTop: 12,
     paddingBottom: 12,
     paddingHorizontal: 16,
     borderRadius: MIN_TARGET_SIZE / 2,
-    fontFamily: FONTS.regular,
-    fontSize: TYPOGRAPHY.body.fontSize,
   },
 });

@@ -4,14 +4,14 @@ import { getFirstName } from '@eightcount/domain/names';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { useConversation } from '../../data/conversations';
 import type { MessageDestination } from '../../data/outboxStore';
 import { useIsReconnecting } from '../../data/reconnection';
+import { usePrefetchThread } from '../../data/threads';
 import type { ScreenProps, StackParams } from '../../navigation/params';
 import { AppBar } from '../../ui/AppBar';
-import { BOTTOM_BAR_PADDING } from '../../ui/BottomBar';
+import { useKeyboardOverlap } from '../../ui/BottomBar';
 import { Divider } from '../../ui/Divider';
 import { Screen } from '../../ui/Screen';
 import { ClosedComposer } from './ClosedComposer';
@@ -36,7 +36,8 @@ function findDestination(
 export function ConversationScreen({ route: { params } }: ScreenProps<'Conversation'>): ReactNode {
   const query = useConversation(params);
   const isReconnecting = useIsReconnecting();
-  const insets = useSafeAreaInsets();
+  const keyboardOverlap = useKeyboardOverlap();
+  usePrefetchThread('conversationId' in params ? params.conversationId : undefined);
 
   const { data: conversation, error } = query;
   const otherMember = conversation?.otherMember;
@@ -50,12 +51,7 @@ export function ConversationScreen({ route: { params } }: ScreenProps<'Conversat
     >
       {isReconnecting ? <ConnectionBar /> : <Divider />}
       {conversation && !isReconnecting && <OfflineBanner detail="Messages send when you’re back online." />}
-      {/* The keyboard covers the bottom inset, which the composer's padding already includes. */}
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={Math.min(0, BOTTOM_BAR_PADDING - insets.bottom)}
-        style={styles.fill}
-      >
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-keyboardOverlap} style={styles.fill}>
         {conversation ? (
           <Thread key={conversation.id} conversation={conversation} />
         ) : (

@@ -11,15 +11,21 @@ import { SecondaryText, Text } from '../../ui/Text';
 /** Lets the user copy or report a message that they received. */
 export function MessageSheet({ message, onClose }: { message: Message; onClose: () => void }): ReactNode {
   const locale = useLocale();
-  const [isReporting, setIsReporting] = useState(false);
-  if (isReporting) return <ReportSheet subject={{ type: 'message', id: message.id }} onClose={onClose} />;
+  const [isReportSheetOpen, setIsReportSheetOpen] = useState(false);
+  if (isReportSheetOpen)
+    return <ReportSheet subject={{ type: 'message', id: message.id }} onClose={onClose} />;
 
   return (
     <BottomSheet
       title={formatDateTime(new Date(message.sentAt), locale)}
       onClose={onClose}
       footer={
-        <Button label="Report message" icon={Flag} variant="tonal" onPress={() => setIsReporting(true)} />
+        <Button
+          label="Report message"
+          icon={Flag}
+          variant="tonal"
+          onPress={() => setIsReportSheetOpen(true)}
+        />
       }
     >
       <Text selectable>{message.text}</Text>

@@ -2,10 +2,11 @@ import type { PublicUser } from '@eightcount/contracts/users';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDebounce } from 'use-debounce';
 import { BlockSheet } from '../../components/BlockSheet';
 import { CoverArtwork } from '../../components/Cover';
 import { PagedList } from '../../components/PagedList';
+import { useSearchText } from '../../components/useSearchText';
+import { useToday } from '../../data/clock';
 import { useIsOnline } from '../../data/connectivity';
 import { useConversations } from '../../data/conversations';
 import { useIsReconnecting } from '../../data/reconnection';
@@ -21,9 +22,6 @@ import { Column } from '../../ui/Stack';
 import { SCREEN_PADDING } from '../../ui/theme/metrics';
 import { ConnectionBar } from './ConnectionBar';
 import { CONVERSATION_ROW_HEIGHT, ConversationRow } from './ConversationRow';
-import { useToday } from './useToday';
-
-const SEARCH_DELAY_MS = 250;
 
 function NoConversations({ query }: { query: string }): ReactNode {
   const navigation = useStackNavigation();
@@ -57,8 +55,7 @@ function NoConversations({ query }: { query: string }): ReactNode {
 }
 
 export function MessagesScreen(): ReactNode {
-  const [searchText, setSearchText] = useState('');
-  const [query] = useDebounce(searchText.trim(), SEARCH_DELAY_MS);
+  const { searchText, setSearchText, query } = useSearchText();
   const [userToBlock, setUserToBlock] = useState<PublicUser>();
   const conversations = useConversations(query);
   const today = useToday();
@@ -78,7 +75,8 @@ export function MessagesScreen(): ReactNode {
         estimatedItemSize={CONVERSATION_ROW_HEIGHT}
         extraData={today}
         skeleton={<ListSkeleton imageSize={56} />}
-        emptyState={<NoConversations query={query} />}
+        // An empty placeholder belongs to the previous search.
+        emptyState={conversations.isPlaceholderData ? <View /> : <NoConversations query={query} />}
         offlineDetail="Messages send when you’re back online."
         renderItem={(conversation, previousConversation) => (
           <>

@@ -4,6 +4,7 @@ import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { ErrorNotice } from '../../components/ErrorNotice';
+import { useToday } from '../../data/clock';
 import { useIsOnline } from '../../data/connectivity';
 import { useLocale } from '../../data/locale';
 import { useQueuedMessages } from '../../data/outbox';
@@ -18,7 +19,6 @@ import { SCREEN_PADDING } from '../../ui/theme/metrics';
 import { ThreadList } from './ThreadList';
 import { createThreadRows } from './threadRows';
 import { useReadPosition } from './useReadPosition';
-import { useToday } from './useToday';
 
 function EmptyThread({
   conversation: { otherMember, instructorId },
