@@ -7,6 +7,7 @@ import type { ApiClient } from '../api/apiClient';
 import { useApi } from '../data/api';
 import { useServices } from '../data/services';
 import { useSelectRole, useUser } from '../data/session';
+import { openLesson } from '../navigation/openLesson';
 import type { StackParams } from '../navigation/params';
 import { usePendingLink } from './DeepLinkProvider';
 import type { DeepLink } from './deepLinks';
@@ -45,7 +46,8 @@ export function DeepLinkOpener({ navigation }: { navigation: NavigationContainer
 
     const route = navigation.getCurrentRoute();
     const isOpen = route?.name === link.screen && shallow<unknown>(route.params, link.params);
-    if (!isOpen) navigation.dispatch(StackActions.push(link.screen, link.params));
+    if (link.screen === 'Lesson') openLesson(navigation, link.params);
+    else if (!isOpen) navigation.dispatch(StackActions.push(link.screen, link.params));
 
     const role = await findLinkRole(api, link, userId);
     const currentUser = sessionStore.getState().session?.user;

@@ -15,6 +15,8 @@ interface SubmitBarProps {
   offlineAction?: string;
   /** Pass them if a field cannot take the focus, which would scroll its error into view. */
   fieldErrors?: FieldErrors;
+  /** Disables the button, since a save would leave the photo out. */
+  isUploadingPhoto?: boolean;
   /** Further notices. */
   children?: ReactNode;
 }
@@ -25,6 +27,7 @@ export function SubmitBar({
   submission,
   offlineAction,
   fieldErrors = {},
+  isUploadingPhoto = false,
   children,
 }: SubmitBarProps): ReactNode {
   const { submit, isPending, error } = submission;
@@ -41,8 +44,14 @@ export function SubmitBar({
           Check the marked fields.
         </SecondaryText>
       )}
+      {isUploadingPhoto && <SecondaryText align="center">Your photo is still uploading.</SecondaryText>}
       {children}
-      <Button label={label} isDisabled={isBlockedOffline} isLoading={isPending} onPress={submit} />
+      <Button
+        label={label}
+        isDisabled={isBlockedOffline || isUploadingPhoto}
+        isLoading={isPending}
+        onPress={submit}
+      />
     </BottomBar>
   );
 }

@@ -1,6 +1,7 @@
 import type { Booking } from '@eightcount/contracts/bookings';
 import { useState, type ReactNode } from 'react';
 import { useBookingActions } from '../data/bookingActions';
+import { openLesson } from '../navigation/openLesson';
 import { useStackNavigation } from '../navigation/params';
 import { JoinCountdownSheet } from './JoinCountdownSheet';
 
@@ -10,15 +11,15 @@ export function useJoinLesson(booking: Booking): { joinLesson: () => void; count
   const isEarly = useBookingActions(booking).join === 'join_window_not_open';
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  function openLesson(): void {
+  function enterRoom(): void {
     setIsSheetOpen(false);
-    navigation.navigate('Lesson', { bookingId: booking.id });
+    openLesson(navigation, { bookingId: booking.id });
   }
 
   return {
-    joinLesson: isEarly ? () => setIsSheetOpen(true) : openLesson,
+    joinLesson: isEarly ? () => setIsSheetOpen(true) : enterRoom,
     countdownSheet: isSheetOpen && (
-      <JoinCountdownSheet booking={booking} onRoomOpen={openLesson} onClose={() => setIsSheetOpen(false)} />
+      <JoinCountdownSheet booking={booking} onRoomOpen={enterRoom} onClose={() => setIsSheetOpen(false)} />
     ),
   };
 }

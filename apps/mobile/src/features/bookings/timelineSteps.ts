@@ -29,7 +29,9 @@ export function listPastSteps(
 ): TimelineStep[] {
   const held = formatPaymentLine({ ...booking, paymentStatus: 'authorized' });
   const paid = formatPaymentLine({ ...booking, status: 'confirmed', paymentStatus: 'captured' });
-  const outcome = formatPaymentLine(booking);
+  // The events can arrive before the booking that they changed.
+  const isSettled = booking.status !== 'requested' && booking.status !== 'confirmed';
+  const outcome = isSettled ? formatPaymentLine(booking) : undefined;
   // After the operator's refund, the payment's outcome belongs to that event and not to the cancellation.
   const hasRefundEvent = events.some((event) => event.type === 'refund');
 

@@ -10,6 +10,7 @@ import { DiscardGuard } from '../../components/DiscardGuard';
 import { SubmitBar } from '../../components/SubmitBar';
 import { useCreateClass, useDeleteClass, useUpdateClass } from '../../data/classes';
 import { createClientId } from '../../data/createClientId';
+import { useIsUploadingPhoto } from '../../data/photos';
 import { useExitForm } from '../../navigation/formExit';
 import { Divider } from '../../ui/Divider';
 import { ListRow } from '../../ui/ListRow';
@@ -33,6 +34,7 @@ export function ClassForm({ initialClass, profile, danceStyles }: ClassFormProps
   const createClass = useCreateClass();
   const updateClass = useUpdateClass();
   const deleteClass = useDeleteClass();
+  const isUploadingPhoto = useIsUploadingPhoto();
   // A deleted class leaves the list before this screen closes.
   const [danceClass] = useState(initialClass);
   const [idempotencyKey] = useState(createClientId);
@@ -67,6 +69,7 @@ export function ClassForm({ initialClass, profile, danceStyles }: ClassFormProps
           label={danceClass ? 'Save changes' : 'Save and set hours'}
           offlineAction="save"
           submission={submission}
+          isUploadingPhoto={isUploadingPhoto}
           fieldErrors={form.formState.errors}
         >
           <DeactivationNotice deletion={deleteClass.data} onDismiss={deleteClass.reset} />

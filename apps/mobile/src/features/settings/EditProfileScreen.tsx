@@ -11,6 +11,7 @@ import { ErrorNotice } from '../../components/ErrorNotice';
 import { PhotoButton } from '../../components/PhotoButton';
 import { SubmitBar } from '../../components/SubmitBar';
 import { usePhotoUpload } from '../../components/usePhotoUpload';
+import { useIsUploadingPhoto } from '../../data/photos';
 import { useUpdateUser, useUser } from '../../data/session';
 import { useExitForm } from '../../navigation/formExit';
 import { AppBar } from '../../ui/AppBar';
@@ -29,6 +30,7 @@ export function EditProfileScreen(): ReactNode {
   const exitForm = useExitForm();
   const user = useUser();
   const updateUser = useUpdateUser();
+  const isUploadingPhoto = useIsUploadingPhoto();
   // Undefined keeps the current photo, and null removes it.
   const [newPhoto, setNewPhoto] = useState<Photo | null>();
   const photoUpload = usePhotoUpload(setNewPhoto);
@@ -44,7 +46,11 @@ export function EditProfileScreen(): ReactNode {
 
   return (
     <Screen header={<AppBar />}>
-      <ScreenBody footer={<SubmitBar label="Save profile" submission={submission} />}>
+      <ScreenBody
+        footer={
+          <SubmitBar label="Save profile" submission={submission} isUploadingPhoto={isUploadingPhoto} />
+        }
+      >
         <PageHeading title="Edit your profile">This is how others see you.</PageHeading>
         <Row gap={20} isWrapping>
           <Avatar user={{ ...user, photoUrl }} size={96} />
@@ -57,7 +63,7 @@ export function EditProfileScreen(): ReactNode {
         <FormTextField
           {...DISPLAY_NAME_FIELD_PROPS}
           control={form.control}
-          onSubmitEditing={submission.submit}
+          onSubmitEditing={isUploadingPhoto ? undefined : submission.submit}
         />
         <Divider />
         <InfoRow icon={Mail} title={user.email} detail="Only you can see your e-mail address." />
