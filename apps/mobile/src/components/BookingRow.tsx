@@ -2,7 +2,7 @@ import type { Booking } from '@eightcount/contracts/bookings';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useParticipants } from '../data/participants';
-import { useStackNavigation } from '../navigation/params';
+import { useStackNavigation } from '../navigation/useStackNavigation';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';

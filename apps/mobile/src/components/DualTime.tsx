@@ -4,10 +4,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLocale } from '../data/locale';
 import { getDayDifference } from '../format/zoneDifferences';
-import { Column, EqualColumns, Row, useIsLargeText } from '../ui/Stack';
+import { Column, EqualColumns, Row } from '../ui/Stack';
 import { Tag } from '../ui/Tag';
 import { SecondaryText, Text } from '../ui/Text';
 import { useColors } from '../ui/theme/useColors';
+import { useIsLargeText } from '../ui/useIsLargeText';
 import { useIsNarrowScreen } from '../ui/useIsNarrowScreen';
 
 interface Zone {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useReviews } from '../data/reviews';
-import { useStackNavigation } from '../navigation/params';
+import { useStackNavigation } from '../navigation/useStackNavigation';
 import { SectionHeading } from '../ui/Headings';
 import { Link } from '../ui/Link';
 import { Column } from '../ui/Stack';

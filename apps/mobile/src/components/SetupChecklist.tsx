@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useMyClasses } from '../data/classes';
 import { useInstructorAccount } from '../data/instructorAccount';
-import { useStackNavigation } from '../navigation/params';
+import { useStackNavigation } from '../navigation/useStackNavigation';
 import { Card } from '../ui/Card';
 import { DividedList } from '../ui/DividedList';
 import { SectionHeading } from '../ui/Headings';

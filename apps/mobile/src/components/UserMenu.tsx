@@ -5,7 +5,7 @@ import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Flag from 'lucide-react-native/icons/flag';
 import { useState, type ReactNode } from 'react';
-import { useStackNavigation } from '../navigation/params';
+import { useStackNavigation } from '../navigation/useStackNavigation';
 import { IconButton } from '../ui/IconButton';
 import { MenuSheet, type MenuItem } from '../ui/MenuSheet';
 import { BlockSheet, UnblockSheet } from './BlockSheet';

@@ -2,7 +2,7 @@ import type { Booking } from '@eightcount/contracts/bookings';
 import { useState, type ReactNode } from 'react';
 import { useBookingActions } from '../data/bookingActions';
 import { openLesson } from '../navigation/openLesson';
-import { useStackNavigation } from '../navigation/params';
+import { useStackNavigation } from '../navigation/useStackNavigation';
 import { JoinCountdownSheet } from './JoinCountdownSheet';
 
 /** Returns the handler of a Join control, and the countdown sheet that the caller renders for an early tap. */

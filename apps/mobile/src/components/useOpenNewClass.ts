@@ -1,5 +1,5 @@
 import { useInstructorAccount } from '../data/instructorAccount';
-import { useStackNavigation } from '../navigation/params';
+import { useStackNavigation } from '../navigation/useStackNavigation';
 
 /** Returns the action of "Create class". It asks for the profile first, which supplies the currency and the zone. */
 export function useOpenNewClass(): () => void {

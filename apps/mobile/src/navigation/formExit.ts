@@ -4,7 +4,7 @@ import {
   type NavigationAction,
   type StackActionType,
 } from '@react-navigation/native';
-import { useStackNavigation } from './params';
+import { useStackNavigation } from './useStackNavigation';
 
 /** Returns whether `action` comes from `useExitForm`. */
 export function isFormExit(action: NavigationAction): boolean {

@@ -1,7 +1,7 @@
 import type { BookingView } from '@eightcount/contracts/bookings';
-import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type TabParams = {
   Browse: undefined;
@@ -53,7 +53,3 @@ export type StackParams = {
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
 export type TabScreenProps<Name extends keyof TabParams> = BottomTabScreenProps<TabParams, Name>;
-
-export function useStackNavigation(): NativeStackNavigationProp<StackParams> {
-  return useNavigation();
-}

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Column, Row, useIsLargeText } from './Stack';
+import { Column, Row } from './Stack';
 import type { ColorName } from './theme/colors';
 import { SCREEN_PADDING } from './theme/metrics';
 import { useColors } from './theme/useColors';
+import { useIsLargeText } from './useIsLargeText';
 
 const BOTTOM_BAR_PADDING = 12;
 

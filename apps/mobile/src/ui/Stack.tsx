@@ -1,5 +1,6 @@
 import { Children, type ReactNode } from 'react';
-import { useWindowDimensions, View, type ViewProps, type ViewStyle } from 'react-native';
+import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { useIsLargeText } from './useIsLargeText';
 
 interface StackProps extends ViewProps {
   gap?: number;
@@ -7,8 +8,6 @@ interface StackProps extends ViewProps {
   justify?: ViewStyle['justifyContent'];
   flex?: number;
 }
-
-const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
 
 export function Column({ gap, align, justify, flex, style, ...props }: StackProps): ReactNode {
   return <View style={[{ gap, alignItems: align, justifyContent: justify, flex }, style]} {...props} />;
@@ -27,11 +26,6 @@ export function Row({
       {...props}
     />
   );
-}
-
-/** Returns whether the user's text size is too large for two columns. */
-export function useIsLargeText(): boolean {
-  return useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE;
 }
 
 /** Lays its children out as equal columns, or one above the other at large text sizes. */

@@ -2,7 +2,7 @@ import { MIN_CODE_INTERVAL_MS } from '@eightcount/domain/accountLimits';
 import { SECOND_MS } from '@eightcount/domain/durations';
 import { useEffect, useState, type ReactNode } from 'react';
 import { ErrorNotice } from '../../components/ErrorNotice';
-import { useStackNavigation } from '../../navigation/params';
+import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { Link } from '../../ui/Link';
 import { Row } from '../../ui/Stack';
 import { SecondaryText, Strong } from '../../ui/Text';

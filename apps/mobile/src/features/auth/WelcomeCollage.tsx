@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Cover } from '../../components/Cover';
-import { Column, Row, useIsLargeText } from '../../ui/Stack';
+import { Column, Row } from '../../ui/Stack';
 import { RADII } from '../../ui/theme/metrics';
+import { useIsLargeText } from '../../ui/useIsLargeText';
 
 const TALL_SCREEN_HEIGHT = 700;
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { CoverArtwork } from '../../components/Cover';
 import { useOpenNewClass } from '../../components/useOpenNewClass';
-import { useStackNavigation } from '../../navigation/params';
+import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { EmptyState } from '../../ui/EmptyState';
 
 export function NoClassState(): ReactNode {

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsLargeText } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { TONES, type Tone } from '../../ui/theme/colors';
 import { MIN_TARGET_SIZE, RADII } from '../../ui/theme/metrics';
 import { useColors } from '../../ui/theme/useColors';
 import { Touchable } from '../../ui/Touchable';
+import { useIsLargeText } from '../../ui/useIsLargeText';
 import { useIsNarrowScreen } from '../../ui/useIsNarrowScreen';
 
 interface OptionCellProps {

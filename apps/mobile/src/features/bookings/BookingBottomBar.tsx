@@ -15,7 +15,7 @@ import { useNow } from '../../data/clock';
 import { useIsOnline } from '../../data/connectivity';
 import { useParticipants } from '../../data/participants';
 import { formatCountdown } from '../../format/countdowns';
-import { useStackNavigation } from '../../navigation/params';
+import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { usePorts } from '../../ports/Ports';
 import type { Action } from '../../ui/Action';
 import { BottomBar } from '../../ui/BottomBar';

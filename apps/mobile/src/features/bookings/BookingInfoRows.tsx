@@ -8,7 +8,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { ReportSheet } from '../../components/ReportSheet';
 import { useParticipants } from '../../data/participants';
-import { useStackNavigation } from '../../navigation/params';
+import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { DividedList } from '../../ui/DividedList';
 import { Divider } from '../../ui/Divider';
 import { ListRow } from '../../ui/ListRow';

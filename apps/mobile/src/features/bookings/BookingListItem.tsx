@@ -9,7 +9,7 @@ import { BookingRow } from '../../components/BookingRow';
 import { DeclineSheet } from '../../components/DeclineSheet';
 import { useNow } from '../../data/clock';
 import { useParticipants } from '../../data/participants';
-import { useStackNavigation } from '../../navigation/params';
+import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { Divider } from '../../ui/Divider';
 import { Notice } from '../../ui/Notice';
 import { SwipeRow } from '../../ui/SwipeRow';

@@ -3,7 +3,7 @@ import type { Role } from '@eightcount/domain/roles';
 import type { ReactNode } from 'react';
 import { CoverArtwork } from '../../components/Cover';
 import { formatCount } from '../../format/counts';
-import { useStackNavigation } from '../../navigation/params';
+import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { EmptyState } from '../../ui/EmptyState';
 
 interface BookingsEmptyStateProps {

@@ -7,7 +7,7 @@ import { useNow } from '../../data/clock';
 import { useIsOnline } from '../../data/connectivity';
 import { useLocale } from '../../data/locale';
 import { useParticipants } from '../../data/participants';
-import { useStackNavigation } from '../../navigation/params';
+import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { Button } from '../../ui/Button';
 import { Divider } from '../../ui/Divider';
 import { Column, EqualColumns } from '../../ui/Stack';

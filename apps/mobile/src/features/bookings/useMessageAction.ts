@@ -2,7 +2,7 @@ import type { Booking } from '@eightcount/contracts/bookings';
 import type { LucideIcon } from 'lucide-react-native';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useParticipants } from '../../data/participants';
-import { useStackNavigation } from '../../navigation/params';
+import { useStackNavigation } from '../../navigation/useStackNavigation';
 import type { Action } from '../../ui/Action';
 
 /** Returns the props of a control that opens the conversation with the other party, unless that account is deleted. */

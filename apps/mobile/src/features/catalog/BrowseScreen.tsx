@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSearchText } from '../../components/useSearchText';
 import { useLocale } from '../../data/locale';
-import { useStackNavigation } from '../../navigation/params';
+import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { LargeHeader } from '../../ui/Headings';
 import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';

@@ -5,9 +5,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatCount } from '../../format/counts';
 import { Icon } from '../../ui/Icon';
-import { Column, Row, useIsLargeText } from '../../ui/Stack';
+import { Column, Row } from '../../ui/Stack';
 import { SecondaryText, Text } from '../../ui/Text';
 import { useColors } from '../../ui/theme/useColors';
+import { useIsLargeText } from '../../ui/useIsLargeText';
 
 /** The instructor's rating, the duration and the level, side by side. */
 export function ClassFacts({ listing }: { listing: ClassListing }): ReactNode {

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Cover } from '../../components/Cover';
 import { SaveClassButton } from '../../components/SaveClassButton';
 import { ShareButton } from '../../components/ShareButton';
-import { useStackNavigation } from '../../navigation/params';
+import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { IconButton } from '../../ui/IconButton';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';

@@ -1,7 +1,7 @@
 import type { DanceClass } from '@eightcount/contracts/classes';
 import type { ReactNode } from 'react';
 import { ClassRow } from '../../components/ClassRow';
-import { useStackNavigation } from '../../navigation/params';
+import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { SectionHeading } from '../../ui/Headings';
 import { Column } from '../../ui/Stack';
 import { SecondaryText } from '../../ui/Text';

@@ -12,9 +12,10 @@ import { useNow } from '../../data/clock';
 import { useLocale } from '../../data/locale';
 import { formatZoneDifference } from '../../format/zoneDifferences';
 import { IconLine } from '../../ui/IconLine';
-import { Column, Row, useIsLargeText } from '../../ui/Stack';
+import { Column, Row } from '../../ui/Stack';
 import { Tag } from '../../ui/Tag';
 import { Strong, Text } from '../../ui/Text';
+import { useIsLargeText } from '../../ui/useIsLargeText';
 import { ExpandableText } from './ExpandableText';
 
 const MAX_NAME_LENGTH_BESIDE_AVATAR = 16;

@@ -5,7 +5,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
 import { Avatar } from '../../components/Avatar';
 import { useUser } from '../../data/session';
-import { useStackNavigation } from '../../navigation/params';
+import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { Divider } from '../../ui/Divider';
 import { IconButton } from '../../ui/IconButton';
 import { Column, Row } from '../../ui/Stack';

@@ -12,7 +12,7 @@ import { useRequestBooking } from '../../data/bookings';
 import { useIsOnline } from '../../data/connectivity';
 import { createClientId } from '../../data/createClientId';
 import { useExitForm } from '../../navigation/formExit';
-import { useStackNavigation } from '../../navigation/params';
+import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { usePorts } from '../../ports/Ports';
 import { BottomBar } from '../../ui/BottomBar';
 import { Button } from '../../ui/Button';

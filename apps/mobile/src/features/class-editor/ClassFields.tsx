@@ -7,7 +7,7 @@ import {
 import type { InstructorProfile } from '@eightcount/contracts/instructors';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { useStackNavigation } from '../../navigation/params';
+import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { Field } from '../../ui/Field';
 import { FormTextField } from '../../ui/FormTextField';
 import { Link } from '../../ui/Link';

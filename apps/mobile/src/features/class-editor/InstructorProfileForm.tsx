@@ -9,7 +9,7 @@ import { SubmitBar } from '../../components/SubmitBar';
 import { useSaveInstructorProfile } from '../../data/instructorAccount';
 import { useLocale } from '../../data/locale';
 import { useUser } from '../../data/session';
-import { useStackNavigation } from '../../navigation/params';
+import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { FormTextField } from '../../ui/FormTextField';
 import { PageHeading } from '../../ui/Headings';
 import { Link } from '../../ui/Link';

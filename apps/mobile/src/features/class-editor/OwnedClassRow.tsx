@@ -10,7 +10,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ClassRow } from '../../components/ClassRow';
 import { ShareButton } from '../../components/ShareButton';
-import { useStackNavigation } from '../../navigation/params';
+import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { Link } from '../../ui/Link';
 import { Row } from '../../ui/Stack';
 import { SwipeRow } from '../../ui/SwipeRow';

@@ -15,7 +15,7 @@ import { useNow } from '../../data/clock';
 import { useLocale } from '../../data/locale';
 import { useUser } from '../../data/session';
 import { formatDayPeriod } from '../../format/dayPeriods';
-import { useStackNavigation } from '../../navigation/params';
+import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { Button } from '../../ui/Button';
 import { Divider } from '../../ui/Divider';
 import { LargeHeader } from '../../ui/Headings';

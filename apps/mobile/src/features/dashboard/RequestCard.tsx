@@ -12,7 +12,7 @@ import { StatusBadge } from '../../components/StatusBadge';
 import { useNow } from '../../data/clock';
 import { useLocale } from '../../data/locale';
 import { formatCountdown } from '../../format/countdowns';
-import { useStackNavigation } from '../../navigation/params';
+import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { Card } from '../../ui/Card';
 import { Column, Row } from '../../ui/Stack';
 import { Tag } from '../../ui/Tag';

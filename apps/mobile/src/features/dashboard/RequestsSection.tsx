@@ -7,7 +7,7 @@ import { useCallback, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { SectionQueryView } from '../../components/SectionQueryView';
 import { useBookings, usePendingCounts } from '../../data/bookings';
-import { useStackNavigation } from '../../navigation/params';
+import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { CountBadge } from '../../ui/CountBadge';
 import { SectionHeading } from '../../ui/Headings';
 import { Link } from '../../ui/Link';

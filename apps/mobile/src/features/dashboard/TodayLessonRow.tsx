@@ -9,7 +9,7 @@ import { useBookingActions } from '../../data/bookingActions';
 import { useNow } from '../../data/clock';
 import { useLocale } from '../../data/locale';
 import { formatCountdown } from '../../format/countdowns';
-import { useStackNavigation } from '../../navigation/params';
+import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { Column, Row } from '../../ui/Stack';

@@ -5,7 +5,7 @@ import { Cover } from '../../components/Cover';
 import { LessonTime } from '../../components/LessonTime';
 import { StatusBadge } from '../../components/StatusBadge';
 import { useBooking } from '../../data/bookings';
-import { useStackNavigation } from '../../navigation/params';
+import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { SkeletonBlock } from '../../ui/Skeleton';

@@ -7,7 +7,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { useLocale } from '../../data/locale';
-import { useStackNavigation } from '../../navigation/params';
+import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { CountBadge } from '../../ui/CountBadge';
 import { Column, Row } from '../../ui/Stack';
 import { SwipeRow } from '../../ui/SwipeRow';

@@ -11,7 +11,7 @@ import { useIsOnline } from '../../data/connectivity';
 import { useConversations } from '../../data/conversations';
 import { useIsReconnecting } from '../../data/reconnection';
 import { useActiveRole } from '../../data/session';
-import { useStackNavigation } from '../../navigation/params';
+import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { Divider } from '../../ui/Divider';
 import { EmptyState, IconArtwork } from '../../ui/EmptyState';
 import { LargeHeader } from '../../ui/Headings';

@@ -4,7 +4,7 @@ import { formatMoney } from '@eightcount/domain/money';
 import Landmark from 'lucide-react-native/icons/landmark';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useStackNavigation } from '../../navigation/params';
+import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { Card } from '../../ui/Card';
 import { DividedList } from '../../ui/DividedList';
 import { ListRow } from '../../ui/ListRow';

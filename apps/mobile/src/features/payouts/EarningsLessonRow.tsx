@@ -5,7 +5,7 @@ import { toLocalDateTime } from '@eightcount/domain/timeZones';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLocale } from '../../data/locale';
-import { useStackNavigation } from '../../navigation/params';
+import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { Divider } from '../../ui/Divider';
 import { Row } from '../../ui/Stack';
 import { SecondaryText, Text } from '../../ui/Text';

@@ -3,7 +3,7 @@ import { Avatar } from '../../components/Avatar';
 import { useLessonSummary } from '../../data/account';
 import { useActiveRole, useUser } from '../../data/session';
 import { formatCount } from '../../format/counts';
-import { useStackNavigation } from '../../navigation/params';
+import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { Button } from '../../ui/Button';
 import { Column, Row } from '../../ui/Stack';
 import { SecondaryText, Text } from '../../ui/Text';

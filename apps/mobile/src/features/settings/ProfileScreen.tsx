@@ -13,7 +13,7 @@ import { useLocale } from '../../data/locale';
 import { useNotificationPermission } from '../../data/notifications';
 import { useSavedClassIds } from '../../data/savedClasses';
 import { useActiveRole } from '../../data/session';
-import { useStackNavigation } from '../../navigation/params';
+import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { DividedList } from '../../ui/DividedList';
 import { LargeHeader, SectionHeading } from '../../ui/Headings';
 import { ListRow } from '../../ui/ListRow';

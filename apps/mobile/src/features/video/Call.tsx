@@ -1,5 +1,4 @@
 import type { Booking } from '@eightcount/contracts/bookings';
-import { getFirstName } from '@eightcount/domain/names';
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import PhoneOff from 'lucide-react-native/icons/phone-off';
 import { useState, type ReactNode } from 'react';
@@ -9,7 +8,7 @@ import type { Metronome } from '../../call/metronome';
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { useBookingActions } from '../../data/bookingActions';
 import { useParticipants } from '../../data/participants';
-import { useStackNavigation } from '../../navigation/params';
+import { useStackNavigation } from '../../navigation/useStackNavigation';
 import type { Control } from './CallControl';
 import { LandscapeCall } from './LandscapeCall';
 import { PortraitCall } from './PortraitCall';
@@ -34,7 +33,7 @@ export interface CallLayoutProps extends Omit<CallProps, 'onEnd'> {
 
 export function Call({ booking, media, controls, isMirrored, onEnd }: CallProps): ReactNode {
   const navigation = useStackNavigation();
-  const peerName = getFirstName(useParticipants(booking).otherParty.displayName);
+  const peerName = useParticipants(booking).otherFirstName;
   const canRejoin = useBookingActions(booking).join === 'enabled';
   const { call, metronome } = useCall(booking, media, onEnd);
   const [isTempoSheetOpen, setIsTempoSheetOpen] = useState(false);

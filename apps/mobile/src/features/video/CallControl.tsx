@@ -2,12 +2,13 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../ui/Icon';
-import { Row, useIsLargeText } from '../../ui/Stack';
+import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import type { ColorName } from '../../ui/theme/colors';
 import { RADII } from '../../ui/theme/metrics';
 import { useColors } from '../../ui/theme/useColors';
 import { Touchable } from '../../ui/Touchable';
+import { useIsLargeText } from '../../ui/useIsLargeText';
 
 export interface Control {
   icon: LucideIcon;

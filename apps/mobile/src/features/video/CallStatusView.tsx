@@ -1,5 +1,4 @@
 import type { Booking } from '@eightcount/contracts/bookings';
-import { getFirstName } from '@eightcount/domain/names';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
 import { hasRemotePicture, type CallState, type CallStatus } from '../../call/call';
@@ -30,11 +29,11 @@ function getStatusText(status: CallStatus, name: string): { title: string; messa
 /** Says why the other party's picture is missing. Renders nothing while it shows. */
 export function CallStatusView({ booking, call }: { booking: Booking; call: CallState }): ReactNode {
   const colors = useColors();
-  const { otherParty } = useParticipants(booking);
+  const { otherParty, otherFirstName } = useParticipants(booking);
   const isCompact = useIsCompact();
   const isLandscape = useIsLandscape();
   const { status } = call;
-  const { title, message } = getStatusText(status, getFirstName(otherParty.displayName));
+  const { title, message } = getStatusText(status, otherFirstName);
   const hasPicture = hasRemotePicture(call);
   useAnnouncement(hasPicture ? 'Connected' : title);
   if (hasPicture) return null;

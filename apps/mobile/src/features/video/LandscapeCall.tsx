@@ -31,7 +31,7 @@ function TimeLeft({ booking }: { booking: Booking }): ReactNode {
   const { minuteCount, suffix, color } = useTimeLeft(booking);
   return (
     <Row accessible role="timer" gap={6} justify="center" style={styles.timeLeft}>
-      <Text variant="callStatus" color={color} allowFontScaling={false} style={styles.minuteCount}>
+      <Text variant="callStatus" color={color} allowFontScaling={false} isTabular>
         {minuteCount}
       </Text>
       <Text variant="subtitle" color={color} allowFontScaling={false} style={styles.unit}>
@@ -134,7 +134,6 @@ const styles = StyleSheet.create({
   passive: { pointerEvents: 'none' },
   countPanel: { width: 148, borderRadius: RADII.large },
   timeLeft: { paddingVertical: 10 },
-  minuteCount: { fontVariant: ['tabular-nums'] },
   unit: { lineHeight: 18 },
   mutedBadge: { height: 72, paddingHorizontal: 24, borderRadius: RADII.full },
   controlPanel: {

@@ -6,7 +6,7 @@ import type { CallEndReason } from '../../call/call';
 import { useNow } from '../../data/clock';
 import { useBookingActions } from '../../data/bookingActions';
 import { Call } from './Call';
-import { CallFailed, CallReplaced, LessonCancelled, LessonCountdown, LessonEnded } from './LessonMessages';
+import { CallFailed, CallReplaced, LessonCancelled, LessonCountdown, LessonEnded } from './LessonStatusPages';
 import { Lobby } from './Lobby';
 import { PermissionDenied } from './PermissionDenied';
 import { useDeviceControls } from './useDeviceControls';

@@ -1,5 +1,4 @@
 import type { Booking } from '@eightcount/contracts/bookings';
-import { getFirstName } from '@eightcount/domain/names';
 import Mic from 'lucide-react-native/icons/mic';
 import MicOff from 'lucide-react-native/icons/mic-off';
 import Video from 'lucide-react-native/icons/video';
@@ -31,14 +30,14 @@ function createPermissionStep(name: string, isGranted: boolean): { text: ReactNo
 
 export function PermissionDenied({ booking, permissions }: PermissionDeniedProps): ReactNode {
   const { videoCall } = usePorts();
-  const { otherParty } = useParticipants(booking);
+  const { otherFirstName } = useParticipants(booking);
   const { isCameraGranted, isMicrophoneGranted } = permissions;
   const verbs = [!isCameraGranted && 'see', !isMicrophoneGranted && 'hear'].filter(Boolean).join(' or ');
   return (
     <StatusPage
       booking={booking}
       icons={[isCameraGranted ? Video : VideoOff, isMicrophoneGranted ? Mic : MicOff]}
-      title={`${getFirstName(otherParty.displayName)} can’t ${verbs} you yet`}
+      title={`${otherFirstName} can’t ${verbs} you yet`}
       message="Eightcount needs your camera and microphone for the lesson. They’re only on during the camera check and the call."
       action={{ label: 'Open Settings', onPress: () => void videoCall.openSettings() }}
     >

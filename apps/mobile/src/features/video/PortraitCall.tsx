@@ -30,7 +30,7 @@ function LessonBadge({ booking }: { booking: Booking }): ReactNode {
         <Text variant="caption" numberOfLines={1}>
           {otherParty.displayName}
         </Text>
-        <Text role="timer" variant="subtitle" color={color} style={styles.timer}>
+        <Text role="timer" variant="subtitle" color={color} isTabular>
           {minuteCount} min {suffix}
         </Text>
       </View>
@@ -84,7 +84,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.extraLarge,
   },
   badgeText: { flexShrink: 1 },
-  timer: { fontVariant: ['tabular-nums'] },
   panel: {
     paddingTop: EDGE_MARGIN,
     paddingHorizontal: 8,

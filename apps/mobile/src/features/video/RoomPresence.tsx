@@ -1,5 +1,4 @@
 import type { Booking } from '@eightcount/contracts/bookings';
-import { getFirstName } from '@eightcount/domain/names';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { openRoom } from '../../api/roomClient';
@@ -32,13 +31,12 @@ function usePeerPresence(bookingId: string): Presence {
 
 /** Says whether the other party is in the call. */
 export function RoomPresence({ booking }: { booking: Booking }): ReactNode {
-  const { otherParty } = useParticipants(booking);
+  const { otherParty, otherFirstName } = useParticipants(booking);
   const presence = usePeerPresence(booking.id);
-  const name = getFirstName(otherParty.displayName);
   const labels = {
     unknown: 'Checking the room',
-    present: `${name} is in the room`,
-    absent: `${name} isn’t here yet`,
+    present: `${otherFirstName} is in the room`,
+    absent: `${otherFirstName} isn’t here yet`,
   };
   return (
     <Row flex={1} gap={10}>

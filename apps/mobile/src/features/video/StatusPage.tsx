@@ -1,11 +1,11 @@
 import type { Booking } from '@eightcount/contracts/bookings';
-import { getFirstName } from '@eightcount/domain/names';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { useParticipants } from '../../data/participants';
-import { useStackNavigation } from '../../navigation/params';
+import { useStackNavigation } from '../../navigation/useStackNavigation';
+import type { Action } from '../../ui/Action';
 import { BottomBar } from '../../ui/BottomBar';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
@@ -23,7 +23,7 @@ interface StatusPageProps {
   icons: LucideIcon[];
   title: string;
   message: string;
-  action: { label: string; onPress: () => void };
+  action: Action;
   children?: ReactNode;
 }
 
@@ -34,7 +34,7 @@ const RING_WIDTH = 4;
 export function StatusPage({ booking, icons, title, message, action, children }: StatusPageProps): ReactNode {
   const navigation = useStackNavigation();
   const colors = useColors();
-  const { role, otherParty } = useParticipants(booking);
+  const { role, otherFirstName } = useParticipants(booking);
   const { dancerId, instructorId } = booking;
   const ButtonGroup = useIsLandscape() ? EqualColumns : Column;
   useAnnouncement(title);
@@ -44,7 +44,7 @@ export function StatusPage({ booking, icons, title, message, action, children }:
       <ButtonGroup>
         <Button {...action} />
         <Button
-          label={`Message ${getFirstName(otherParty.displayName)}`}
+          label={`Message ${otherFirstName}`}
           variant="text"
           onPress={() => navigation.replace('Conversation', { dancerId, instructorId })}
         />

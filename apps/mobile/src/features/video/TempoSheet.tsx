@@ -95,6 +95,7 @@ export function TempoSheet({ metronome, peerName, onClose }: TempoSheetProps): R
             variant="callLabel"
             color={isStopped ? 'textDisabled' : 'textPrimary'}
             align="center"
+            isTabular
             style={styles.bpm}
           >
             {bpm ?? '–'} BPM
@@ -115,5 +116,5 @@ export function TempoSheet({ metronome, peerName, onClose }: TempoSheetProps): R
 
 const styles = StyleSheet.create({
   tapArea: { gap: 6, padding: 20, borderWidth: 2, borderRadius: RADII.large, justifyContent: 'center' },
-  bpm: { minWidth: 100, fontVariant: ['tabular-nums'] },
+  bpm: { minWidth: 100 },
 });

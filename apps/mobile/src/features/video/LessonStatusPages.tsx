@@ -13,7 +13,8 @@ import { LessonTime } from '../../components/LessonTime';
 import { NoShowNotice } from '../../components/NoShowNotice';
 import { OfflineNotice } from '../../components/OfflineNotice';
 import { useParticipants } from '../../data/participants';
-import { useStackNavigation } from '../../navigation/params';
+import { useStackNavigation } from '../../navigation/useStackNavigation';
+import type { Action } from '../../ui/Action';
 import { Divider } from '../../ui/Divider';
 import { ScreenBody } from '../../ui/Screen';
 import { Column, Row } from '../../ui/Stack';
@@ -22,7 +23,7 @@ import { LessonPage } from './LessonPage';
 import { StatusPage } from './StatusPage';
 import { StepList } from './StepList';
 
-function useOpenBookingAction({ id }: Booking): { label: string; onPress: () => void } {
+function useOpenBookingAction({ id }: Booking): Action {
   const navigation = useStackNavigation();
   return { label: 'See booking', onPress: () => navigation.popTo('Booking', { bookingId: id }) };
 }
