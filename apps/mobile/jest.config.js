@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const TRANSFORMED_PACKAGES = [
   'react-native',
   '@react-native',
@@ -17,9 +19,18 @@ function createProject(platform) {
     resolver: '<rootDir>/test/support/resolver.js',
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+    // The calls that React Native's mocks record would keep each test's component tree in memory.
+    clearMocks: true,
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000, maxWorkers: 3 };
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  testTimeout: 60_000,
+  // Each worker also runs a server process.
+  maxWorkers: Math.min(availableParallelism(), 3),
+  // A worker keeps about 100 MB of compiled modules for each test file that loads the app.
+  workerIdleMemoryLimit: '600MB',
+};

@@ -1,7 +1,9 @@
 import type { Links } from '../../src/ports/Links';
 import { createListenerSet } from './listenerSet';
 
-export interface FakeLinks extends Links {
+interface FakeLinks extends Links {
+  /** The link that launches the app. */
+  initialUrl: string | null;
   openedUrls: string[];
   sharedUrls: string[];
   /** Acts as a link that the user opens while the app runs. */
@@ -10,15 +12,15 @@ export interface FakeLinks extends Links {
 
 export function createFakeLinks(initialUrl: string | null = null): FakeLinks {
   const listeners = createListenerSet<string>();
-  const openedUrls: string[] = [];
-  const sharedUrls: string[] = [];
-  return {
-    openedUrls,
-    sharedUrls,
-    openUrl: async (url) => void openedUrls.push(url),
-    shareUrl: async (url) => void sharedUrls.push(url),
-    getInitialUrl: async () => initialUrl,
+  const links: FakeLinks = {
+    initialUrl,
+    openedUrls: [],
+    sharedUrls: [],
+    openUrl: async (url) => void links.openedUrls.push(url),
+    shareUrl: async (url) => void links.sharedUrls.push(url),
+    getInitialUrl: async () => links.initialUrl,
     subscribe: listeners.subscribe,
     receiveUrl: listeners.emit,
   };
+  return links;
 }

@@ -2,7 +2,7 @@ import type { Connectivity } from '../../src/ports/Connectivity';
 import type { Network } from '../../src/ports/Network';
 import { createListenerSet } from './listenerSet';
 
-/** `stall` holds a request until its fault is cleared. `lose_response` fails it after the server has handled it. */
+/** `stall` holds a request until `clearFaults`. `lose_response` fails it after the server has handled it. */
 type FaultMode = 'fail' | 'stall' | 'lose_response';
 
 /** A real network that can go offline and fail chosen requests. */
@@ -10,14 +10,17 @@ export interface FakeNetwork extends Network, Connectivity {
   /** Each request so far, as `METHOD /path?query`. */
   requestLines: string[];
   setOnline: (isOnline: boolean) => void;
-  /** Applies `mode` to the requests whose line matches `pattern`. Returns the function that clears the fault. */
-  injectFault: (pattern: RegExp, mode: FaultMode) => () => void;
+  /** Applies `mode` to the requests whose line matches `pattern`. */
+  injectFault: (pattern: RegExp, mode: FaultMode) => void;
+  /** Removes every fault, and resumes the stalled requests. */
+  clearFaults: () => void;
   closeSockets: () => void;
 }
 
 export function createFakeNetwork(serverUrl: string): FakeNetwork {
   const connectivityListeners = createListenerSet<boolean>();
-  const faults = new Set<{ pattern: RegExp; mode: FaultMode; cleared: Promise<void> }>();
+  const faults: { pattern: RegExp; mode: FaultMode }[] = [];
+  const resumeCallbacks: (() => void)[] = [];
   const sockets: WebSocket[] = [];
   const requestLines: string[] = [];
   let isOnline = true;
@@ -39,20 +42,18 @@ export function createFakeNetwork(serverUrl: string): FakeNetwork {
       connectivityListeners.emit(isOnline);
     },
     injectFault(pattern, mode) {
-      const { promise: cleared, resolve } = Promise.withResolvers<void>();
-      const fault = { pattern, mode, cleared };
-      faults.add(fault);
-      return () => {
-        faults.delete(fault);
-        resolve();
-      };
+      faults.push({ pattern, mode });
+    },
+    clearFaults() {
+      faults.splice(0);
+      for (const resumeRequest of resumeCallbacks.splice(0)) resumeRequest();
     },
     async fetch(url, init) {
       const requestLine = `${init.method} ${url.slice(serverUrl.length)}`;
-      const fault = [...faults].find(({ pattern }) => pattern.test(requestLine));
+      const fault = faults.find(({ pattern }) => pattern.test(requestLine));
       requestLines.push(requestLine);
+      if (fault?.mode === 'stall') await new Promise<void>((resolve) => resumeCallbacks.push(resolve));
       if (!isOnline || fault?.mode === 'fail') throw new TypeError('Network request failed');
-      if (fault?.mode === 'stall') await fault.cleared;
 
       const response = await fetch(url, init);
       if (fault?.mode === 'lose_response') throw new TypeError('Network request failed');

@@ -1,18 +1,28 @@
 import { AppState } from 'react-native';
 import { createNativeAppLifecycle } from '../../src/adapters/nativeAppLifecycle';
 
-test.each([
-  [
-    ['inactive', 'background', 'active'],
-    [false, true],
-  ],
-  [['inactive', 'active'], []],
-])('reports the states %j as the foreground changes %j', (states, expectedChanges) => {
+function recordForegroundChanges() {
   const changes = [];
   createNativeAppLifecycle().subscribe((isForeground) => changes.push(isForeground));
-  const [, notifyListener] = AppState.addEventListener.mock.lastCall;
+  const [, emitState] = AppState.addEventListener.mock.lastCall;
+  return { changes, emitState };
+}
 
-  states.forEach(notifyListener);
+test('reports a move to the background and the return from it', () => {
+  const { changes, emitState } = recordForegroundChanges();
 
-  expect(changes).toEqual(expectedChanges);
+  emitState('inactive');
+  emitState('background');
+  emitState('active');
+
+  expect(changes).toEqual([false, true]);
+});
+
+test('does not report an app that was only inactive', () => {
+  const { changes, emitState } = recordForegroundChanges();
+
+  emitState('inactive');
+  emitState('active');
+
+  expect(changes).toEqual([]);
 });

@@ -1,15 +1,15 @@
 import { routes } from '@eightcount/contracts/routes';
 import { createDancer } from '../../../server/test/support/userFactories';
-import { createFakePorts } from '../../dev/fakes/fakePorts';
 import { createAccountApi } from '../../src/data/api';
 import { loadServices } from '../../src/data/services';
+import { createDevice } from '../support/device';
 import { setUpTestServer } from '../support/testServer';
 
 const server = setUpTestServer();
 
 async function createApiWithExpiredToken() {
   const dancer = await createDancer(server);
-  const device = createFakePorts(server.url);
+  const device = await createDevice(server);
   const services = await loadServices(device);
   services.sessionStore.setState({ session: dancer.session });
   await server.freezeClock('2027-01-12T14:15:00Z');
@@ -32,9 +32,9 @@ test('refreshes once when three requests get 401 together', async () => {
 
 test('stays signed in when a refresh response is lost', async () => {
   const { network, getMe } = await createApiWithExpiredToken();
-  const clearFault = network.injectFault(/refresh/, 'lose_response');
+  network.injectFault(/refresh/, 'lose_response');
   await Promise.allSettled([getMe()]);
-  clearFault();
+  network.clearFaults();
   await server.freezeClock('2027-01-12T14:16:30Z');
 
   const user = await getMe();

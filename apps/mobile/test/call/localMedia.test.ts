@@ -44,18 +44,30 @@ test('releases every stream after starting and stopping twice', async () => {
   expect(videoCall.openStreams.size).toBe(0);
 });
 
-test('releases the camera when the microphone cannot be opened', async () => {
-  const { videoCall, media, onStartFailed } = createMedia();
-  videoCall.getUserMedia = jest
-    .fn()
-    .mockImplementationOnce(videoCall.getUserMedia)
-    .mockRejectedValue(new Error('Busy'));
+describe('when the microphone cannot be opened', () => {
+  async function startMediaWithBusyMicrophone() {
+    const fixture = createMedia();
+    const { videoCall, media } = fixture;
+    videoCall.getUserMedia = jest
+      .fn()
+      .mockImplementationOnce(videoCall.getUserMedia)
+      .mockRejectedValue(new Error('Busy'));
+    media.start();
+    await jest.runAllTimersAsync();
+    return fixture;
+  }
 
-  media.start();
-  await jest.runAllTimersAsync();
+  test('reports the failed start', async () => {
+    const { onStartFailed } = await startMediaWithBusyMicrophone();
 
-  expect(onStartFailed).toHaveBeenCalledTimes(1);
-  expect(videoCall.openStreams.size).toBe(0);
+    expect(onStartFailed).toHaveBeenCalledTimes(1);
+  });
+
+  test('releases the camera', async () => {
+    const { videoCall } = await startMediaWithBusyMicrophone();
+
+    expect(videoCall.openStreams.size).toBe(0);
+  });
 });
 
 test('starts no device session without the microphone permission', async () => {

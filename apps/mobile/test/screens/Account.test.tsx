@@ -3,28 +3,20 @@ import {
   createConfirmedBooking,
   createRequestedBooking,
 } from '../../../server/test/support/bookingFactories';
-import {
-  createDancer,
-  createInstructor,
-  PASSWORD,
-  signUpUser,
-} from '../../../server/test/support/userFactories';
+import { createDancer, createInstructor, PASSWORD } from '../../../server/test/support/userFactories';
 import { fillField, pressButton } from '../support/actions';
-import { renderTab } from '../support/renderApp';
+import { createDancerWithPassword } from '../support/factories';
+import { renderProfileRow, renderTab } from '../support/renderApp';
 import { setUpTestServer } from '../support/testServer';
 
 const server = setUpTestServer();
-
-function openProfile(user) {
-  return renderTab(server, user, 'Profile');
-}
 
 describe.each([
   ['Privacy and blocked people', /blocks/],
   ['Delete account', /deletion-preview/],
 ])('%s', (rowLabel, requestPattern) => {
   test('shows a skeleton while loading', async () => {
-    const device = await openProfile(await createDancer(server));
+    const device = await renderTab(server, await createDancer(server), 'Profile');
     device.network.injectFault(requestPattern, 'stall');
 
     await pressButton(rowLabel);
@@ -33,7 +25,7 @@ describe.each([
   });
 
   test('shows an error when loading fails', async () => {
-    const device = await openProfile(await createDancer(server));
+    const device = await renderTab(server, await createDancer(server), 'Profile');
     device.network.injectFault(requestPattern, 'fail');
 
     await pressButton(rowLabel);
@@ -42,7 +34,7 @@ describe.each([
   });
 
   test('says that the device is offline', async () => {
-    const device = await openProfile(await createDancer(server));
+    const device = await renderTab(server, await createDancer(server), 'Profile');
     device.network.setOnline(false);
 
     await pressButton(rowLabel);
@@ -55,10 +47,7 @@ test.each([
   [PASSWORD, 'Password changed'],
   ['wrong password', 'That isn’t your password. Try again.'],
 ])('changing the password from "%s" shows "%s"', async (currentPassword, expectedText) => {
-  const user = await signUpUser(server);
-  await user.patch('/v1/me', { displayName: 'Hanna Weber', roles: ['dancer'] });
-  await openProfile(user);
-  await pressButton('Change password');
+  await renderProfileRow(server, await createDancerWithPassword(server), 'Change password');
   await fillField('Current password', currentPassword);
   await fillField('New password', 'a brand new password');
 
@@ -67,11 +56,22 @@ test.each([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
+test('keeps the new password when the change fails', async () => {
+  const device = await renderProfileRow(server, await createDancerWithPassword(server), 'Change password');
+  await fillField('Current password', PASSWORD);
+  await fillField('New password', 'a brand new password');
+  device.network.injectFault(/password/, 'fail');
+
+  await pressButton('Save password');
+
+  await screen.findByText(/Can’t reach Eightcount/);
+  expect(screen.getByLabelText('New password')).toHaveDisplayValue('a brand new password');
+});
+
 test('removes an unblocked person from the list', async () => {
   const dancer = await createDancer(server);
   await dancer.put(`/v1/me/blocks/${(await createInstructor(server)).id}`);
-  await openProfile(dancer);
-  await pressButton('Privacy and blocked people');
+  await renderProfileRow(server, dancer, 'Privacy and blocked people');
 
   await pressButton('Unblock');
 
@@ -79,8 +79,7 @@ test('removes an unblocked person from the list', async () => {
 });
 
 test('opens a link that downloads the user’s data', async () => {
-  const device = await openProfile(await createDancer(server));
-  await pressButton('Privacy and blocked people');
+  const device = await renderProfileRow(server, await createDancer(server), 'Privacy and blocked people');
 
   await pressButton('Download my data');
 
@@ -91,7 +90,7 @@ test('opens a link that downloads the user’s data', async () => {
 
 test('lists the confirmed booking that prevents deletion', async () => {
   const { dancer } = await createConfirmedBooking(server);
-  await openProfile(dancer);
+  await renderTab(server, dancer, 'Profile');
 
   await pressButton('Delete account');
 
@@ -100,7 +99,7 @@ test('lists the confirmed booking that prevents deletion', async () => {
 
 test('warns that deletion cancels a pending request', async () => {
   const { dancer } = await createRequestedBooking(server);
-  await openProfile(dancer);
+  await renderTab(server, dancer, 'Profile');
 
   await pressButton('Delete account');
 
@@ -108,8 +107,7 @@ test('warns that deletion cancels a pending request', async () => {
 });
 
 test('returns to Welcome after deletion', async () => {
-  await openProfile(await createDancer(server));
-  await pressButton('Delete account');
+  await renderProfileRow(server, await createDancer(server), 'Delete account');
   await screen.findByText('Delete your account');
   await pressButton('Delete account');
 

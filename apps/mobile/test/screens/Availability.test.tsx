@@ -17,19 +17,19 @@ import { setUpTestServer } from '../support/testServer';
 
 const server = setUpTestServer();
 
-async function openAvailability(instructor) {
+async function renderAvailability(instructor) {
   const device = await renderApp(server, instructor);
   await pressButton('Availability');
   return device;
 }
 
-async function openMondayClass() {
+async function renderMondayClass() {
   const { instructor } = await createBookableClass(server, { rules: [MONDAY_RULE] });
-  return { instructor, device: await openAvailability(instructor) };
+  return { instructor, device: await renderAvailability(instructor) };
 }
 
 /** Opens a class without hours, whose instructor also teaches a class on Mondays. */
-async function openSecondClass() {
+async function renderSecondClass() {
   const { instructor } = await createBookableClass(server, { rules: [MONDAY_RULE] });
   await createClass(instructor, { title: 'Bachata basics', rules: [] });
   await renderApp(server, instructor);
@@ -46,7 +46,7 @@ test.each([
   ['no profile', 'Introduce yourself', createNewInstructor],
   ['no class', 'New class', createInstructor],
 ])('leads an instructor with %s to "%s"', async (_description, expectedHeading, createUser) => {
-  await openAvailability(await createUser(server));
+  await renderAvailability(await createUser(server));
 
   await pressButton('Create class');
 
@@ -58,7 +58,7 @@ describe('weekly hours', () => {
     const instructor = await createInstructor(server, { timeZone: 'America/Argentina/Buenos_Aires' });
     const danceClass = await createClass(instructor, { rules: [] });
     await instructor.patch('/v1/me', { timeZone: 'Asia/Tokyo' });
-    await openAvailability(instructor);
+    await renderAvailability(instructor);
     await pressButton('Add hours on Tuesday');
     await pressControl('radio', 'Until 20:00');
     await pressControl('radio', '19:00');
@@ -70,7 +70,7 @@ describe('weekly hours', () => {
   });
 
   test('are copied to other days', async () => {
-    const { instructor } = await openMondayClass();
+    const { instructor } = await renderMondayClass();
     await pressButton('Monday 18:00–20:00');
     await pressControl('checkbox', 'Thursday');
     await pressButton('Update');
@@ -83,7 +83,7 @@ describe('weekly hours', () => {
   });
 
   test('are copied from another class', async () => {
-    await openSecondClass();
+    await renderSecondClass();
     await pressButton('Copy from another class');
 
     await pressButton(/Salsa On2 from step one/);
@@ -92,7 +92,7 @@ describe('weekly hours', () => {
   });
 
   test('keep their unsaved changes while another class is shown', async () => {
-    await openSecondClass();
+    await renderSecondClass();
     await pressButton('Add hours on Friday');
     await pressButton('Add hours');
     await pressButton('Class: Bachata basics');
@@ -105,7 +105,7 @@ describe('weekly hours', () => {
   });
 
   test('may not overlap', async () => {
-    await openMondayClass();
+    await renderMondayClass();
     await pressButton('Add hours on Monday');
 
     await pressControl('radio', '19:00');
@@ -115,7 +115,7 @@ describe('weekly hours', () => {
 
   test('list the booking that they no longer cover', async () => {
     const { instructor } = await createConfirmedBooking(server);
-    await openAvailability(instructor);
+    await renderAvailability(instructor);
     await pressButton('Monday 00:00–24:00');
     await pressButton('Remove');
 
@@ -124,8 +124,8 @@ describe('weekly hours', () => {
     expect(await screen.findByRole('button', { name: /Mon 18 Jan, 18:00/ })).toBeOnTheScreen();
   });
 
-  test('are not discarded without a question', async () => {
-    await openMondayClass();
+  test('are not discarded without a confirmation', async () => {
+    await renderMondayClass();
     await pressButton('Add hours on Friday');
     await pressButton('Add hours');
 
@@ -135,9 +135,9 @@ describe('weekly hours', () => {
   });
 });
 
-describe('blocked dates', () => {
+describe('blackouts', () => {
   test('take a range', async () => {
-    await openMondayClass();
+    await renderMondayClass();
     await pressButton('Block dates');
     await pressControl('radio', 'Saturday 23 January');
     await pressControl('radio', 'Wednesday 27 January');
@@ -148,7 +148,7 @@ describe('blocked dates', () => {
   });
 
   test('take part of a day', async () => {
-    await openMondayClass();
+    await renderMondayClass();
     await pressButton('Block dates');
     await pressControl('radio', 'Saturday 23 January');
     await pressControl('switch', 'All day');
@@ -162,7 +162,7 @@ describe('blocked dates', () => {
 
   test('list the booking that they cover', async () => {
     const { instructor } = await createConfirmedBooking(server);
-    await openAvailability(instructor);
+    await renderAvailability(instructor);
     await pressButton('Block dates');
     await pressControl('radio', 'Monday 18 January');
 
@@ -174,7 +174,7 @@ describe('blocked dates', () => {
   test('are removed with a tap', async () => {
     const { instructor } = await createBookableClass(server);
     await instructor.put('/v1/me/blackouts/2027-01-23', { dayCount: 2 });
-    await openAvailability(instructor);
+    await renderAvailability(instructor);
 
     await pressButton('Remove 23 Jan – 24 Jan');
 
@@ -184,7 +184,7 @@ describe('blocked dates', () => {
 
 describe('settings', () => {
   test('change the teaching zone to that of a searched city', async () => {
-    await openMondayClass();
+    await renderMondayClass();
     await pressButton('Change');
     await fillField('Search for a city', 'mumbai');
 
@@ -193,8 +193,8 @@ describe('settings', () => {
     expect(await screen.findByText('Kolkata time (GMT+5:30)')).toBeOnTheScreen();
   });
 
-  test('count fewer lessons with a break between them', async () => {
-    await openMondayClass();
+  test('count fewer lessons with a buffer between them', async () => {
+    await renderMondayClass();
     await pressButton(/Break between lessons/);
 
     await pressControl('radio', '15 min');
@@ -203,7 +203,7 @@ describe('settings', () => {
   });
 
   test('show a failed save', async () => {
-    const { device } = await openMondayClass();
+    const { device } = await renderMondayClass();
     device.network.injectFault(/^PATCH \/v1\/me\/instructor/, 'fail');
     await pressButton(/Break between lessons/);
 

@@ -8,13 +8,13 @@ import {
 import { createProposedReschedule } from '../../../server/test/support/lifecycleFactories';
 import { createDancer } from '../../../server/test/support/userFactories';
 import { pressButton, pressControl } from '../support/actions';
-import { openBooking, openBookingList } from '../support/bookingActions';
+import { openBooking, openBookingList } from '../support/navigation';
 import { renderApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/testServer';
 
 const server = setUpTestServer();
 
-async function openConfirmedBooking(role) {
+async function renderConfirmedBooking(role) {
   const fixture = await createConfirmedBooking(server);
   const device = await renderApp(server, fixture[role]);
   await openBooking('Upcoming');
@@ -101,7 +101,7 @@ describe('Bookings', () => {
 
 describe('Reschedule', () => {
   test('shows a skeleton while the slots load', async () => {
-    const { device } = await openConfirmedBooking('dancer');
+    const { device } = await renderConfirmedBooking('dancer');
     device.network.injectFault(/slots/, 'stall');
 
     await pressButton('Reschedule');
@@ -109,8 +109,17 @@ describe('Reschedule', () => {
     expect(await screen.findByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
   });
 
+  test('offers Retry when the slots fail to load', async () => {
+    const { device } = await renderConfirmedBooking('dancer');
+    device.network.injectFault(/slots/, 'fail');
+
+    await pressButton('Reschedule');
+
+    expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  });
+
   test('shows an empty state for a class without other slots', async () => {
-    const { instructor, danceClass } = await openConfirmedBooking('dancer');
+    const { instructor, danceClass } = await renderConfirmedBooking('dancer');
     await instructor.put(`/v1/classes/${danceClass.id}/availability`, { rules: [] });
 
     await pressButton('Reschedule');
@@ -119,7 +128,7 @@ describe('Reschedule', () => {
   });
 
   test('shows the instructor each slot in the dancer’s zone', async () => {
-    await openConfirmedBooking('instructor');
+    await renderConfirmedBooking('instructor');
 
     await pressButton('Reschedule');
 
@@ -129,7 +138,7 @@ describe('Reschedule', () => {
   });
 
   test('returns to the booking with the proposed time', async () => {
-    await openConfirmedBooking('dancer');
+    await renderConfirmedBooking('dancer');
     await pressButton('Reschedule');
     await pressControl('radio', /Tue 22:00 New York/);
 
@@ -141,7 +150,7 @@ describe('Reschedule', () => {
   });
 
   test('keeps the selected slot when the proposal fails', async () => {
-    const { device } = await openConfirmedBooking('dancer');
+    const { device } = await renderConfirmedBooking('dancer');
     await pressButton('Reschedule');
     await pressControl('radio', /Tue 22:00 New York/);
     device.network.injectFault(/POST .*reschedules/, 'fail');
@@ -185,7 +194,7 @@ describe('Reschedule', () => {
   });
 
   test('is disabled while offline', async () => {
-    const { device } = await openConfirmedBooking('dancer');
+    const { device } = await renderConfirmedBooking('dancer');
 
     device.network.setOnline(false);
 

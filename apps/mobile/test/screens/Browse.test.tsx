@@ -1,32 +1,27 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createBookableClass, createClass } from '../../../server/test/support/bookingFactories';
-import { MONDAY_EVENING_RULES } from '../../../server/test/support/catalogFactories';
+import { MONDAY_RULE } from '../../../server/test/support/teachingFactories';
 import { createDancer } from '../../../server/test/support/userFactories';
 import { fillField, pressButton, pressControl } from '../support/actions';
-import { createDevice, launchApp, renderApp } from '../support/renderApp';
+import { renderApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/testServer';
 
 const server = setUpTestServer();
 
 const SEARCH_LABEL = 'Style, class or instructor';
 
-let clearFault;
-
-// A mutation that stays stalled would keep Jest from exiting.
-afterEach(() => clearFault?.());
-
 /** Opens Browse on one class, "Shines". */
-async function openBrowse(classFields = {}) {
+async function renderBrowse(classFields = {}) {
   const { dancer } = await createBookableClass(server, { title: 'Shines', ...classFields });
   const device = await renderApp(server, dancer);
   await screen.findByText('Shines');
   return device;
 }
 
-async function openBrowseWithTwoClasses() {
+async function renderBrowseWithTwoClasses() {
   const { dancer, instructor } = await createBookableClass(server, {
     title: 'Shines',
-    rules: MONDAY_EVENING_RULES,
+    rules: [MONDAY_RULE],
   });
   await createClass(instructor, {
     title: 'Ochos',
@@ -40,36 +35,30 @@ async function openBrowseWithTwoClasses() {
   await screen.findByText('Shines');
 }
 
-async function openBrowseWithFault(pattern, mode) {
+async function renderBrowseWithFault(pattern, mode) {
   const { dancer } = await createBookableClass(server, { title: 'Shines' });
-  const device = await createDevice(server, dancer);
-  clearFault = device.network.injectFault(pattern, mode);
-  await launchApp(device);
+  return renderApp(server, dancer, ({ network }) => network.injectFault(pattern, mode));
 }
 
-function expectTitles(expectedTitles) {
-  return waitFor(() =>
-    expect(screen.getAllByText(/^(Shines|Ochos)$/).map((title) => title.props.children)).toEqual(
-      expectedTitles,
-    ),
-  );
+function listCardTitles() {
+  return screen.getAllByText(/^(Shines|Ochos)$/).map((title) => title.props.children);
 }
 
 describe('states', () => {
   test('shows a skeleton while the classes load', async () => {
-    await openBrowseWithFault(/GET \/v1\/classes/, 'stall');
+    await renderBrowseWithFault(/GET \/v1\/classes/, 'stall');
 
     expect(await screen.findByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
   });
 
   test('loads the classes on Retry after an error', async () => {
-    await openBrowseWithFault(/GET \/v1\/classes/, 'fail');
+    const device = await renderBrowseWithFault(/GET \/v1\/classes/, 'fail');
     await screen.findByText('This didn’t load');
-    clearFault();
+    device.network.clearFaults();
 
     await pressButton('Retry');
 
-    await expectTitles(['Shines']);
+    await waitFor(() => expect(listCardTitles()).toEqual(['Shines']));
   });
 
   test('says when there are no classes at all', async () => {
@@ -80,7 +69,7 @@ describe('states', () => {
 
   test('says how old the classes are when offline', async () => {
     await server.freezeClock('2027-01-12T14:00:30Z');
-    const device = await openBrowse();
+    const device = await renderBrowse();
 
     device.network.setOnline(false);
 
@@ -88,7 +77,7 @@ describe('states', () => {
   });
 
   test('hides the next open time when offline', async () => {
-    const device = await openBrowse();
+    const device = await renderBrowse();
 
     device.network.setOnline(false);
 
@@ -97,10 +86,10 @@ describe('states', () => {
 
   test.each([
     ['Next: Wed 18:00 your time', [{ weekday: 3, startLocal: '12:00', endLocal: '13:00' }]],
-    ['Next: 19 Jan, 00:00 your time', MONDAY_EVENING_RULES],
+    ['Next: 19 Jan, 00:00 your time', [MONDAY_RULE]],
     ['No open times right now', []],
   ])('a card reads "%s"', async (expectedText, rules) => {
-    await openBrowse({ rules });
+    await renderBrowse({ rules });
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
@@ -108,23 +97,23 @@ describe('states', () => {
 
 describe('styles and search', () => {
   test('a chip narrows the list to its style', async () => {
-    await openBrowseWithTwoClasses();
+    await renderBrowseWithTwoClasses();
 
     await pressControl('radio', 'Tango');
 
-    await expectTitles(['Ochos']);
+    await waitFor(() => expect(listCardTitles()).toEqual(['Ochos']));
   });
 
   test('finds a misspelled style', async () => {
-    await openBrowseWithTwoClasses();
+    await renderBrowseWithTwoClasses();
 
     await fillField(SEARCH_LABEL, 'tagno');
 
-    await expectTitles(['Ochos']);
+    await waitFor(() => expect(listCardTitles()).toEqual(['Ochos']));
   });
 
   test('says when a style has no classes', async () => {
-    await openBrowse();
+    await renderBrowse();
 
     await pressControl('radio', 'Tap');
 
@@ -132,7 +121,7 @@ describe('styles and search', () => {
   });
 
   test('suggests classes under an empty result', async () => {
-    await openBrowse();
+    await renderBrowse();
 
     await fillField(SEARCH_LABEL, 'polka');
 
@@ -140,7 +129,7 @@ describe('styles and search', () => {
   });
 
   test('"Show all classes" clears the search', async () => {
-    await openBrowse();
+    await renderBrowse();
     await fillField(SEARCH_LABEL, 'polka');
 
     await pressButton('Show all classes');
@@ -151,17 +140,17 @@ describe('styles and search', () => {
 
 describe('filters', () => {
   test.each(['Advanced', '90 min', /Morning/])('%s leaves the one matching class', async (optionName) => {
-    await openBrowseWithTwoClasses();
+    await renderBrowseWithTwoClasses();
     await pressButton('Filters');
     await pressControl('checkbox', optionName);
 
     await pressButton('Show 1 class');
 
-    await expectTitles(['Ochos']);
+    await waitFor(() => expect(listCardTitles()).toEqual(['Ochos']));
   });
 
   test('a screen reader can raise the lowest price', async () => {
-    await openBrowse();
+    await renderBrowse();
     await pressButton('Filters');
     const thumb = await screen.findByRole('slider', { name: 'Lowest price' });
 
@@ -171,7 +160,7 @@ describe('filters', () => {
   });
 
   test('the count includes the selected style', async () => {
-    await openBrowseWithTwoClasses();
+    await renderBrowseWithTwoClasses();
     await pressControl('radio', 'Tango');
 
     await pressButton('Filters');
@@ -180,7 +169,7 @@ describe('filters', () => {
   });
 
   test('the button counts the applied filters', async () => {
-    await openBrowse();
+    await renderBrowse();
     await pressButton('Filters');
     await pressControl('checkbox', 'Spanish');
 
@@ -190,7 +179,7 @@ describe('filters', () => {
   });
 
   test('"Clear all" deselects the options', async () => {
-    await openBrowse();
+    await renderBrowse();
     await pressButton('Filters');
     await pressControl('checkbox', 'Advanced');
 
@@ -202,13 +191,13 @@ describe('filters', () => {
 
 describe('saved classes', () => {
   test('lists a class whose heart was tapped', async () => {
-    await openBrowse();
+    await renderBrowse();
     await pressControl('checkbox', 'Save class');
 
     await pressButton('Saved classes');
 
     await screen.findByRole('heading', { name: 'Saved classes' });
-    await expectTitles(['Shines']);
+    await waitFor(() => expect(listCardTitles()).toEqual(['Shines']));
   });
 
   test('is empty once the last heart is cleared', async () => {
@@ -223,7 +212,7 @@ describe('saved classes', () => {
   });
 
   test('fills the heart before the server answers', async () => {
-    await openBrowseWithFault(/PUT \/v1\/me\/saved-classes/, 'stall');
+    await renderBrowseWithFault(/PUT \/v1\/me\/saved-classes/, 'stall');
 
     await pressControl('checkbox', 'Save class');
 
@@ -231,7 +220,7 @@ describe('saved classes', () => {
   });
 
   test('says when a class could not be saved', async () => {
-    await openBrowseWithFault(/PUT \/v1\/me\/saved-classes/, 'fail');
+    await renderBrowseWithFault(/PUT \/v1\/me\/saved-classes/, 'fail');
 
     await pressControl('checkbox', 'Save class');
 
@@ -239,7 +228,7 @@ describe('saved classes', () => {
   });
 
   test('shows a skeleton while the list loads', async () => {
-    await openBrowseWithFault(/GET \/v1\/me\/saved-classes/, 'stall');
+    await renderBrowseWithFault(/GET \/v1\/me\/saved-classes/, 'stall');
 
     await pressButton('Saved classes');
 
@@ -247,7 +236,7 @@ describe('saved classes', () => {
   });
 
   test('says when the list did not load', async () => {
-    await openBrowseWithFault(/GET \/v1\/me\/saved-classes/, 'fail');
+    await renderBrowseWithFault(/GET \/v1\/me\/saved-classes/, 'fail');
 
     await pressButton('Saved classes');
 
@@ -255,7 +244,7 @@ describe('saved classes', () => {
   });
 
   test('asks for a connection when the list is not cached', async () => {
-    const device = await openBrowse();
+    const device = await renderBrowse();
     device.network.setOnline(false);
 
     await pressButton('Saved classes');

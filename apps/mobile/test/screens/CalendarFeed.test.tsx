@@ -1,23 +1,18 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createDancer } from '../../../server/test/support/userFactories';
-import { pressButton, pressControl } from '../support/actions';
-import { renderApp } from '../support/renderApp';
+import { pressButton } from '../support/actions';
+import { openProfileRow } from '../support/navigation';
+import { renderApp, renderProfileRow } from '../support/renderApp';
 import { setUpTestServer } from '../support/testServer';
 
 const FEED_URL_PATTERN = /\/calendars\/[\w-]+\.ics$/;
 
 const server = setUpTestServer();
 
-async function openCalendarScreen() {
-  await pressControl('tab', /Profile/);
-  await pressButton(/^Calendar/);
-}
-
-async function openExistingFeed() {
+async function renderExistingFeed() {
   const dancer = await createDancer(server);
   const { body: feed } = await dancer.post('/v1/me/calendar-feed');
-  const device = await renderApp(server, dancer);
-  await openCalendarScreen();
+  const device = await renderProfileRow(server, dancer, 'Calendar');
   return { device, feed };
 }
 
@@ -25,7 +20,7 @@ test('shows a skeleton while loading', async () => {
   const { network } = await renderApp(server, await createDancer(server));
   network.injectFault(/calendar-feed/, 'stall');
 
-  await openCalendarScreen();
+  await openProfileRow('Calendar');
 
   expect(await screen.findByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
 });
@@ -34,14 +29,13 @@ test('shows an error if the feed does not load', async () => {
   const { network } = await renderApp(server, await createDancer(server));
   network.injectFault(/calendar-feed/, 'fail');
 
-  await openCalendarScreen();
+  await openProfileRow('Calendar');
 
   expect(await screen.findByText('This didn’t load')).toBeOnTheScreen();
 });
 
 test('disables creating a link while offline', async () => {
-  const { network } = await renderApp(server, await createDancer(server));
-  await openCalendarScreen();
+  const { network } = await renderProfileRow(server, await createDancer(server), 'Calendar');
   const button = await screen.findByRole('button', { name: 'Create calendar link' });
 
   network.setOnline(false);
@@ -50,8 +44,7 @@ test('disables creating a link while offline', async () => {
 });
 
 test('shows the link once it is created', async () => {
-  await renderApp(server, await createDancer(server));
-  await openCalendarScreen();
+  await renderProfileRow(server, await createDancer(server), 'Calendar');
 
   await pressButton('Create calendar link');
 
@@ -59,7 +52,7 @@ test('shows the link once it is created', async () => {
 });
 
 test('passes the link to Google Calendar', async () => {
-  const { device } = await openExistingFeed();
+  const { device } = await renderExistingFeed();
 
   await pressButton('Add to Google Calendar');
 
@@ -69,7 +62,7 @@ test('passes the link to Google Calendar', async () => {
 });
 
 test('passes the link to the share sheet', async () => {
-  const { device, feed } = await openExistingFeed();
+  const { device, feed } = await renderExistingFeed();
 
   await pressButton('Copy or share link');
 
@@ -77,18 +70,18 @@ test('passes the link to the share sheet', async () => {
 });
 
 test('shows another link after a reset', async () => {
-  const { feed } = await openExistingFeed();
-
+  const { feed } = await renderExistingFeed();
   await pressButton('Reset link');
+
   await pressButton('Create a new link');
 
   await waitFor(() => expect(screen.getByText(FEED_URL_PATTERN)).not.toHaveTextContent(feed.url));
 });
 
 test('offers a new link after the link is turned off', async () => {
-  await openExistingFeed();
-
+  await renderExistingFeed();
   await pressButton('Turn off link');
+
   await pressButton('Turn off');
 
   expect(await screen.findByRole('button', { name: 'Create calendar link' })).toBeOnTheScreen();

@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createBookableClass, requestSlot } from '../../../server/test/support/bookingFactories';
+import { MONDAY_RULE } from '../../../server/test/support/teachingFactories';
 import { createDancer } from '../../../server/test/support/userFactories';
 import { fillField, pressButton, pressControl } from '../support/actions';
 import { renderApp } from '../support/renderApp';
@@ -7,25 +8,24 @@ import { setUpTestServer } from '../support/testServer';
 
 const server = setUpTestServer();
 
-const MONDAY_RULES = [{ weekday: 1, startLocal: '18:00', endLocal: '20:00' }];
 const NOTE_LABEL = 'What do you want to work on?';
 
-async function openClassPage() {
-  const fixture = await createBookableClass(server, { rules: MONDAY_RULES });
+async function renderClassPage() {
+  const fixture = await createBookableClass(server, { rules: [MONDAY_RULE] });
   const device = await renderApp(server, fixture.dancer);
   await pressButton(/Salsa On2 from step one/);
   return { ...fixture, device };
 }
 
-async function selectSlot() {
-  const fixture = await openClassPage();
+async function renderSelectedSlot() {
+  const fixture = await renderClassPage();
   await pressButton('Pick a time');
   await pressControl('radio', /Mon 18:00 New York/);
   return fixture;
 }
 
-async function openCheckout() {
-  const fixture = await selectSlot();
+async function renderCheckout() {
+  const fixture = await renderSelectedSlot();
   await pressButton('Request · $48');
   return fixture;
 }
@@ -35,15 +35,15 @@ async function addNote(text) {
   await fillField(NOTE_LABEL, text);
 }
 
-async function approveTakenSlot() {
-  const fixture = await openCheckout();
+async function renderSlotTakenSheet() {
+  const fixture = await renderCheckout();
   await requestSlot(await createDancer(server), fixture.danceClass);
   await pressButton('Approve $48.00 hold');
 }
 
 describe('class calendar', () => {
   test('shows a skeleton while the slots load', async () => {
-    const { device } = await openClassPage();
+    const { device } = await renderClassPage();
     device.network.injectFault(/slots/, 'stall');
 
     await pressButton('Pick a time');
@@ -52,11 +52,11 @@ describe('class calendar', () => {
   });
 
   test('loads the slots on Retry after an error', async () => {
-    const { device } = await openClassPage();
-    const clearFault = device.network.injectFault(/slots/, 'fail');
+    const { device } = await renderClassPage();
+    device.network.injectFault(/slots/, 'fail');
     await pressButton('Pick a time');
     await screen.findByText('This didn’t load');
-    clearFault();
+    device.network.clearFaults();
 
     await pressButton('Retry');
 
@@ -64,7 +64,7 @@ describe('class calendar', () => {
   });
 
   test('shows an empty state for a class without slots', async () => {
-    const { instructor, danceClass } = await openClassPage();
+    const { instructor, danceClass } = await renderClassPage();
     await instructor.put(`/v1/classes/${danceClass.id}/availability`, { rules: [] });
 
     await pressButton('Pick a time');
@@ -73,13 +73,13 @@ describe('class calendar', () => {
   });
 
   test('warns that the lesson is on the dancer’s next day', async () => {
-    await selectSlot();
+    await renderSelectedSlot();
 
     expect(screen.getByText('Monday evening there is Tuesday in Berlin.')).toBeOnTheScreen();
   });
 
   test('selects the first open date of the next month', async () => {
-    await selectSlot();
+    await renderSelectedSlot();
 
     await pressButton('Next month');
 
@@ -87,7 +87,7 @@ describe('class calendar', () => {
   });
 
   test('disables Request while offline', async () => {
-    const { device } = await selectSlot();
+    const { device } = await renderSelectedSlot();
 
     device.network.setOnline(false);
 
@@ -96,7 +96,7 @@ describe('class calendar', () => {
   });
 
   test('shows Lisbon time on resume after the device moved there from Berlin', async () => {
-    const { device } = await selectSlot();
+    const { device } = await renderSelectedSlot();
     device.appLifecycle.setForeground(false);
     device.localization.updateSettings({ timeZone: 'Europe/Lisbon' });
 
@@ -110,7 +110,7 @@ describe('class calendar', () => {
 
 describe('Checkout', () => {
   test('shows the confirmation deadline in the dancer’s zone', async () => {
-    await openCheckout();
+    await renderCheckout();
 
     expect(await screen.findByText(/No answer by Fri 15 Jan, 15:00 your time/)).toBeOnTheScreen();
   });
@@ -118,21 +118,48 @@ describe('Checkout', () => {
   test('says that a lesson exactly 24 hours away has no refund', async () => {
     await server.freezeClock('2027-01-17T23:00:00Z');
 
-    await openCheckout();
+    await renderCheckout();
 
     expect(await screen.findByText('No refund once Lucía confirms')).toBeOnTheScreen();
   });
 
   test('opens the requested booking after approval', async () => {
-    await openCheckout();
+    await renderCheckout();
 
     await pressButton('Approve $48.00 hold');
 
     expect(await screen.findByText('Requested')).toBeOnTheScreen();
   });
 
+  test('shows that the approval is in progress', async () => {
+    const { device } = await renderCheckout();
+    device.network.injectFault(/POST \/v1\/bookings/, 'stall');
+
+    await pressButton('Approve $48.00 hold');
+
+    await waitFor(() => expect(screen.getByRole('button', { name: 'Approve $48.00 hold' })).toBeBusy());
+  });
+
+  test('disables the approval while offline', async () => {
+    const { device } = await renderCheckout();
+
+    device.network.setOnline(false);
+
+    await screen.findByText('You’re offline. Connect to request this time.');
+    expect(screen.getByRole('button', { name: 'Approve $48.00 hold' })).toBeDisabled();
+  });
+
+  test('says that a class that was deleted meanwhile is not available', async () => {
+    const { instructor, danceClass } = await renderCheckout();
+    await instructor.delete(`/v1/classes/${danceClass.id}`);
+
+    await pressButton('Approve $48.00 hold');
+
+    expect(await screen.findByText('This is no longer available')).toBeOnTheScreen();
+  });
+
   test('shows the note on the requested booking', async () => {
-    await openCheckout();
+    await renderCheckout();
     await addNote('<b>Turns</b> & timing');
 
     await pressButton('Approve $48.00 hold');
@@ -141,7 +168,7 @@ describe('Checkout', () => {
   });
 
   test('refuses a note of 501 characters at its field', async () => {
-    await openCheckout();
+    await renderCheckout();
     await addNote('a'.repeat(501));
 
     await pressButton('Approve $48.00 hold');
@@ -150,7 +177,7 @@ describe('Checkout', () => {
   });
 
   test('asks before discarding a note', async () => {
-    await openCheckout();
+    await renderCheckout();
     await addNote('Turns');
 
     await pressButton('Back');
@@ -159,7 +186,7 @@ describe('Checkout', () => {
   });
 
   test('keeps the note when the authorization is declined', async () => {
-    await openCheckout();
+    await renderCheckout();
     await addNote('Turns');
     await server.failNextPaymentCall('authorize', 'decline');
 
@@ -170,7 +197,7 @@ describe('Checkout', () => {
   });
 
   test('shows the new terms when the price changed', async () => {
-    const { instructor, danceClass } = await openCheckout();
+    const { instructor, danceClass } = await renderCheckout();
     await instructor.patch(`/v1/classes/${danceClass.id}`, { priceMinor: 5200 });
 
     await pressButton('Approve $48.00 hold');
@@ -179,11 +206,11 @@ describe('Checkout', () => {
   });
 
   test('opens the same booking when a request is retried after a lost response', async () => {
-    const { device, dancer } = await openCheckout();
-    const clearFault = device.network.injectFault(/POST \/v1\/bookings/, 'lose_response');
+    const { device, dancer } = await renderCheckout();
+    device.network.injectFault(/POST \/v1\/bookings/, 'lose_response');
     await pressButton('Approve $48.00 hold');
     await screen.findByText(/Can’t reach Eightcount/);
-    clearFault();
+    device.network.clearFaults();
 
     await pressButton('Approve $48.00 hold');
 
@@ -193,13 +220,13 @@ describe('Checkout', () => {
   });
 
   test('offers the nearest open time when the slot was just taken', async () => {
-    await approveTakenSlot();
+    await renderSlotTakenSheet();
 
     expect(await screen.findByRole('radio', { name: /Mon 18 Jan, 19:00 New York/ })).toBeChecked();
   });
 
   test('requests the other time that the dancer chose for a taken slot', async () => {
-    await approveTakenSlot();
+    await renderSlotTakenSheet();
     await pressButton('Request this time');
 
     await pressButton('Approve $48.00 hold');

@@ -7,44 +7,47 @@ import {
 import { createReviewedBooking } from '../../../server/test/support/lifecycleFactories';
 import { createDancer, createInstructor } from '../../../server/test/support/userFactories';
 import { pressButton } from '../support/actions';
+import { openLink } from '../support/navigation';
 import { renderApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/testServer';
 
 const server = setUpTestServer();
 
-/** Follows a link to `path`. With `faultMode`, the page's own request has that fault. */
-async function openPage(user, path, faultMode) {
-  const device = await renderApp(server, user);
-  await screen.findByRole('tab', { name: /Profile/ });
-  if (faultMode) device.network.injectFault(new RegExp(`GET /v1${path}$`), faultMode);
-  device.links.receiveUrl(`eightcount:/${path}`);
+/** Follows a link to `path`. */
+async function renderPage(user, path, prepareDevice) {
+  const device = await renderApp(server, user, prepareDevice);
+  await openLink(device, path);
   await screen.findByRole('button', { name: 'Back' });
   return device;
 }
 
-function openClassPage({ dancer, danceClass }) {
-  return openPage(dancer, `/classes/${danceClass.id}`);
+function renderClassPage({ dancer, danceClass }) {
+  return renderPage(dancer, `/classes/${danceClass.id}`);
 }
 
-function openInstructorPage({ dancer, instructor }) {
-  return openPage(dancer, `/instructors/${instructor.id}`);
+function renderInstructorPage({ dancer, instructor }) {
+  return renderPage(dancer, `/instructors/${instructor.id}`);
 }
 
 describe.each(['/classes/unknown', '/instructors/unknown'])('%s', (path) => {
   test('shows a skeleton while it loads', async () => {
-    await openPage(await createDancer(server), path, 'stall');
+    await renderPage(await createDancer(server), path, ({ network }) =>
+      network.injectFault(/unknown$/, 'stall'),
+    );
 
     expect(await screen.findByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
   });
 
   test('says when it did not load', async () => {
-    await openPage(await createDancer(server), path, 'fail');
+    await renderPage(await createDancer(server), path, ({ network }) =>
+      network.injectFault(/unknown$/, 'fail'),
+    );
 
     expect(await screen.findByText('This didn’t load')).toBeOnTheScreen();
   });
 
   test('says that it is no longer available', async () => {
-    await openPage(await createDancer(server), path);
+    await renderPage(await createDancer(server), path);
 
     expect(await screen.findByText('This is no longer available')).toBeOnTheScreen();
   });
@@ -62,7 +65,7 @@ describe('class page', () => {
   });
 
   test('shows the end of a long description after "More"', async () => {
-    await openClassPage(
+    await renderClassPage(
       await createBookableClass(server, { description: `${'Step and turn. '.repeat(20)}Bow.` }),
     );
 
@@ -72,20 +75,20 @@ describe('class page', () => {
   });
 
   test('shows the Join link of a confirmed lesson', async () => {
-    await openClassPage(await createConfirmedBooking(server));
+    await renderClassPage(await createConfirmedBooking(server));
 
     expect(await screen.findByText('Join video lesson')).toBeOnTheScreen();
   });
 
   test('shows the class’s reviews', async () => {
-    await openClassPage(await createReviewedBooking(server, { text: 'Clear and kind.' }));
+    await renderClassPage(await createReviewedBooking(server, { text: 'Clear and kind.' }));
 
     expect(await screen.findByText('Clear and kind.')).toBeOnTheScreen();
   });
 
   test('shares the public link', async () => {
     const fixture = await createBookableClass(server);
-    const device = await openClassPage(fixture);
+    const device = await renderClassPage(fixture);
 
     await pressButton('Share');
 
@@ -93,7 +96,7 @@ describe('class page', () => {
   });
 
   test('opens the report form', async () => {
-    await openClassPage(await createBookableClass(server));
+    await renderClassPage(await createBookableClass(server));
 
     await pressButton('Report this class');
 
@@ -103,13 +106,13 @@ describe('class page', () => {
   test('offers its instructor to edit it', async () => {
     const { instructor, danceClass } = await createBookableClass(server);
 
-    await openPage(instructor, `/classes/${danceClass.id}`);
+    await renderPage(instructor, `/classes/${danceClass.id}`);
 
     expect(await screen.findByRole('button', { name: 'Edit class' })).toBeOnTheScreen();
   });
 
   test('leads to the instructor page', async () => {
-    await openClassPage(await createBookableClass(server));
+    await renderClassPage(await createBookableClass(server));
 
     await pressButton(/Lucía Reyes/);
 
@@ -120,13 +123,13 @@ describe('class page', () => {
 describe('instructor page', () => {
   test('compares the instructor’s time with the dancer’s', async () => {
     await server.freezeClock('2027-01-12T14:00:10Z');
-    await openInstructorPage(await createBookableClass(server));
+    await renderInstructorPage(await createBookableClass(server));
 
     expect(await screen.findByText('09:00 now in New York · 6 hours behind you')).toBeOnTheScreen();
   });
 
   test('says when the instructor has no classes', async () => {
-    await openInstructorPage({
+    await renderInstructorPage({
       dancer: await createDancer(server),
       instructor: await createInstructor(server),
     });
@@ -135,7 +138,7 @@ describe('instructor page', () => {
   });
 
   test('shows the offline banner above cached content', async () => {
-    const device = await openInstructorPage(await createBookableClass(server));
+    const device = await renderInstructorPage(await createBookableClass(server));
     await screen.findByText('Twelve years on stage.');
 
     device.network.setOnline(false);
@@ -146,7 +149,7 @@ describe('instructor page', () => {
   test('opens one of its classes', async () => {
     const fixture = await createBookableClass(server);
     await createClass(fixture.instructor, { title: 'Shines', description: 'Solo footwork.' });
-    await openInstructorPage(fixture);
+    await renderInstructorPage(fixture);
 
     await pressButton(/Shines/);
 
@@ -154,7 +157,7 @@ describe('instructor page', () => {
   });
 
   test('opens a conversation', async () => {
-    await openInstructorPage(await createBookableClass(server));
+    await renderInstructorPage(await createBookableClass(server));
 
     await pressButton('Message Lucía');
 
@@ -162,7 +165,7 @@ describe('instructor page', () => {
   });
 
   test('opens the report form from its menu', async () => {
-    await openInstructorPage(await createBookableClass(server));
+    await renderInstructorPage(await createBookableClass(server));
     await pressButton('More options');
 
     await pressButton('Report profile');
@@ -172,7 +175,7 @@ describe('instructor page', () => {
 
   test('blocks the instructor after a confirmation', async () => {
     const fixture = await createBookableClass(server);
-    await openInstructorPage(fixture);
+    await renderInstructorPage(fixture);
     await pressButton('More options');
     await pressButton('Block Lucía');
 
@@ -188,7 +191,7 @@ describe('instructor page', () => {
   test('offers to unblock a blocked instructor', async () => {
     const fixture = await createBookableClass(server);
     await fixture.dancer.put(`/v1/me/blocks/${fixture.instructor.id}`);
-    await openInstructorPage(fixture);
+    await renderInstructorPage(fixture);
 
     await pressButton('More options');
 

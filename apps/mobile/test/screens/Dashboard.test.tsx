@@ -6,20 +6,18 @@ import {
 } from '../../../server/test/support/bookingFactories';
 import { createCompletedBooking } from '../../../server/test/support/lifecycleFactories';
 import { pressButton } from '../support/actions';
-import { advanceClocks } from '../support/lessonActions';
-import { createDevice, launchApp, renderApp } from '../support/renderApp';
+import { advanceClocks } from '../support/clocks';
+import { renderApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/testServer';
 
 const server = setUpTestServer();
 
-async function launchWithFault(pattern, mode) {
-  const device = await createDevice(server, (await createRequestedBooking(server)).instructor);
-  const clearFault = device.network.injectFault(pattern, mode);
-  await launchApp(device);
-  return clearFault;
+async function renderDashboardWithFault(pattern, mode) {
+  const { instructor } = await createRequestedBooking(server);
+  return renderApp(server, instructor, ({ network }) => network.injectFault(pattern, mode));
 }
 
-async function launchAt(now, createBooking) {
+async function renderDashboardAt(now, createBooking) {
   const { instructor } = await createBooking(server);
   await server.freezeClock(now);
   await renderApp(server, instructor);
@@ -27,15 +25,15 @@ async function launchAt(now, createBooking) {
 
 describe('Dashboard', () => {
   test('shows a skeleton while the requests load', async () => {
-    await launchWithFault(/view=pending/, 'stall');
+    await renderDashboardWithFault(/view=pending/, 'stall');
 
     expect(await screen.findByLabelText('Loading your requests')).toBeOnTheScreen();
   });
 
   test('loads the requests on Retry after an error', async () => {
-    const clearFault = await launchWithFault(/view=pending/, 'fail');
+    const device = await renderDashboardWithFault(/view=pending/, 'fail');
     await screen.findByRole('alert');
-    clearFault();
+    device.network.clearFaults();
 
     await pressButton('Retry');
 
@@ -49,7 +47,7 @@ describe('Dashboard', () => {
   });
 
   test('counts down to a request’s expiry', async () => {
-    await launchAt('2027-01-15T08:48:00Z', createRequestedBooking);
+    await renderDashboardAt('2027-01-15T08:48:00Z', createRequestedBooking);
     await screen.findByText('5 h 12 min left');
 
     await advanceClocks(server, 1);
@@ -58,7 +56,7 @@ describe('Dashboard', () => {
   });
 
   test('disables Confirm at expiresAt, before the expiry job has run', async () => {
-    await launchAt('2027-01-15T14:00:00Z', createRequestedBooking);
+    await renderDashboardAt('2027-01-15T14:00:00Z', createRequestedBooking);
 
     expect(await screen.findByRole('button', { name: 'Confirm' })).toBeDisabled();
   });
@@ -109,13 +107,13 @@ describe('Dashboard', () => {
     ['2027-01-18T21:41:00Z', 'Join, starts in 1 h 19 min'],
     ['2027-01-18T22:50:00Z', 'Join'],
   ])('labels today’s lesson at %s with %s', async (now, expected) => {
-    await launchAt(now, createConfirmedBooking);
+    await renderDashboardAt(now, createConfirmedBooking);
 
     expect(await screen.findByRole('button', { name: expected })).toBeOnTheScreen();
   });
 
   test('shows the total of the month that is selected in the chart', async () => {
-    await launchAt('2027-02-10T14:00:00Z', createCompletedBooking);
+    await renderDashboardAt('2027-02-10T14:00:00Z', createCompletedBooking);
     const chart = await screen.findByLabelText('Earnings by month');
 
     await fireEvent(chart, 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
@@ -126,7 +124,7 @@ describe('Dashboard', () => {
 
 describe('Earnings', () => {
   test('shows a skeleton while the lessons load', async () => {
-    await launchWithFault(/earnings\/lessons/, 'stall');
+    await renderDashboardWithFault(/earnings\/lessons/, 'stall');
 
     await pressButton('Earnings and payouts');
 
@@ -134,7 +132,7 @@ describe('Earnings', () => {
   });
 
   test('offers Retry when the lessons fail to load', async () => {
-    await launchWithFault(/earnings\/lessons/, 'fail');
+    await renderDashboardWithFault(/earnings\/lessons/, 'fail');
 
     await pressButton('Earnings and payouts');
 

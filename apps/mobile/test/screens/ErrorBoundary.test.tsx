@@ -8,24 +8,24 @@ import { pressButton } from '../support/actions';
 async function renderFailingScreen() {
   // React logs each error that a boundary catches.
   jest.spyOn(console, 'error').mockReturnValueOnce();
-  const ports = createFakePorts('');
+  const device = createFakePorts('');
   const FailingScreen = jest.fn(() => {
     throw new Error('Render failed');
   });
   await render(
-    <PortsContext value={ports}>
-      <ErrorBoundary ports={ports}>
+    <PortsContext value={device}>
+      <ErrorBoundary ports={device}>
         <FailingScreen />
       </ErrorBoundary>
     </PortsContext>,
   );
-  return { ports, FailingScreen };
+  return { device, FailingScreen };
 }
 
 test('reports a rendering error', async () => {
-  const { ports } = await renderFailingScreen();
+  const { device } = await renderFailingScreen();
 
-  expect(ports.errorReporter.reports).toEqual([{ error: new Error('Render failed') }]);
+  expect(device.errorReporter.reports).toEqual([{ error: new Error('Render failed') }]);
 });
 
 test('mounts the screens again on request', async () => {

@@ -7,16 +7,10 @@ import {
 } from '../../../server/test/support/teachingFactories';
 import { createInstructor, PASSWORD } from '../../../server/test/support/userFactories';
 import { fillField, pressButton, pressControl } from '../support/actions';
-import { renderTab } from '../support/renderApp';
+import { renderProfileRow } from '../support/renderApp';
 import { setUpTestServer } from '../support/testServer';
 
 const server = setUpTestServer();
-
-async function openProfileRow(instructor, rowName) {
-  const device = await renderTab(server, instructor, 'Profile');
-  await pressButton(rowName);
-  return device;
-}
 
 async function saveForm(instructor, buttonName) {
   await pressButton(buttonName);
@@ -27,7 +21,7 @@ async function saveForm(instructor, buttonName) {
 describe('the instructor profile', () => {
   test('starts with the device’s zone and currency', async () => {
     const instructor = await createNewInstructor(server);
-    await openProfileRow(instructor, 'Instructor profile');
+    await renderProfileRow(server, instructor, 'Instructor profile');
 
     const { profile } = await saveForm(instructor, 'Save profile');
 
@@ -36,7 +30,7 @@ describe('the instructor profile', () => {
 
   test('saves a studio’s details', async () => {
     const instructor = await createInstructor(server);
-    await openProfileRow(instructor, 'Instructor profile');
+    await renderProfileRow(server, instructor, 'Instructor profile');
     await pressControl('radio', 'Studio');
     await fillField('Studio name', 'Casa Clave');
     await pressButton('Add a style');
@@ -55,7 +49,7 @@ describe('the instructor profile', () => {
   });
 
   test('asks a studio for its name', async () => {
-    await openProfileRow(await createNewInstructor(server), 'Instructor profile');
+    await renderProfileRow(server, await createNewInstructor(server), 'Instructor profile');
     await pressControl('radio', 'Studio');
 
     await pressButton('Save profile');
@@ -65,7 +59,7 @@ describe('the instructor profile', () => {
 
   test('drops the studio name of an instructor who becomes independent', async () => {
     const instructor = await createInstructor(server, { studioName: 'Casa Clave' });
-    await openProfileRow(instructor, 'Instructor profile');
+    await renderProfileRow(server, instructor, 'Instructor profile');
     await pressControl('radio', 'Independent');
 
     const { profile } = await saveForm(instructor, 'Save profile');
@@ -76,14 +70,14 @@ describe('the instructor profile', () => {
   test('disables the currency once a class exists', async () => {
     const { instructor } = await createBookableClass(server);
 
-    await openProfileRow(instructor, 'Instructor profile');
+    await renderProfileRow(server, instructor, 'Instructor profile');
 
     expect(await screen.findByRole('button', { name: 'Currency: US dollar (USD)' })).toBeDisabled();
   });
 
   test('opens the public page', async () => {
     const { instructor } = await createBookableClass(server);
-    await openProfileRow(instructor, 'Instructor profile');
+    await renderProfileRow(server, instructor, 'Instructor profile');
 
     await pressButton('View your public page');
 
@@ -92,7 +86,7 @@ describe('the instructor profile', () => {
 
   test('shares the public page', async () => {
     const instructor = await createInstructor(server);
-    const device = await openProfileRow(instructor, 'Instructor profile');
+    const device = await renderProfileRow(server, instructor, 'Instructor profile');
 
     await pressButton('Share');
 
@@ -106,17 +100,15 @@ describe('payout setup', () => {
     await fillField('IBAN or account number', 'ES91 2100 0418 4502 0005 1332');
   }
 
-  async function replaceAccount(password) {
-    await openProfileRow(await createPayoutAccountOwner(server), /Payout account/);
+  async function renderReplacementForm() {
+    await renderProfileRow(server, await createPayoutAccountOwner(server), 'Payout account');
     await pressButton('Replace account');
     await fillAccount();
-    await fillField('Your Eightcount password', password);
-    await pressButton('Save new account');
   }
 
   test('links the first account without a password', async () => {
     const instructor = await createNewInstructor(server);
-    await openProfileRow(instructor, /Payout account/);
+    await renderProfileRow(server, instructor, 'Payout account');
     await fillAccount();
 
     const { payoutAccount } = await saveForm(instructor, 'Link account');
@@ -125,13 +117,19 @@ describe('payout setup', () => {
   });
 
   test('replaces the account with the password', async () => {
-    await replaceAccount(PASSWORD);
+    await renderReplacementForm();
+    await fillField('Your Eightcount password', PASSWORD);
+
+    await pressButton('Save new account');
 
     expect(await screen.findByText('Ending in 1332')).toBeOnTheScreen();
   });
 
   test('refuses a wrong password', async () => {
-    await replaceAccount('not the password');
+    await renderReplacementForm();
+    await fillField('Your Eightcount password', 'not the password');
+
+    await pressButton('Save new account');
 
     expect(await screen.findByText('That isn’t your password. Try again.')).toBeOnTheScreen();
   });

@@ -1,25 +1,26 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { createLessonAt } from '../../../server/test/support/callSockets';
-import { pressButton } from '../support/actions';
-import { advanceClocks, joinFromLobby, pressJoin } from '../support/lessonActions';
+import { joinFromLobby, pressButton } from '../support/actions';
+import { advanceClocks } from '../support/clocks';
+import { openLesson } from '../support/navigation';
 import { joinAsRemoteParty } from '../support/remoteParty';
 import { renderApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/testServer';
 
 const server = setUpTestServer();
 
-async function joinAlone(time = '23:00:10') {
+async function renderWaitingCall(time = '23:00:10') {
   const fixture = await createLessonAt(server, time);
   const device = await renderApp(server, fixture.dancer);
-  await pressJoin();
+  await openLesson();
   await joinFromLobby();
   await screen.findByText('Waiting for Lucía');
   return { ...fixture, device };
 }
 
-async function joinWithInstructor(time) {
-  const fixture = await joinAlone(time);
+async function renderConnectedCall(time) {
+  const fixture = await renderWaitingCall(time);
   const remoteParty = await joinAsRemoteParty(server, fixture.instructor, fixture.booking);
   await waitFor(() => expect(remoteParty.state.status).toBe('connected'));
   return { ...fixture, remoteParty, connection: fixture.device.videoCall.connections.at(-1) };
@@ -27,13 +28,13 @@ async function joinWithInstructor(time) {
 
 describe('the other party', () => {
   test('is shown uncropped', async () => {
-    await joinWithInstructor();
+    await renderConnectedCall();
 
     expect(await screen.findByLabelText('Uncropped video')).toBeOnTheScreen();
   });
 
   test('can be mirrored', async () => {
-    await joinWithInstructor();
+    await renderConnectedCall();
 
     await pressButton('Mirror');
 
@@ -44,7 +45,7 @@ describe('the other party', () => {
     ['toggleCamera', 'Lucía’s camera is off'],
     ['toggleMicrophone', 'Lucía is muted'],
   ])('after their %s, the screen says "%s"', async (action, expectedText) => {
-    const { remoteParty } = await joinWithInstructor();
+    const { remoteParty } = await renderConnectedCall();
 
     remoteParty.media[action]();
 
@@ -52,7 +53,7 @@ describe('the other party', () => {
   });
 
   test('learns that the user is muted', async () => {
-    const { remoteParty } = await joinWithInstructor();
+    const { remoteParty } = await renderConnectedCall();
 
     await pressButton('Mute');
 
@@ -60,7 +61,7 @@ describe('the other party', () => {
   });
 
   test('is reported when they leave', async () => {
-    const { remoteParty } = await joinWithInstructor();
+    const { remoteParty } = await renderConnectedCall();
 
     remoteParty.leave();
 
@@ -69,7 +70,7 @@ describe('the other party', () => {
 });
 
 describe('connection', () => {
-  async function joinAtOnce() {
+  async function joinConcurrently() {
     const { dancer, instructor, booking } = await createLessonAt(server, '23:00');
     const parties = await Promise.all(
       [dancer, instructor].map((user) => joinAsRemoteParty(server, user, booking)),
@@ -81,13 +82,13 @@ describe('connection', () => {
   }
 
   test('is made once when both join at the same instant', async () => {
-    const { listStates } = await joinAtOnce();
+    const { listStates } = await joinConcurrently();
 
     expect(listStates()).toEqual(['connected', 'connected']);
   });
 
   test('is kept when both reconnect at the same instant', async () => {
-    const { listConnections, listStates } = await joinAtOnce();
+    const { listConnections, listStates } = await joinConcurrently();
     const [dancerConnection, instructorConnection] = listConnections();
 
     dancerConnection.setConnectionState('disconnected');
@@ -97,7 +98,7 @@ describe('connection', () => {
   });
 
   test('is called weak under packet loss', async () => {
-    const { connection } = await joinWithInstructor();
+    const { connection } = await renderConnectedCall();
 
     connection.stats = [{ type: 'inbound-rtp', kind: 'video', packetsLost: 20, packetsReceived: 80 }];
 
@@ -105,7 +106,7 @@ describe('connection', () => {
   });
 
   test('shows Reconnecting while the network is down', async () => {
-    const { device, connection } = await joinWithInstructor();
+    const { device, connection } = await renderConnectedCall();
     device.network.setOnline(false);
 
     connection.setConnectionState('disconnected');
@@ -114,7 +115,7 @@ describe('connection', () => {
   });
 
   test('recovers from a network change after the join token has expired', async () => {
-    const { connection } = await joinWithInstructor();
+    const { connection } = await renderConnectedCall();
     await advanceClocks(server, 25);
 
     connection.setConnectionState('disconnected');
@@ -125,7 +126,7 @@ describe('connection', () => {
 
 describe('count', () => {
   test('starts for the other party when the user taps the tempo', async () => {
-    const { remoteParty } = await joinWithInstructor();
+    const { remoteParty } = await renderConnectedCall();
     await pressButton(/^Count/);
 
     await pressButton(/Tap the beat/);
@@ -135,7 +136,7 @@ describe('count', () => {
   });
 
   test('can be made faster by the party who did not start it', async () => {
-    const { remoteParty } = await joinWithInstructor();
+    const { remoteParty } = await renderConnectedCall();
     remoteParty.metronome.start({ bpm: 96, firstBeatAtMs: 0 });
     await pressButton(/^Count/);
 
@@ -145,7 +146,7 @@ describe('count', () => {
   });
 
   test('stops for both parties', async () => {
-    const { remoteParty } = await joinWithInstructor();
+    const { remoteParty } = await renderConnectedCall();
     remoteParty.metronome.start({ bpm: 96, firstBeatAtMs: 0 });
     await pressButton(/^Count/);
 
@@ -160,7 +161,7 @@ describe('landscape', () => {
   afterEach(() => Dimensions.set({ window: portraitWindow }));
 
   test('keeps Muted on screen after the controls hide', async () => {
-    await joinWithInstructor();
+    await renderConnectedCall();
     await pressButton('Mute');
 
     Dimensions.set({ window: { ...portraitWindow, width: 844, height: 390 } });
@@ -176,7 +177,7 @@ describe('ending', () => {
     [61, '4 min to finish'],
     [65, 'This lesson has ended'],
   ])('%i minutes after the start, the screen says "%s"', async (minuteCount, expectedText) => {
-    await joinAlone();
+    await renderWaitingCall();
 
     await advanceClocks(server, minuteCount);
 
@@ -184,7 +185,7 @@ describe('ending', () => {
   });
 
   test('releases the devices once the user confirms leaving', async () => {
-    const { device } = await joinWithInstructor();
+    const { device } = await renderConnectedCall();
     await pressButton('Leave');
 
     await pressButton('Leave lesson');
@@ -193,7 +194,7 @@ describe('ending', () => {
   });
 
   test('says when another device of the user takes over', async () => {
-    const { dancer, booking } = await joinAlone();
+    const { dancer, booking } = await renderWaitingCall();
 
     await joinAsRemoteParty(server, dancer, booking);
 
@@ -201,7 +202,7 @@ describe('ending', () => {
   });
 
   test('says when the instructor cancels', async () => {
-    const { instructor, booking } = await joinAlone();
+    const { instructor, booking } = await renderWaitingCall();
 
     await instructor.post(`/v1/bookings/${booking.id}/cancel`, { expectedRefundMinor: 4800 });
 
@@ -209,7 +210,7 @@ describe('ending', () => {
   });
 
   test('refunds a dancer who waited 15 minutes alone', async () => {
-    const { dancer, booking } = await joinAlone();
+    const { dancer, booking } = await renderWaitingCall();
     await advanceClocks(server, 15);
     await pressButton('Get $48.00 back');
 
@@ -220,7 +221,7 @@ describe('ending', () => {
   });
 
   test('offers the no-show refund on the booking too', async () => {
-    await joinAlone();
+    await renderWaitingCall();
     await advanceClocks(server, 15);
     await pressButton('Leave');
 

@@ -1,19 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createDancer } from '../../../server/test/support/userFactories';
 import { pressButton, pressControl } from '../support/actions';
-import { createDevice, launchApp } from '../support/renderApp';
+import { renderProfileRow } from '../support/renderApp';
 import { setUpTestServer } from '../support/testServer';
 
 const server = setUpTestServer();
 
-async function renderSettings(prepareDevice = () => undefined) {
+async function renderSettings(prepareDevice) {
   const dancer = await createDancer(server);
-  const device = await createDevice(server, dancer);
-  prepareDevice(device);
-  await launchApp(device);
-  await pressControl('tab', /Profile/);
-  await pressButton(/^Notifications/);
-  return { dancer, device };
+  return { dancer, device: await renderProfileRow(server, dancer, 'Notifications', prepareDevice) };
 }
 
 function denyPermission({ notifications }) {
@@ -52,12 +47,12 @@ test('stores a change on the server', async () => {
   });
 });
 
-test('takes back a change that was not stored', async () => {
+test('reverts a change that was not stored', async () => {
   await renderSettings(({ network }) => network.injectFault(/PATCH .*notification-settings/, 'fail'));
 
   await pressControl('switch', 'Messages: E-mail');
-  await screen.findByRole('alert');
 
+  await screen.findByRole('alert');
   expect(screen.getByRole('switch', { name: 'Messages: E-mail' })).toBeChecked();
 });
 

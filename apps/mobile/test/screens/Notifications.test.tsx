@@ -11,7 +11,8 @@ import { listDeliveredPushes, registerDevice } from '../../../server/test/suppor
 import { createDancer } from '../../../server/test/support/userFactories';
 import { registerBackgroundPushHandler } from '../../src/app/registerBackgroundPushHandler';
 import { pressButton, pressControl } from '../support/actions';
-import { createDevice, launchApp, renderApp } from '../support/renderApp';
+import { openProfileRow, openTab } from '../support/navigation';
+import { launchApp, renderApp, renderTab, restartApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/testServer';
 
 const server = setUpTestServer();
@@ -20,16 +21,10 @@ async function getLatestPush(token) {
   return (await listDeliveredPushes(server, token)).at(-1);
 }
 
-async function renderAppWithPermission(user, permission) {
-  const device = await createDevice(server, user);
-  device.notifications.permission = permission;
-  await launchApp(device);
-  return device;
-}
-
-async function openSettings() {
-  await pressControl('tab', /Profile/);
-  await pressButton(/^Notifications/);
+function renderAppWithUndeterminedPermission(user) {
+  return renderApp(server, user, ({ notifications }) => {
+    notifications.permission = 'undetermined';
+  });
 }
 
 describe('reminders', () => {
@@ -46,7 +41,7 @@ describe('reminders', () => {
   }
 
   /** Leaves the device with no screens and no socket, as when the system has suspended the app. */
-  async function createBackgroundDevice() {
+  async function renderSuspendedApp() {
     const fixture = await renderAppWithReminders();
     registerBackgroundPushHandler(fixture.device);
     fixture.device.appLifecycle.setForeground(false);
@@ -61,7 +56,7 @@ describe('reminders', () => {
   }
 
   test('are removed when the lesson is cancelled while the app is in the background', async () => {
-    const { device, instructor, booking } = await createBackgroundDevice();
+    const { device, instructor, booking } = await renderSuspendedApp();
 
     await cancelBooking(instructor, booking, 4800);
     await receiveBackgroundPushes(device);
@@ -70,7 +65,7 @@ describe('reminders', () => {
   });
 
   test('follow a lesson that is rescheduled while the app is in the background', async () => {
-    const fixture = await createBackgroundDevice();
+    const fixture = await renderSuspendedApp();
 
     await rescheduleBooking(fixture, '2027-01-20T23:00:00.000Z');
     await receiveBackgroundPushes(fixture.device);
@@ -79,14 +74,14 @@ describe('reminders', () => {
   });
 
   test('are not restored from the cache after a cancellation in the background', async () => {
-    const { device, dancer, instructor, booking } = await createBackgroundDevice();
+    const { device, dancer, instructor, booking } = await renderSuspendedApp();
     await waitFor(() => expect(device.storage.getItem(`cache:${dancer.id}`)).toContain('upcomingLessons'));
     await cancelBooking(instructor, booking, 4800);
     await receiveBackgroundPushes(device);
     device.network.injectFault(/upcoming-lessons/, 'stall');
 
     await launchApp(device);
-    await openSettings();
+    await openProfileRow('Notifications');
     await screen.findByRole('switch', { name: 'Reminders: Push' });
 
     expect(listDaysUntilReminders(device)).toEqual([]);
@@ -104,7 +99,7 @@ describe('reminders', () => {
 
   test('are removed when their setting is turned off', async () => {
     const { device } = await renderAppWithReminders();
-    await openSettings();
+    await openProfileRow('Notifications');
 
     await pressControl('switch', 'Reminders: Push');
 
@@ -114,7 +109,7 @@ describe('reminders', () => {
   test('are removed on sign-out, with the shown notifications', async () => {
     const { notifications } = (await renderAppWithReminders()).device;
     await notifications.showNotification(notifications.reminders[0]);
-    await pressControl('tab', /Profile/);
+    await openTab('Profile');
 
     await pressButton('Sign out');
 
@@ -130,15 +125,9 @@ describe('a push in the foreground', () => {
     return { instructor, push: await getLatestPush(token) };
   }
 
-  async function renderTabs(user) {
-    const device = await renderApp(server, user);
-    await pressControl('tab', /Profile/);
-    return device;
-  }
-
   test('is shown', async () => {
     const { instructor, push } = await createMessagePush();
-    const { notifications } = await renderTabs(instructor);
+    const { notifications } = await renderTab(server, instructor, 'Profile');
 
     notifications.receiveForegroundPush(push);
 
@@ -149,7 +138,7 @@ describe('a push in the foreground', () => {
 
   test('is not shown over its own conversation', async () => {
     const { instructor, push } = await createMessagePush();
-    const { notifications } = await renderTabs(instructor);
+    const { notifications } = await renderTab(server, instructor, 'Profile');
     notifications.tapNotification(push.data);
     await screen.findByText('Do I need dance shoes?');
 
@@ -160,7 +149,7 @@ describe('a push in the foreground', () => {
 
   test('is not shown to the next account on the device', async () => {
     const { push } = await createMessagePush();
-    const { notifications } = await renderTabs(await createDancer(server));
+    const { notifications } = await renderTab(server, await createDancer(server), 'Profile');
 
     notifications.receiveForegroundPush(push);
 
@@ -183,7 +172,7 @@ describe('permission', () => {
   test('is not requested from a dancer without a booking', async () => {
     const { dancer } = await createBookableClass(server);
 
-    const { notifications } = await renderAppWithPermission(dancer, 'undetermined');
+    const { notifications } = await renderAppWithUndeterminedPermission(dancer);
     await screen.findByText('Salsa On2 from step one');
 
     expect(notifications.permission).toBe('undetermined');
@@ -191,7 +180,7 @@ describe('permission', () => {
 
   test('is requested after the first booking', async () => {
     const { dancer, danceClass } = await createBookableClass(server);
-    const { notifications } = await renderAppWithPermission(dancer, 'undetermined');
+    const { notifications } = await renderAppWithUndeterminedPermission(dancer);
     await screen.findByText('Salsa On2 from step one');
 
     await requestSlot(dancer, danceClass);
@@ -201,7 +190,7 @@ describe('permission', () => {
 
   test('is offered to an instructor with a listed class', async () => {
     const { instructor } = await createBookableClass(server);
-    const { notifications } = await renderAppWithPermission(instructor, 'undetermined');
+    const { notifications } = await renderAppWithUndeterminedPermission(instructor);
 
     await pressButton('Turn on notifications');
 
@@ -210,11 +199,10 @@ describe('permission', () => {
 
   test('is not offered again after “Not now”', async () => {
     const { instructor } = await createBookableClass(server);
-    const device = await renderAppWithPermission(instructor, 'undetermined');
+    const device = await renderAppWithUndeterminedPermission(instructor);
     await pressButton('Not now');
-    await screen.unmount();
 
-    await launchApp(device);
+    await restartApp(device);
     await pressButton(/My classes/);
     await screen.findByText('Salsa On2 from step one');
 

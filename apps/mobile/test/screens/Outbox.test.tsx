@@ -6,33 +6,23 @@ import {
   listMessageTexts,
   unblockUser,
 } from '../../../server/test/support/messagingFactories';
-import { PASSWORD, signUpUser } from '../../../server/test/support/userFactories';
-import { fillField, pressButton, pressControl } from '../support/actions';
-import {
-  getStoredText,
-  openMessagesTab,
-  openThread,
-  renderThread,
-  restartApp,
-  sendText,
-  waitForStoredText,
-} from '../support/messagingActions';
-import { createDevice, launchApp, renderApp } from '../support/renderApp';
+import { pressButton, sendText, signIn } from '../support/actions';
+import { getStoredText, waitForStoredText } from '../support/device';
+import { createDancerWithPassword } from '../support/factories';
+import { openTab, openThread } from '../support/navigation';
+import { renderApp, renderThread, restartApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/testServer';
-import { setUpThreadEnvironment } from '../support/threadEnvironment';
 
 const server = setUpTestServer();
-setUpThreadEnvironment();
 
 const SEND_PATTERN = /^POST .*\/messages/;
-const QUEUED_CAPTION = 'Sends when you’re back online';
 
-function expectServerTexts({ instructor, conversation }, expectedTexts) {
-  return waitFor(async () => expect(await listMessageTexts(instructor, conversation)).toEqual(expectedTexts));
+function listServerTexts({ instructor, conversation }) {
+  return listMessageTexts(instructor, conversation);
 }
 
 describe('outbox', () => {
-  async function queueTwoMessagesAndRestart() {
+  async function renderRestartWithTwoQueuedMessages() {
     const fixture = await renderThread(server);
     await waitForStoredText(fixture.device, 'Socks are perfect.');
     fixture.device.network.setOnline(false);
@@ -42,7 +32,7 @@ describe('outbox', () => {
     return fixture;
   }
 
-  async function sendRefusedMessage() {
+  async function renderRefusedMessage() {
     const fixture = await renderThread(server);
     await blockUser(fixture.instructor, fixture.dancer);
     await sendText('Hello');
@@ -60,19 +50,21 @@ describe('outbox', () => {
   });
 
   test('shows two offline messages as queued after a restart', async () => {
-    await queueTwoMessagesAndRestart();
+    await renderRestartWithTwoQueuedMessages();
 
     await openThread();
 
-    await waitFor(() => expect(screen.getAllByText(QUEUED_CAPTION)).toHaveLength(2));
+    await waitFor(() => expect(screen.getAllByText('Sends when you’re back online')).toHaveLength(2));
   });
 
   test('sends two offline messages once, in order, after a restart', async () => {
-    const fixture = await queueTwoMessagesAndRestart();
+    const fixture = await renderRestartWithTwoQueuedMessages();
 
     fixture.device.network.setOnline(true);
 
-    await expectServerTexts(fixture, ['Second', 'First', 'Socks are perfect.']);
+    await waitFor(async () =>
+      expect(await listServerTexts(fixture)).toEqual(['Second', 'First', 'Socks are perfect.']),
+    );
   });
 
   test('shows a message once while its acknowledgement is lost', async () => {
@@ -96,29 +88,31 @@ describe('outbox', () => {
 
     device.network.setOnline(true);
 
-    await openMessagesTab();
+    await openTab('Messages');
     expect(await screen.findByText('You: Hello')).toBeOnTheScreen();
   });
 
   test('sends a refused message on Retry', async () => {
-    const fixture = await sendRefusedMessage();
+    const fixture = await renderRefusedMessage();
     await unblockUser(fixture.instructor, fixture.dancer);
 
     await pressButton('Retry');
 
-    await expectServerTexts(fixture, ['Hello', 'Socks are perfect.']);
+    await waitFor(async () =>
+      expect(await listServerTexts(fixture)).toEqual(['Hello', 'Socks are perfect.']),
+    );
   });
 
   test('removes a refused message on Delete', async () => {
-    await sendRefusedMessage();
+    await renderRefusedMessage();
 
     await pressButton('Delete');
 
-    await waitFor(() => expect(screen.queryByText('Hello')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Hello')).not.toBeOnTheScreen());
   });
 
   test('points out a refused message in the conversation list', async () => {
-    await sendRefusedMessage();
+    await renderRefusedMessage();
 
     await pressButton('Back');
 
@@ -128,72 +122,57 @@ describe('outbox', () => {
   test('sends a message that was stored in the form of version 1', async () => {
     const fixture = await createUnreadConversation(server);
     const { id: conversationId, dancerId, instructorId } = fixture.conversation;
-    const device = await createDevice(server, fixture.dancer);
     const destination = { conversationId, dancerId, instructorId };
     const messages = [{ clientMessageId: 'first', text: 'Hello', destination, refusalCode: null }];
-    device.storage.setItem(
-      `outbox:${dancerId}`,
-      JSON.stringify({ version: 1, state: { messages, drafts: {} } }),
+
+    await renderApp(server, fixture.dancer, ({ storage }) =>
+      storage.setItem(`outbox:${dancerId}`, JSON.stringify({ version: 1, state: { messages, drafts: {} } })),
     );
 
-    await launchApp(device);
-
-    await expectServerTexts(fixture, ['Hello', 'Socks are perfect.']);
+    await waitFor(async () =>
+      expect(await listServerTexts(fixture)).toEqual(['Hello', 'Socks are perfect.']),
+    );
   });
 });
 
 describe('end of a session', () => {
-  async function createDancerWithPassword() {
-    const dancer = await signUpUser(server);
-    await dancer.patch('/v1/me', { displayName: 'Tom Ellis', roles: ['dancer'] });
-    return dancer;
-  }
-
-  async function signIn({ email }) {
-    await pressButton('Sign in');
-    await fillField('E-mail', email);
-    await fillField('Password', PASSWORD);
-    await pressButton('Sign in');
-  }
-
-  /** `releaseRequest` lets the request of the first message reach the server. */
-  async function signOutWithUnsentMessages() {
+  async function renderSignOutWithUnsentMessages() {
     const fixture = await renderThread(server);
     await waitForStoredText(fixture.device, 'Socks are perfect.');
-    const releaseRequest = fixture.device.network.injectFault(SEND_PATTERN, 'stall');
+    fixture.device.network.injectFault(SEND_PATTERN, 'stall');
     await sendText('In flight');
     await sendText('Queued');
     await pressButton('Back');
-    await pressControl('tab', 'Profile');
+    await openTab('Profile');
     await pressButton('Sign out');
     await pressButton('Sign out anyway');
-    return { ...fixture, releaseRequest };
+    return fixture;
   }
 
-  async function switchAccount() {
-    const { releaseRequest, ...fixture } = await signOutWithUnsentMessages();
-    await signIn(await createDancerWithPassword());
-    await openMessagesTab();
-    releaseRequest();
+  async function renderNextAccount() {
+    const fixture = await renderSignOutWithUnsentMessages();
+    await signIn(await createDancerWithPassword(server));
+    await openTab('Messages');
+    fixture.device.network.clearFaults();
     await screen.findByText('No messages yet');
     await waitForStoredText(fixture.device, '"totalUnreadCount":0');
     return fixture;
   }
 
   test('leaves none of an account’s data on the device for the next account', async () => {
-    const { device } = await switchAccount();
+    const { device } = await renderNextAccount();
 
     expect(getStoredText(device)).not.toMatch(/Socks|In flight|Queued/);
   });
 
   test('sends none of an account’s messages under the next account', async () => {
-    const { device } = await switchAccount();
+    const { device } = await renderNextAccount();
 
     expect(device.network.requestLines.filter((line) => SEND_PATTERN.test(line))).toHaveLength(1);
   });
 
   test('sends the outbox at the next sign-in after a rejected refresh', async () => {
-    const fixture = await renderThread(server, { dancer: await createDancerWithPassword() });
+    const fixture = await renderThread(server, { dancer: await createDancerWithPassword(server) });
     fixture.device.network.setOnline(false);
     await sendText('Hello');
     await server.freezeClock('2027-06-01T00:00:00Z');
@@ -201,6 +180,8 @@ describe('end of a session', () => {
 
     await signIn(fixture.dancer);
 
-    await expectServerTexts(fixture, ['Hello', 'Socks are perfect.']);
+    await waitFor(async () =>
+      expect(await listServerTexts(fixture)).toEqual(['Hello', 'Socks are perfect.']),
+    );
   });
 });

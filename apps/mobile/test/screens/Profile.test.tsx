@@ -1,19 +1,16 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { readFileSync } from 'node:fs';
+import { createBookableClass } from '../../../server/test/support/bookingFactories';
 import { createDancer, createInstructor } from '../../../server/test/support/userFactories';
 import { fillField, pressButton, pressControl } from '../support/actions';
-import { launchApp, renderTab } from '../support/renderApp';
+import { readSamplePhoto } from '../support/factories';
+import { renderTab, restartApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/testServer';
 
 const server = setUpTestServer();
 
-function openProfile(user) {
-  return renderTab(server, user, 'Profile');
-}
-
 test('adds the instructor role on the first switch', async () => {
   const dancer = await createDancer(server);
-  await openProfile(dancer);
+  await renderTab(server, dancer, 'Profile');
 
   await pressControl('radio', 'Instructor');
 
@@ -22,18 +19,17 @@ test('adds the instructor role on the first switch', async () => {
 });
 
 test('keeps the selected role after a restart', async () => {
-  const device = await openProfile(await createInstructor(server));
+  const device = await renderTab(server, await createInstructor(server), 'Profile');
   await pressControl('radio', 'Dancer');
   await screen.findByRole('tab', { name: 'Browse' });
 
-  await screen.unmount();
-  await launchApp(device);
+  await restartApp(device);
 
   expect(await screen.findByRole('tab', { name: 'Browse' })).toBeSelected();
 });
 
 test('says why a role cannot be added offline', async () => {
-  const device = await openProfile(await createDancer(server));
+  const device = await renderTab(server, await createDancer(server), 'Profile');
   device.network.setOnline(false);
 
   await pressControl('radio', 'Instructor');
@@ -42,7 +38,7 @@ test('says why a role cannot be added offline', async () => {
 });
 
 test('applies the dark appearance', async () => {
-  await openProfile(await createDancer(server));
+  await renderTab(server, await createDancer(server), 'Profile');
   await pressButton(/Appearance/);
 
   await pressControl('radio', 'Dark');
@@ -51,7 +47,7 @@ test('applies the dark appearance', async () => {
 });
 
 test('writes to the operator’s support address', async () => {
-  const device = await openProfile(await createDancer(server));
+  const device = await renderTab(server, await createDancer(server), 'Profile');
 
   await pressButton('Contact support');
 
@@ -59,7 +55,7 @@ test('writes to the operator’s support address', async () => {
 });
 
 test('returns to Welcome on sign-out', async () => {
-  await openProfile(await createDancer(server));
+  await renderTab(server, await createDancer(server), 'Profile');
 
   await pressButton('Sign out');
 
@@ -67,7 +63,7 @@ test('returns to Welcome on sign-out', async () => {
 });
 
 test('ends the session of an offline sign-out on reconnect', async () => {
-  const device = await openProfile(await createDancer(server));
+  const device = await renderTab(server, await createDancer(server), 'Profile');
   const { session } = JSON.parse(await device.secureStorage.getItem('session')).state;
   device.network.setOnline(false);
   await pressButton('Sign out');
@@ -78,14 +74,14 @@ test('ends the session of an offline sign-out on reconnect', async () => {
 });
 
 describe('Edit profile', () => {
-  async function openEditor(user) {
-    const device = await openProfile(user);
+  async function renderEditor(user) {
+    const device = await renderTab(server, user, 'Profile');
     await pressButton('Edit');
     return device;
   }
 
   test('shows the saved name on Profile', async () => {
-    await openEditor(await createDancer(server));
+    await renderEditor(await createDancer(server));
     await fillField('Your name', '  Hanna   Berg ');
 
     await pressButton('Save profile');
@@ -93,8 +89,47 @@ describe('Edit profile', () => {
     expect(await screen.findByText('Hanna Berg')).toBeOnTheScreen();
   });
 
+  test('keeps the typed name when the save fails', async () => {
+    const device = await renderEditor(await createDancer(server));
+    await fillField('Your name', 'Hanna Berg');
+    device.network.injectFault(/^PATCH \/v1\/me/, 'fail');
+
+    await pressButton('Save profile');
+
+    await screen.findByText(/Can’t reach Eightcount/);
+    expect(screen.getByLabelText('Your name')).toHaveDisplayValue('Hanna Berg');
+  });
+
+  test('ignores Back while it saves', async () => {
+    const device = await renderEditor(await createDancer(server));
+    await fillField('Your name', 'Hanna Berg');
+    device.network.injectFault(/^PATCH \/v1\/me/, 'stall');
+    await pressButton('Save profile');
+
+    await pressButton('Back');
+
+    expect(screen.getByRole('button', { name: 'Save profile' })).toBeBusy();
+  });
+
+  test('leaves a linked screen open when it finishes saving under it', async () => {
+    const { dancer, instructor } = await createBookableClass(server);
+    const device = await renderEditor(dancer);
+    await fillField('Your name', 'Hanna Berg');
+    device.network.injectFault(/^PATCH \/v1\/me/, 'stall');
+    await pressButton('Save profile');
+    device.links.receiveUrl(`eightcount://instructors/${instructor.id}`);
+    await screen.findByText('Twelve years on stage.');
+
+    device.network.clearFaults();
+
+    await waitFor(() =>
+      expect(screen.queryByText('Save profile', { includeHiddenElements: true })).not.toBeOnTheScreen(),
+    );
+    expect(screen.getByText('Twelve years on stage.')).toBeOnTheScreen();
+  });
+
   test('asks before discarding a changed name', async () => {
-    await openEditor(await createDancer(server));
+    await renderEditor(await createDancer(server));
     await fillField('Your name', 'Hanna Berg');
 
     await pressButton('Back');
@@ -104,10 +139,8 @@ describe('Edit profile', () => {
 
   test('saves an uploaded photo', async () => {
     const dancer = await createDancer(server);
-    const device = await openEditor(dancer);
-    device.photoLibrary.setPhoto(
-      new Blob([readFileSync(require.resolve('../../assets/logo.webp'))], { type: 'image/webp' }),
-    );
+    const device = await renderEditor(dancer);
+    device.photoLibrary.setPhoto(readSamplePhoto());
     await pressButton('Add photo');
     await screen.findByText('Remove photo');
 
@@ -118,7 +151,7 @@ describe('Edit profile', () => {
   });
 
   test('explains why a file that is not a picture was refused', async () => {
-    const device = await openEditor(await createDancer(server));
+    const device = await renderEditor(await createDancer(server));
     device.photoLibrary.setPhoto(new Blob(['text'], { type: 'image/jpeg' }));
 
     await pressButton('Add photo');

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createBookableClass } from '../../../server/test/support/bookingFactories';
 import {
   createCompletedBooking,
@@ -6,13 +6,13 @@ import {
 } from '../../../server/test/support/lifecycleFactories';
 import { createDancer } from '../../../server/test/support/userFactories';
 import { fillField, pressButton, pressControl } from '../support/actions';
-import { openBooking } from '../support/bookingActions';
+import { openBooking } from '../support/navigation';
 import { renderApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/testServer';
 
 const server = setUpTestServer();
 
-async function openReviewForm() {
+async function renderReviewForm() {
   const device = await renderApp(server, (await createCompletedBooking(server)).dancer);
   await openBooking('Past');
   await pressButton('Leave a review');
@@ -26,7 +26,7 @@ async function fillReview() {
 
 describe('Write review', () => {
   test('requires a rating', async () => {
-    await openReviewForm();
+    await renderReviewForm();
 
     await pressButton('Post review');
 
@@ -34,7 +34,7 @@ describe('Write review', () => {
   });
 
   test('shows the posted review on the booking', async () => {
-    await openReviewForm();
+    await renderReviewForm();
     await fillReview();
 
     await pressButton('Post review');
@@ -42,8 +42,18 @@ describe('Write review', () => {
     expect(await screen.findByLabelText('4 out of 5 stars')).toBeOnTheScreen();
   });
 
+  test('shows that posting is in progress', async () => {
+    const device = await renderReviewForm();
+    await fillReview();
+    device.network.injectFault(/POST .*review/, 'stall');
+
+    await pressButton('Post review');
+
+    await waitFor(() => expect(screen.getByRole('button', { name: 'Post review' })).toBeBusy());
+  });
+
   test('keeps the text when posting fails', async () => {
-    const device = await openReviewForm();
+    const device = await renderReviewForm();
     await fillReview();
     device.network.injectFault(/POST .*review/, 'fail');
 
@@ -54,7 +64,7 @@ describe('Write review', () => {
   });
 
   test('disables posting while offline', async () => {
-    const device = await openReviewForm();
+    const device = await renderReviewForm();
 
     device.network.setOnline(false);
 
@@ -88,6 +98,15 @@ describe('Reviews', () => {
     await pressButton('Your reviews');
 
     expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  });
+
+  test('asks for a connection when the list is not cached', async () => {
+    const device = await renderApp(server, (await createBookableClass(server)).instructor);
+    device.network.setOnline(false);
+
+    await pressButton('Your reviews');
+
+    expect(await screen.findByText('Connect to the internet to see this.')).toBeOnTheScreen();
   });
 
   test('says when there are none', async () => {

@@ -1,12 +1,17 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { getLatestCode, PASSWORD, signUpUser } from '../../../server/test/support/userFactories';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  createDancer,
+  getLatestCode,
+  PASSWORD,
+  signUpUser,
+} from '../../../server/test/support/userFactories';
 import { fillField, pressButton } from '../support/actions';
 import { renderApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/testServer';
 
 const server = setUpTestServer();
 
-async function openSignIn(email) {
+async function renderSignIn(email) {
   const device = await renderApp(server);
   await pressButton('Sign in');
   await fillField('E-mail', email);
@@ -15,7 +20,7 @@ async function openSignIn(email) {
 
 test('accepts an address typed with capitals and a trailing space', async () => {
   await signUpUser(server, 'ines@example.test');
-  await openSignIn('Ines@Example.test ');
+  await renderSignIn('Ines@Example.test ');
   await fillField('Password', PASSWORD);
 
   await pressButton('Sign in');
@@ -25,7 +30,7 @@ test('accepts an address typed with capitals and a trailing space', async () => 
 
 test('says that a wrong password does not match', async () => {
   const { email } = await signUpUser(server);
-  await openSignIn(email);
+  await renderSignIn(email);
   await fillField('Password', 'wrong password');
 
   await pressButton('Sign in');
@@ -35,12 +40,12 @@ test('says that a wrong password does not match', async () => {
 
 test('signs in from the retry banner once the server is reachable', async () => {
   const { email } = await signUpUser(server);
-  const device = await openSignIn(email);
+  const device = await renderSignIn(email);
   await fillField('Password', PASSWORD);
-  const clearFault = device.network.injectFault(/sign-in/, 'fail');
+  device.network.injectFault(/sign-in/, 'fail');
   await pressButton('Sign in');
   await screen.findByText(/Can’t reach Eightcount/);
-  clearFault();
+  device.network.clearFaults();
 
   await pressButton('Retry');
 
@@ -49,7 +54,7 @@ test('signs in from the retry banner once the server is reachable', async () => 
 
 test('signs in with an e-mailed code', async () => {
   await server.signIn('code@example.test');
-  await openSignIn('code@example.test');
+  await renderSignIn('code@example.test');
   await pressButton('Sign in with a code');
   await pressButton('Send code');
   await screen.findByText('Check your e-mail');
@@ -60,16 +65,26 @@ test('signs in with an e-mailed code', async () => {
   expect(await screen.findByText('What brings you here?')).toBeOnTheScreen();
 });
 
-async function openResetPassword(email) {
+test('says when the code could not be requested', async () => {
+  const device = await renderSignIn('code@example.test');
+  await pressButton('Sign in with a code');
+  device.network.injectFault(/codes/, 'fail');
+
+  await pressButton('Send code');
+
+  expect(await screen.findByText(/Can’t reach Eightcount/)).toBeOnTheScreen();
+});
+
+async function renderResetPassword(email) {
   await server.signIn(email);
-  await openSignIn(email);
+  await renderSignIn(email);
   await pressButton('Forgot password?');
   await pressButton('Send code');
   await fillField('New password', 'a brand new password');
 }
 
 test('signs in after a password reset', async () => {
-  await openResetPassword('reset@example.test');
+  await renderResetPassword('reset@example.test');
   await fillField('Code', await getLatestCode(server, 'reset@example.test'));
 
   await pressButton('Save password');
@@ -78,7 +93,7 @@ test('signs in after a password reset', async () => {
 });
 
 test('requires the code for a password reset', async () => {
-  await openResetPassword('reset@example.test');
+  await renderResetPassword('reset@example.test');
 
   await pressButton('Save password');
 
@@ -86,14 +101,36 @@ test('requires the code for a password reset', async () => {
 });
 
 test('sends one request when the form is submitted twice', async () => {
-  const device = await openSignIn('ines@example.test');
+  const device = await renderSignIn('ines@example.test');
   await fillField('Password', 'wrong password');
-  const clearFault = device.network.injectFault(/sign-in/, 'stall');
+  device.network.injectFault(/sign-in/, 'stall');
 
   await fireEvent(screen.getByLabelText('Password'), 'submitEditing');
   await fireEvent(screen.getByLabelText('Password'), 'submitEditing');
 
-  clearFault();
+  device.network.clearFaults();
   await screen.findByRole('alert');
   expect(device.network.requestLines).toEqual(['POST /v1/auth/sign-in']);
+});
+
+describe('when the keychain cannot be read', () => {
+  async function renderAppWithKeychainError() {
+    return renderApp(server, await createDancer(server), ({ secureStorage }) => {
+      secureStorage.getItem = () => Promise.reject(new Error('Keychain is locked'));
+    });
+  }
+
+  test('starts signed out', async () => {
+    await renderAppWithKeychainError();
+
+    expect(await screen.findByRole('button', { name: 'Create free account' })).toBeOnTheScreen();
+  });
+
+  test('reports the error', async () => {
+    const device = await renderAppWithKeychainError();
+
+    await waitFor(() =>
+      expect(device.errorReporter.reports).toEqual([{ error: new Error('Keychain is locked') }]),
+    );
+  });
 });

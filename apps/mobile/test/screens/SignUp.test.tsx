@@ -1,12 +1,14 @@
 import { screen } from '@testing-library/react-native';
+import { listDeliveredMails } from '../../../server/test/support/notificationFactories';
 import { createEmail, getLatestCode, PASSWORD } from '../../../server/test/support/userFactories';
 import { fillField, pressButton, pressControl } from '../support/actions';
+import { advanceClocks } from '../support/clocks';
 import { renderApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/testServer';
 
 const server = setUpTestServer();
 
-async function fillAccountForm(email, password = PASSWORD) {
+async function renderAccountForm(email, password = PASSWORD) {
   const device = await renderApp(server);
   await pressButton('Create free account');
   await fillField('E-mail', email);
@@ -14,8 +16,8 @@ async function fillAccountForm(email, password = PASSWORD) {
   return device;
 }
 
-async function openCodeScreen(email) {
-  await fillAccountForm(email);
+async function renderCodeScreen(email) {
+  await renderAccountForm(email);
   await pressButton('Continue');
   await screen.findByText('Check your e-mail');
 }
@@ -24,7 +26,7 @@ test.each([
   ['hanna.weber@example', PASSWORD, 'This address needs an ending, like .com'],
   ['hanna@example.test', 'too short', 'Use at least 10 characters'],
 ])('shows the field error for %s with the password "%s"', async (email, password, expectedError) => {
-  await fillAccountForm(email, password);
+  await renderAccountForm(email, password);
 
   await pressButton('Continue');
 
@@ -32,7 +34,7 @@ test.each([
 });
 
 test('keeps the typed address when the device is offline', async () => {
-  const device = await fillAccountForm('hanna@example.test');
+  const device = await renderAccountForm('hanna@example.test');
   device.network.setOnline(false);
 
   await pressButton('Continue');
@@ -42,7 +44,7 @@ test('keeps the typed address when the device is offline', async () => {
 });
 
 test('opens the operator’s terms', async () => {
-  const device = await fillAccountForm('hanna@example.test');
+  const device = await renderAccountForm('hanna@example.test');
 
   await pressControl('link', 'Terms');
 
@@ -50,7 +52,7 @@ test('opens the operator’s terms', async () => {
 });
 
 test('asks for a role after the e-mailed code', async () => {
-  await openCodeScreen('hanna@example.test');
+  await renderCodeScreen('hanna@example.test');
   await fillField('Code', await getLatestCode(server, 'hanna@example.test'));
 
   await pressButton('Verify');
@@ -58,8 +60,25 @@ test('asks for a role after the e-mailed code', async () => {
   expect(await screen.findByText('What brings you here?')).toBeOnTheScreen();
 });
 
+test.each([
+  ['older', 0],
+  ['newer', 1],
+])('accepts the %s code after "Send a new code"', async (_description, mailIndex) => {
+  const email = createEmail();
+  await renderCodeScreen(email);
+  await advanceClocks(server, 1);
+  await pressButton('Send a new code');
+  await screen.findByText(/^Send a new code in/);
+  const mails = await listDeliveredMails(server, { email });
+  await fillField('Code', mails[mailIndex].text.match(/\d{6}/)[0]);
+
+  await pressButton('Verify');
+
+  expect(await screen.findByText('What brings you here?')).toBeOnTheScreen();
+});
+
 test('says that a code has expired', async () => {
-  await openCodeScreen('hanna@example.test');
+  await renderCodeScreen('hanna@example.test');
   await fillField('Code', await getLatestCode(server, 'hanna@example.test'));
   await server.freezeClock('2027-01-12T14:10:00Z');
 

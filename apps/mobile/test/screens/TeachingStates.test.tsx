@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createInstructor } from '../../../server/test/support/userFactories';
-import { pressButton, pressControl } from '../support/actions';
-import { createDevice, launchApp } from '../support/renderApp';
+import { pressButton } from '../support/actions';
+import { renderTab } from '../support/renderApp';
 import { setUpTestServer } from '../support/testServer';
 
 const server = setUpTestServer();
@@ -13,25 +13,24 @@ describe.each([
   ['the instructor profile', 'Profile', 'Instructor profile', /me\/styles/, 'About you'],
   ['payout setup', 'Profile', /Payout account/, /me\/instructor/, 'Ending in 5678'],
 ])('%s', (_screenName, tabName, buttonName, requestPattern, contentText) => {
-  async function openScreenWithFault(mode) {
-    const device = await createDevice(server, await createInstructor(server));
-    const clearFault = device.network.injectFault(requestPattern, mode);
-    await launchApp(device);
-    await pressControl('tab', tabName);
+  async function renderScreenWithFault(mode) {
+    const device = await renderTab(server, await createInstructor(server), tabName, ({ network }) =>
+      network.injectFault(requestPattern, mode),
+    );
     await pressButton(buttonName);
-    return { device, clearFault };
+    return device;
   }
 
   test('shows a skeleton while it loads', async () => {
-    await openScreenWithFault('stall');
+    await renderScreenWithFault('stall');
 
     expect(await screen.findByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
   });
 
   test('loads on Retry after an error', async () => {
-    const { clearFault } = await openScreenWithFault('fail');
+    const device = await renderScreenWithFault('fail');
     await screen.findByText('This didn’t load');
-    clearFault();
+    device.network.clearFaults();
 
     await pressButton('Retry');
 
@@ -39,7 +38,7 @@ describe.each([
   });
 
   test('asks for a connection when it is offline with nothing cached', async () => {
-    const { device } = await openScreenWithFault('fail');
+    const device = await renderScreenWithFault('fail');
 
     device.network.setOnline(false);
 

@@ -5,7 +5,7 @@ import { createLocalMedia } from '../../src/call/localMedia';
 import { createMetronome } from '../../src/call/metronome';
 import { createAccountApi } from '../../src/data/api';
 import { loadServices } from '../../src/data/services';
-import { createDevice } from './renderApp';
+import { createDevice } from './device';
 
 const activeParties = [];
 

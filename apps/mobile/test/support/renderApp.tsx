@@ -1,35 +1,44 @@
-import { render } from '@testing-library/react-native';
-import { createFakePorts } from '../../dev/fakes/fakePorts';
+// A `render` function starts the app on a new device.
+import { render, screen } from '@testing-library/react-native';
+import { createUnreadConversation } from '../../../server/test/support/messagingFactories';
 import { App } from '../../src/app/App';
-import { loadSessionStore } from '../../src/data/sessionStore';
-import { pressControl } from './actions';
+import { createDevice } from './device';
+import { openProfileRow, openTab, openThread } from './navigation';
 
-/** Returns the fake ports of a new device, on which `user`, if given, is signed in. The device is in the user's zone. */
-export async function createDevice(server, user) {
-  const device = createFakePorts(server.url);
-  if (user) {
-    const { session } = await server.signIn(user.email);
-    const sessionStore = await loadSessionStore(device.secureStorage);
-    sessionStore.setState({ session });
-    device.localization.updateSettings({ timeZone: session.user.timeZone });
-  }
-  return device;
-}
-
-/** Starts the whole app on `device`. */
 export function launchApp(device) {
   return render(<App ports={device} />);
 }
 
-/** Starts the app on a new device, and returns that device. */
-export async function renderApp(server, user) {
+/** Terminates the app and starts it again on the same device. */
+export async function restartApp(device) {
+  await screen.unmount();
+  await launchApp(device);
+}
+
+/** Starts the app with `user`, if given, signed in, and returns its device. `prepareDevice` runs before the start. */
+export async function renderApp(server, user, prepareDevice) {
   const device = await createDevice(server, user);
+  await prepareDevice?.(device);
   await launchApp(device);
   return device;
 }
 
-export async function renderTab(server, user, tabName) {
-  const device = await renderApp(server, user);
-  await pressControl('tab', tabName);
+export async function renderTab(server, user, tabName, prepareDevice) {
+  const device = await renderApp(server, user, prepareDevice);
+  await openTab(tabName);
   return device;
+}
+
+export async function renderProfileRow(server, user, rowLabel, prepareDevice) {
+  const device = await renderApp(server, user, prepareDevice);
+  await openProfileRow(rowLabel);
+  return device;
+}
+
+/** Creates a conversation with one unread message, and opens it as the dancer. Returns the fixture with its `device`. */
+export async function renderThread(server, conversationFields) {
+  const fixture = await createUnreadConversation(server, conversationFields);
+  const device = await renderApp(server, fixture.dancer);
+  await openThread();
+  return { ...fixture, device };
 }

@@ -1,6 +1,6 @@
-import { createFakeNotifications } from '../dev/fakes/fakeNotifications';
-import { createFakeStorage } from '../dev/fakes/fakeStorage';
-import { applyLessonPush, clearReminders, scheduleReminders } from '../src/data/lessonReminders';
+import { createFakeNotifications } from '../../dev/fakes/fakeNotifications';
+import { createFakeStorage } from '../../dev/fakes/fakeStorage';
+import { applyLessonPush, clearReminders, scheduleReminders } from '../../src/data/lessonReminders';
 
 const LESSON = {
   bookingId: 'b1',
