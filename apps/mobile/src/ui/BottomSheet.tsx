@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView, usePanGesture } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -119,6 +119,10 @@ function SheetModal({
 /** Open while it is mounted, except under a screen that a link has opened. It waits for an earlier sheet to close. */
 export function BottomSheet(props: BottomSheetProps): ReactNode {
   const isScreenFocused = useIsFocused();
+  // The keyboard of a field behind the sheet would take half of its height.
+  useEffect(() => {
+    if (isScreenFocused) Keyboard.dismiss();
+  }, [isScreenFocused]);
   return useCanPresentModal(isScreenFocused) && <SheetModal {...props} />;
 }
 

@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Field, useFieldOutline, type FieldProps } from './Field';
 import { Icon } from './Icon';
 import { Row } from './Stack';
@@ -29,18 +29,13 @@ export function SelectField({
   const outline = useFieldOutline(isOpen, fieldProps.error !== undefined);
   const text = value ?? 'Choose';
 
-  function openSheet(): void {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
   return (
     <>
       <Field {...fieldProps}>
         <Touchable
           aria-label={`${fieldProps.label}: ${text}`}
           disabled={isDisabled}
-          onPress={openSheet}
+          onPress={() => setIsOpen(true)}
           style={[
             outline,
             isDisabled && { backgroundColor: colors.surfaceVariant, borderColor: colors.surfaceVariant },

@@ -1,7 +1,7 @@
 import type { DanceStyle } from '@eightcount/contracts/classes';
 import Heart from 'lucide-react-native/icons/heart';
 import { useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSearchText } from '../../components/useSearchText';
 import { useLocale } from '../../data/locale';
 import { useStackNavigation } from '../../navigation/useStackNavigation';
@@ -31,11 +31,6 @@ export function BrowseScreen(): ReactNode {
   const baseFilter = { styleId: danceStyle?.id, query: query || undefined };
   const filterCount = countActiveFilters(selection);
 
-  function openSheet(): void {
-    Keyboard.dismiss();
-    setIsSheetOpen(true);
-  }
-
   function showAllClasses(): void {
     setDanceStyle(undefined);
     setSearchText('');
@@ -61,7 +56,7 @@ export function BrowseScreen(): ReactNode {
             onChangeText={setSearchText}
           />
         </Column>
-        <FilterButton filterCount={filterCount} onPress={openSheet} />
+        <FilterButton filterCount={filterCount} onPress={() => setIsSheetOpen(true)} />
       </Row>
       <StyleChips selectedStyle={danceStyle} onSelect={setDanceStyle} />
       <BrowseResults
