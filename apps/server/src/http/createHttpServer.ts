@@ -1,5 +1,4 @@
 import { MINUTE_MS } from '@eightcount/domain/durations';
-import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import websocket from '@fastify/websocket';
 import Fastify, {
@@ -10,12 +9,12 @@ import Fastify, {
 } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import { randomUUID } from 'node:crypto';
-import { constants as zlibConstants } from 'node:zlib';
 import { ApiError } from '../ApiError.ts';
 import type { Dependencies } from '../dependencies.ts';
 import type { Clock } from '../ports/Clock.ts';
 import { registerBodyParsers } from './bodyParsers.ts';
 import { compileSerializer } from './compileSerializer.ts';
+import { registerCompression } from './compression.ts';
 import { registerErrorHandler, sendApiError } from './errorHandler.ts';
 import { createHealthCheck, registerHealthRoute } from './health.ts';
 import { registerLoadShedding } from './loadShedding.ts';
@@ -23,8 +22,6 @@ import { registerOpenApi } from './openApi.ts';
 import { registerRateLimits } from './rateLimits.ts';
 
 const MAX_BODY_BYTES = 128 * 1024;
-/** Up to this size, setting up a compression stream costs more than compressing. */
-const MAX_SYNCHRONOUS_GZIP_BYTES = 64 * 1024;
 const REQUEST_RECEIVE_TIMEOUT_MS = 2 * MINUTE_MS;
 const SOCKET_OPTIONS = { maxPayload: 64 * 1024, closeTimeout: 5000 };
 const GOING_AWAY_CLOSE_CODE = 1001;
@@ -84,12 +81,7 @@ export async function createHttpServer({
       for (const socket of app.websocketServer.clients) socket.close(GOING_AWAY_CLOSE_CODE);
     },
   });
-  await app.register(compress, {
-    encodings: ['gzip'],
-    zlibOptions: { level: zlibConstants.Z_BEST_SPEED },
-    syncThreshold: MAX_SYNCHRONOUS_GZIP_BYTES,
-    globalDecompression: false,
-  });
+  registerCompression(app);
 
   const checkHealth = createHealthCheck(database);
   if (settings.limits) {

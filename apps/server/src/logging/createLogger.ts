@@ -1,6 +1,9 @@
 import { pino, stdSerializers, type DestinationStream, type LevelWithSilent, type Logger } from 'pino';
 import { redactError, redactText } from './redaction.ts';
 
+/** Saves a system call for each request. The buffer is also flushed when the process exits. */
+const BUFFER_OPTIONS = { sync: false, minLength: 4096, periodicFlush: 100 };
+
 /** Creates a logger that writes JSON lines without secrets or personal data, by default to standard output. */
 export function createLogger(level: LevelWithSilent, destination?: DestinationStream): Logger {
   return pino(
@@ -20,6 +23,6 @@ export function createLogger(level: LevelWithSilent, destination?: DestinationSt
       // Fastify and its WebSocket plugin log the raw URL under these keys.
       redact: { paths: ['req', 'path'], remove: true },
     },
-    destination,
+    destination ?? pino.destination(BUFFER_OPTIONS),
   );
 }

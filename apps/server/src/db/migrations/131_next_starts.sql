@@ -6,7 +6,8 @@ create table schedule_versions (
 
 -- The earliest open slot of each class, as last computed. A row is valid only from computed_at to valid_until,
 -- and only while schedule_version equals the instructor's.
-create table next_starts (
+-- Unlogged, so that a request that stores a row does not wait for the disk. After a crash, the rows are computed again.
+create unlogged table next_starts (
   class_id entity_id primary key references classes on delete cascade,
   start_utc timestamptz,
   schedule_version integer not null,

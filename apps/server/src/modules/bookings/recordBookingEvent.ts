@@ -1,7 +1,9 @@
 import type { BookingNotificationType } from '@eightcount/contracts/pushPayloads';
 import { ROLES, type Role } from '@eightcount/domain/roles';
+import type { Insertable } from 'kysely';
 import type { Transaction } from '../../db/database.ts';
-import type { BookingEventType } from '../../db/schema.ts';
+import { precompileQuery, type Placeholders } from '../../db/precompileQuery.ts';
+import type { BookingEvents, BookingEventType } from '../../db/schema.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { enqueueNotification } from '../notifications/enqueueNotification.ts';
 import type { BookingParticipants } from './access.ts';
@@ -31,6 +33,8 @@ const NOTIFICATION_TYPE_BY_EVENT_TYPE: Record<BookingEventType, BookingNotificat
   expireReschedule: 'reschedule_rejected',
 };
 
+const insertEvent = precompileQuery((database, row: Placeholders<Insertable<BookingEvents>>) => database.insertInto('bookingEvents').values(row));
+
 /** Adds `event` to the booking's timeline, and notifies each party other than the actor. */
 export async function recordBookingEvent(
   { clock, jobQueue }: Dependencies,
@@ -39,10 +43,7 @@ export async function recordBookingEvent(
   event: NewBookingEvent,
 ): Promise<void> {
   const bookingId = booking.id;
-  await transaction
-    .insertInto('bookingEvents')
-    .values({ ...event, bookingId, occurredAt: clock.now() })
-    .execute();
+  await insertEvent(transaction, { ...event, bookingId, occurredAt: clock.now() });
 
   const type = NOTIFICATION_TYPE_BY_EVENT_TYPE[event.type];
   if (!type) return;

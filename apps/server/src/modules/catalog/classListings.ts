@@ -4,6 +4,7 @@ import { isAnyOf } from '../../db/isAnyOf.ts';
 import { precompileQuery, type Placeholders } from '../../db/precompileQuery.ts';
 import type { Instructors, Users } from '../../db/schema.ts';
 import type { Dependencies } from '../../dependencies.ts';
+import { formatInstant } from '../../formatInstant.ts';
 import { isClassListed, toDanceClass } from '../classes/queries.ts';
 import { getRatingAvg } from '../instructors/queries.ts';
 import { getPhotoUrl } from '../users/photos.ts';
@@ -37,16 +38,16 @@ export function toInstructorSummary(row: InstructorSummaryRow): InstructorSummar
 const queryListings = precompileQuery((database, filter: Placeholders<ListingFilter & { now: Date }>) => {
   const { classIds, instructorId, ownerId, now } = filter;
   const isOwned = sql`(classes.instructor_id = ${ownerId} and classes.deleted_at is null)`;
-  const isNextStartValid = sql<boolean | null>`
-    next_starts.schedule_version = ${currentScheduleVersion}
-    and ${now} between next_starts.computed_at and next_starts.valid_until
-  `;
   return database
     .selectFrom('classes')
     .innerJoin('instructors', 'instructors.userId', 'classes.instructorId')
     .innerJoin('users', 'users.id', 'classes.instructorId')
     .innerJoin('styles', 'styles.id', 'classes.styleId')
-    .leftJoin('nextStarts', 'nextStarts.classId', 'classes.id')
+    .leftJoin('nextStarts', (join) =>
+      join
+        .onRef('nextStarts.classId', '=', 'classes.id')
+        .on(sql<boolean>`${now} between computed_at and valid_until`),
+    )
     .selectAll('classes')
     .select([
       'styles.name as styleName',
@@ -58,7 +59,8 @@ const queryListings = precompileQuery((database, filter: Placeholders<ListingFil
       'instructors.ratingSum',
       'instructors.ratingCount',
       'nextStarts.startUtc',
-      isNextStartValid.as('isNextStartValid'),
+      'nextStarts.scheduleVersion as nextStartVersion',
+      currentScheduleVersion.as('scheduleVersion'),
     ])
     .where((eb) => (classIds ? isAnyOf('classes.id', classIds) : eb.and({ instructorId })))
     .where(ownerId ? sql<boolean>`(${isClassListed} or ${isOwned})` : isClassListed)
@@ -73,14 +75,16 @@ export async function listListings(
 ): Promise<ClassListing[]> {
   const now = clock.now();
   const rows = await queryListings(database, { ...filter, now });
-  const outdatedIds = rows.filter((row) => !row.isNextStartValid).map((row) => row.id);
-  const updatedStarts = await updateNextStarts(database, outdatedIds, now);
-  return rows.map((row) => ({
-    ...toDanceClass(row),
-    styleName: row.styleName,
-    instructor: toInstructorSummary(row),
-    nextStartUtc: (updatedStarts.get(row.id) ?? row).startUtc?.toISOString() ?? null,
-  }));
+  const outdatedRows = rows.filter((row) => row.nextStartVersion !== row.scheduleVersion);
+  const updatedStarts = await updateNextStarts(database, outdatedRows, now);
+  return rows.map((row) => {
+    const { startUtc } = updatedStarts.get(row.id) ?? row;
+    return Object.assign(toDanceClass(row), {
+      styleName: row.styleName,
+      instructor: toInstructorSummary(row),
+      nextStartUtc: startUtc && formatInstant(startUtc),
+    });
+  });
 }
 
 /** Returns the listed classes among `classIds`, in that order. */
@@ -90,5 +94,6 @@ export async function listListingsById(
 ): Promise<ClassListing[]> {
   if (classIds.length === 0) return [];
   const listings = await listListings(dependencies, { classIds });
-  return listings.sort((first, second) => classIds.indexOf(first.id) - classIds.indexOf(second.id));
+  const listingsById = new Map(listings.map((listing) => [listing.id, listing]));
+  return classIds.map((id) => listingsById.get(id)).filter((listing) => listing !== undefined);
 }

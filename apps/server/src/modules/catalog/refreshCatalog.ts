@@ -6,7 +6,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import { isClassListed } from '../classes/queries.ts';
 import { lockUsers } from '../users/queries.ts';
 import { incrementCatalogVersion, updateEntries, type EntryUpdate } from './catalogEntries.ts';
-import { updateNextStarts } from './nextStarts.ts';
+import { currentScheduleVersion, updateNextStarts } from './nextStarts.ts';
 import { toQuarterHourMask } from './quarterHourMask.ts';
 import { scheduleRefresh } from './refreshSchedule.ts';
 import { foldText, listSearchTerms } from './searchTerms.ts';
@@ -25,13 +25,13 @@ export async function computeEntryUpdates(
     .innerJoin('styles', 'styles.id', 'classes.styleId')
     .select(['classes.id', 'title', 'styles.name as styleName', 'displayName', 'studioName', 'languages'])
     .select(['instructorId', 'ratingSum', 'ratingCount', 'instructors.createdAt as instructorCreatedAt'])
+    .select(currentScheduleVersion.as('scheduleVersion'))
     .where('classes.instructorId', 'in', instructorIds)
     .where(isClassListed)
     .orderBy('classes.createdAt')
     .orderBy('classes.id')
     .execute();
-  const classIds = classes.map((row) => row.id);
-  const nextStarts = await updateNextStarts(database, classIds, now);
+  const nextStarts = await updateNextStarts(database, classes, now);
 
   const updates: EntryUpdate[] = [];
   const bookableCountByInstructor = new Map<string, number>();

@@ -3,6 +3,7 @@ import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
 import { throwNotFound } from '../../ApiError.ts';
 import type { Database } from '../../db/database.ts';
 import type { Classes, DB } from '../../db/schema.ts';
+import { formatInstant } from '../../formatInstant.ts';
 import { getPhotoUrl } from '../users/photos.ts';
 
 /** Whether dancers can find and request a class. The query must join `classes` and `instructors`. */
@@ -21,7 +22,7 @@ export function toDanceClass(row: Selectable<Classes>): DanceClass {
     level: row.level,
     active: row.active,
     coverUrl: getPhotoUrl(row.coverPhotoId),
-    createdAt: row.createdAt.toISOString(),
+    createdAt: formatInstant(row.createdAt),
   };
 }
 

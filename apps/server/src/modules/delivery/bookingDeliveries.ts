@@ -28,6 +28,9 @@ async function loadBookingChange(
   { type, bookingId }: BookingNotification,
 ): Promise<BookingChange> {
   const booking = await getBooking(dependencies, { actorId: userId, bookingId });
+  const change = { type, booking, startUtc: new Date(booking.startUtc), cancellation: undefined };
+  if (type !== 'reschedule_proposed' && type !== 'booking_cancelled') return change;
+
   const events = await dependencies.database
     .selectFrom('bookingEvents')
     .selectAll()
@@ -36,10 +39,8 @@ async function loadBookingChange(
     .execute();
   const proposedStartUtc = events.findLast((event) => event.type === 'proposeReschedule')?.newStartUtc;
   return {
-    type,
-    booking,
-    startUtc:
-      type === 'reschedule_proposed' && proposedStartUtc ? proposedStartUtc : new Date(booking.startUtc),
+    ...change,
+    startUtc: type === 'reschedule_proposed' && proposedStartUtc ? proposedStartUtc : change.startUtc,
     cancellation: events.find((event) => event.type === 'cancel' || event.type === 'claimNoShow'),
   };
 }

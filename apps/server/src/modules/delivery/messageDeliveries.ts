@@ -1,6 +1,8 @@
 import type { PushPayload } from '@eightcount/contracts/pushPayloads';
 import { getFirstName } from '@eightcount/domain/names';
 import { formatDateTime } from '@eightcount/domain/timeLabels';
+import { throwNotFound } from '../../ApiError.ts';
+import { precompileQuery, type Placeholders } from '../../db/precompileQuery.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { MessageNotification } from '../../jobs/notification.ts';
 import { truncateText } from '../../truncateText.ts';
@@ -10,18 +12,22 @@ import type { Recipient } from './recipient.ts';
 /** More than an expanded notification shows. */
 const MAX_EXCERPT_BYTES = 1000;
 
+const queryMessage = precompileQuery((database, { messageId }: Placeholders<{ messageId: string }>) =>
+  database
+    .selectFrom('messages')
+    .innerJoin('conversations', 'conversations.id', 'messages.conversationId')
+    .innerJoin('users as sender', 'sender.id', 'messages.senderId')
+    .select(['text', 'sentAt', 'senderId', 'sender.displayName', 'dancerId'])
+    .where('messages.id', '=', messageId),
+);
+
 export async function createMessageDeliveries(
   { database, settings }: Dependencies,
   recipient: Recipient,
   { type, conversationId, messageId }: MessageNotification,
 ): Promise<Delivery[]> {
-  const { text, sentAt, senderId, displayName, dancerId } = await database
-    .selectFrom('messages')
-    .innerJoin('conversations', 'conversations.id', 'messages.conversationId')
-    .innerJoin('users as sender', 'sender.id', 'messages.senderId')
-    .select(['text', 'sentAt', 'senderId', 'sender.displayName', 'dancerId'])
-    .where('messages.id', '=', messageId)
-    .executeTakeFirstOrThrow();
+  const [message] = await queryMessage(database, { messageId });
+  const { text, sentAt, senderId, displayName, dancerId } = message ?? throwNotFound('Message', messageId);
   // The text is empty once the sender's account is deleted.
   if (text === '') return [];
 

@@ -1,28 +1,50 @@
 import type { NotificationSettings } from '@eightcount/contracts/notifications';
 import type { TimeFormat } from '@eightcount/domain/timeLabels';
+import { sql, type Selectable } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../db/database.ts';
-import { getNotificationSettings, listDevices, type Device } from '../notifications/queries.ts';
-import { getUser } from '../users/queries.ts';
+import { precompileQuery, type Placeholders } from '../../db/precompileQuery.ts';
+import type { DeviceTokens } from '../../db/schema.ts';
+import { selectOptOuts, toNotificationSettings } from '../notifications/queries.ts';
+
+type Device = Pick<Selectable<DeviceTokens>, 'sessionId' | 'token' | 'uses24HourClock'>;
 
 export interface Recipient {
   id: string;
   email: string;
   timeFormat: TimeFormat;
+  /** The most recently registered first. */
   devices: Device[];
   settings: NotificationSettings;
 }
 
+const userDevices = sql<Device[]>`(
+  select coalesce(json_agg(
+    json_build_object('sessionId', session_id, 'token', token, 'uses24HourClock', uses24_hour_clock)
+    order by registered_at desc
+  ), '[]')
+  from device_tokens where user_id = users.id
+)`;
+
+const queryRecipient = precompileQuery((database, { userId }: Placeholders<{ userId: string }>) =>
+  database
+    .selectFrom('users')
+    .select(['email', 'timeZone', userDevices.as('devices')])
+    .select(jsonArrayFrom(selectOptOuts(database, userId)).as('optOuts'))
+    .where('id', '=', userId),
+);
+
 /** Returns undefined for a deleted user. */
 export async function findRecipient(database: Database, userId: string): Promise<Recipient | undefined> {
-  const { email, timeZone } = await getUser(database, userId);
-  if (!email) return undefined;
+  const [user] = await queryRecipient(database, { userId });
+  if (!user?.email) return undefined;
 
-  const devices = await listDevices(database, userId);
+  const { email, timeZone, devices, optOuts } = user;
   return {
     id: userId,
     email,
     timeFormat: { timeZone, uses24HourClock: devices[0]?.uses24HourClock ?? true },
     devices,
-    settings: await getNotificationSettings(database, userId),
+    settings: toNotificationSettings(optOuts),
   };
 }

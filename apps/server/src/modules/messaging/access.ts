@@ -1,7 +1,8 @@
-import { sql } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import { throwNotFound } from '../../ApiError.ts';
 import type { Database, Transaction } from '../../db/database.ts';
 import { precompileQuery, type Placeholders } from '../../db/precompileQuery.ts';
+import type { DB } from '../../db/schema.ts';
 import { isBlockedBetween } from '../users/blocks.ts';
 
 export interface ConversationInput {
@@ -17,14 +18,16 @@ export interface LockedConversation {
   isBlocked: boolean;
 }
 
-const queryMembership = precompileQuery(
-  (database, { actorId, conversationId }: Placeholders<ConversationInput>) =>
-    database
-      .selectFrom('conversationMembers')
-      .select('otherUserId')
-      .where('conversationId', '=', conversationId)
-      .where('userId', '=', actorId),
-);
+/** Selects one row if `actorId` is a member, and otherwise none. */
+export function selectMembership(database: Database, { actorId, conversationId }: Placeholders<ConversationInput>): SelectQueryBuilder<DB, 'conversationMembers', { otherUserId: string }> {
+  return database
+    .selectFrom('conversationMembers')
+    .select('otherUserId')
+    .where('conversationId', '=', conversationId)
+    .where('userId', '=', actorId);
+}
+
+const queryMembership = precompileQuery(selectMembership);
 
 /** Throws `not_found` unless `actorId` is a member. */
 export async function getMembership(

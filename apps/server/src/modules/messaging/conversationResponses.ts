@@ -4,6 +4,7 @@ import { jsonBuildObject } from 'kysely/helpers/postgres';
 import type { Database } from '../../db/database.ts';
 import { precompileQuery, type Placeholders, type PrecompiledQuery } from '../../db/precompileQuery.ts';
 import type { BookingStatus, DB } from '../../db/schema.ts';
+import { formatInstant } from '../../formatInstant.ts';
 import { getPhotoUrl } from '../users/photos.ts';
 import { toMessage } from './messageResponses.ts';
 
@@ -63,13 +64,11 @@ export function precompileConversationQuery<Input extends { now: Date }>(
           .select(({ ref }) =>
             jsonBuildObject({
               id: ref('messages.id'),
-              conversationId: ref('messages.conversationId'),
               sequence: ref('messages.sequence'),
               senderId: ref('messages.senderId'),
               clientMessageId: ref('messages.clientMessageId'),
               text: ref('messages.text'),
               bookingId: ref('messages.bookingId'),
-              sentAt: ref('messages.sentAt'),
             }).as('message'),
           )
           .whereRef('messages.conversationId', '=', 'conversations.id')
@@ -79,7 +78,8 @@ export function precompileConversationQuery<Input extends { now: Date }>(
         select from blocks where blocker_id = conversation_members.user_id and blocked_id = other_user.id
       )`.as('isBlocked'),
         sql<boolean>`exists (
-        select from reschedules where booking_id = booking.id and reschedules.status = 'pending'
+        select from reschedules
+          where booking.status = 'confirmed' and booking_id = booking.id and reschedules.status = 'pending'
       )`.as('hasPendingReschedule'),
         sql<string | null>`(
         select name from styles
@@ -107,15 +107,18 @@ export function precompileConversationQuery<Input extends { now: Date }>(
         isBlocked: row.isBlocked,
         isDeleted: row.deletedAt !== null,
       },
-      lastMessage: row.lastMessage && toMessage(row.lastMessage),
-      lastMessageAt: row.lastMessageAt?.toISOString() ?? null,
+      lastMessage:
+        row.lastMessage &&
+        row.lastMessageAt &&
+        toMessage({ conversationId: row.id, sentAt: row.lastMessageAt, ...row.lastMessage }),
+      lastMessageAt: row.lastMessageAt && formatInstant(row.lastMessageAt),
       lastReadSequence: row.lastReadSequence,
       unreadCount: row.unreadCount,
       styleName: row.styleName,
       nearestBooking: row.status &&
         row.startUtc && {
           status: row.status,
-          startUtc: row.startUtc.toISOString(),
+          startUtc: formatInstant(row.startUtc),
           hasPendingReschedule: row.hasPendingReschedule,
         },
     }));

@@ -1,11 +1,9 @@
 import type { Message } from '@eightcount/contracts/messaging';
 import type { Selectable } from 'kysely';
 import type { Messages } from '../../db/schema.ts';
+import { formatInstant } from '../../formatInstant.ts';
 
-/** `sentAt` is a string in a row that was selected as JSON. */
-type MessageRow = Omit<Selectable<Messages>, 'sentAt'> & { sentAt: Date | string };
-
-export function toMessage(row: MessageRow): Message {
+export function toMessage(row: Selectable<Messages>): Message {
   return {
     id: row.id,
     conversationId: row.conversationId,
@@ -15,6 +13,6 @@ export function toMessage(row: MessageRow): Message {
     text: row.text,
     bookingId: row.bookingId,
     attachment: row.bookingId === null ? null : { type: 'booking', bookingId: row.bookingId },
-    sentAt: new Date(row.sentAt).toISOString(),
+    sentAt: formatInstant(row.sentAt),
   };
 }

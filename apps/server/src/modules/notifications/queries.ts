@@ -1,34 +1,25 @@
 import type { NotificationSettings } from '@eightcount/contracts/notifications';
-import type { Selectable } from 'kysely';
+import type { Expression, SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../db/database.ts';
-import type { DeviceTokens } from '../../db/schema.ts';
+import type { DB, NotificationOptOuts } from '../../db/schema.ts';
 
-export type Device = Selectable<DeviceTokens>;
-
-/** Lists the user's devices, the most recently registered first. */
-export function listDevices(database: Database, userId: string): Promise<Device[]> {
-  return database
-    .selectFrom('deviceTokens')
-    .selectAll()
-    .where('userId', '=', userId)
-    .orderBy('registeredAt', 'desc')
-    .execute();
-}
+type OptOut = Pick<NotificationOptOuts, 'category' | 'channel'>;
 
 export async function deleteDeviceToken(database: Database, token: string): Promise<void> {
   await database.deleteFrom('deviceTokens').where('token', '=', token).execute();
 }
 
-export async function getNotificationSettings(
+export function selectOptOuts(
   database: Database,
-  userId: string,
-): Promise<NotificationSettings> {
-  const optOuts = await database
+  userId: Expression<string> | string,
+): SelectQueryBuilder<DB, 'notificationOptOuts', OptOut> {
+  return database
     .selectFrom('notificationOptOuts')
     .select(['category', 'channel'])
-    .where('userId', '=', userId)
-    .execute();
+    .where('userId', '=', userId);
+}
 
+export function toNotificationSettings(optOuts: OptOut[]): NotificationSettings {
   const settings: NotificationSettings = {
     bookings: { push: true, email: true },
     reminders: { push: true, email: true },
@@ -37,4 +28,11 @@ export async function getNotificationSettings(
   };
   for (const { category, channel } of optOuts) settings[category][channel] = false;
   return settings;
+}
+
+export async function getNotificationSettings(
+  database: Database,
+  userId: string,
+): Promise<NotificationSettings> {
+  return toNotificationSettings(await selectOptOuts(database, userId).execute());
 }

@@ -2,6 +2,8 @@ import type { User } from '@eightcount/contracts/users';
 import type { Selectable } from 'kysely';
 import { throwNotFound } from '../../ApiError.ts';
 import type { Database, Transaction } from '../../db/database.ts';
+import { isAnyOf } from '../../db/isAnyOf.ts';
+import { precompileQuery, type Placeholders } from '../../db/precompileQuery.ts';
 import type { Users } from '../../db/schema.ts';
 import { getPhotoUrl } from './photos.ts';
 
@@ -19,8 +21,12 @@ function toUser(row: Selectable<Users>): User {
   };
 }
 
+const queryUser = precompileQuery((database, { userId }: Placeholders<{ userId: string }>) =>
+  database.selectFrom('users').selectAll().where('id', '=', userId),
+);
+
 export async function getUser(database: Database, userId: string): Promise<User> {
-  const row = await database.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirst();
+  const [row] = await queryUser(database, { userId });
   return toUser(row ?? throwNotFound('User', userId));
 }
 
@@ -38,15 +44,17 @@ export async function insertUser(transaction: Transaction, email: string, now: D
   return row.id;
 }
 
-export function lockUsers(transaction: Transaction, userIds: string[]): Promise<UserStatus[]> {
-  // Lock in id order: two transactions with swapped users would deadlock.
-  return transaction
+const queryUserLocks = precompileQuery((database, { userIds }: Placeholders<{ userIds: string[] }>) =>
+// Lock in id order: two transactions with swapped users would deadlock.
+ database
     .selectFrom('users')
     .select(['id', 'suspendedAt', 'deletedAt'])
-    .where('id', 'in', userIds)
+    .where(isAnyOf('id', userIds))
     .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
+    .forNoKeyUpdate());
+
+export function lockUsers(transaction: Transaction, userIds: string[]): Promise<UserStatus[]> {
+return queryUserLocks(transaction, { userIds });
 }
 
 /** Like `lockUsers`. Throws `not_found` if one of the users is suspended or deleted once the lock is held. */
