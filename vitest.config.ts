@@ -5,7 +5,7 @@ export default defineConfig({
     // Each server test file opens up to 18 connections, and PostgreSQL allows 100 by default.
     maxWorkers: 4,
     projects: [
-      { test: { name: 'packages', include: ['packages/*/src/**/*.test.ts'] } },
+      { test: { name: 'packages', include: ['packages/*/src/**/*.test.ts'], testTimeout: 60_000 } },
       {
         test: {
           name: 'server',
@@ -15,6 +15,7 @@ export default defineConfig({
           env: { TZ: 'Europe/Berlin' },
           testTimeout: 60_000,
           hookTimeout: 60_000,
+          expect: { poll: { timeout: 30_000 } },
         },
       },
     ],

@@ -16,8 +16,8 @@ test.each([
   ['18:15:00.000', true],
   ['19:59:59.999', true],
   ['20:00:00.000', false],
-])('for a dancer who waited alone, the claim at %s is %s', (now, expected) => {
-  expect(isNoShowClaimable(LESSON, [WAITING_DANCER], parseTime(now))).toBe(expected);
+])('for a dancer who waited alone, the claim at %s is %s', (now, isClaimable) => {
+  expect(isNoShowClaimable(LESSON, [WAITING_DANCER], parseTime(now))).toBe(isClaimable);
 });
 
 test.each([
@@ -25,10 +25,10 @@ test.each([
   ['17:50', '18:00:00.001', true],
   ['18:14:59.999', '18:20', true],
   ['18:15:00.000', '18:20', false],
-])('for a dancer who attended from %s to %s, the claim is %s', (joinedAt, leftAt, expected) => {
+])('for a dancer who attended from %s to %s, the claim is %s', (joinedAt, leftAt, isClaimable) => {
   const attendances = [createAttendance('dancer', joinedAt, leftAt)];
 
-  expect(isNoShowClaimable(LESSON, attendances, parseTime('18:45'))).toBe(expected);
+  expect(isNoShowClaimable(LESSON, attendances, parseTime('18:45'))).toBe(isClaimable);
 });
 
 test.each([
@@ -37,13 +37,13 @@ test.each([
   ['18:15', '18:24:59.999', true],
   ['18:15', '18:25:00.000', false],
   ['18:35', null, false],
-])('with an instructor who attended from %s to %s, the claim is %s', (joinedAt, leftAt, expected) => {
+])('with an instructor who attended from %s to %s, the claim is %s', (joinedAt, leftAt, isClaimable) => {
   const attendances = [WAITING_DANCER, createAttendance('instructor', joinedAt, leftAt)];
 
-  expect(isNoShowClaimable(LESSON, attendances, parseTime('18:45'))).toBe(expected);
+  expect(isNoShowClaimable(LESSON, attendances, parseTime('18:45'))).toBe(isClaimable);
 });
 
-test('adds up separate periods together', () => {
+test('sums the separate periods that both parties attended', () => {
   const attendances = [
     WAITING_DANCER,
     createAttendance('instructor', '18:20', '18:25'),

@@ -16,8 +16,8 @@ test.each([
   ['starts before the window', true, [createRule('19:15', '21:00')]],
   ['ends after the window', true, [createRule('18:00', '19:45')]],
   ['is on another weekday', true, [createRule('00:00', '24:00', 2)]],
-])('for a lesson that %s, returns %s', (_description, expectedResult, rules) => {
-  expect(hasAvailabilityConflict({ timeZone, rules, blackouts: [] }, LESSON)).toBe(expectedResult);
+])('for a lesson that %s, the conflict is %s', (_description, hasConflict, rules) => {
+  expect(hasAvailabilityConflict({ timeZone, rules, blackouts: [] }, LESSON)).toBe(hasConflict);
 });
 
 test.each([
@@ -25,12 +25,12 @@ test.each([
   ['2027-01-18', '19:45', '21:00', true],
   ['2027-01-18', '20:00', '21:00', false],
   ['2027-01-19', '00:00', '24:00', false],
-])('for a blackout on %s from %s to %s, returns %s', (date, startLocal, endLocal, expectedResult) => {
+])('for a blackout on %s from %s to %s, the conflict is %s', (date, startLocal, endLocal, hasConflict) => {
   const schedule = {
     timeZone,
     rules: [createRule('00:00', '24:00')],
     blackouts: [{ date, startLocal, endLocal }],
   };
 
-  expect(hasAvailabilityConflict(schedule, LESSON)).toBe(expectedResult);
+  expect(hasAvailabilityConflict(schedule, LESSON)).toBe(hasConflict);
 });

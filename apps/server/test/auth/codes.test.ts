@@ -111,6 +111,16 @@ describe('requesting a code', () => {
     expect(response.status).toBe(expectedStatus);
   });
 
+  test('succeeds after the clock is set back by a month', async () => {
+    const email = createEmail();
+    await requestCode(server, email);
+    server.clock.freeze('2026-12-12T14:00:00Z');
+
+    const response = await requestCode(server, email);
+
+    expect(response.status).toBe(200);
+  });
+
   test('sends one code for concurrent requests', async () => {
     const email = createEmail();
 

@@ -1,13 +1,8 @@
 import { describe, expect, test } from 'vitest';
-import {
-  listConcurrentStatuses,
-  signInWithPassword,
-  startSignUp,
-  verifyCode,
-} from '../support/authRequests.ts';
+import { listConcurrentStatuses, signInWithPassword } from '../support/authRequests.ts';
 import { holdLock, waitForBlockedQueries } from '../support/databaseLocks.ts';
 import { startTestServer } from '../support/testServer.ts';
-import { createEmail, signUpUser } from '../support/userFactories.ts';
+import { createEmail, signUpUser, startSignUp, verifyCode } from '../support/userFactories.ts';
 
 const server = await startTestServer();
 
@@ -85,6 +80,16 @@ describe('the limit on wrong passwords', () => {
     const statuses = await sendWrongPasswords(createEmail(), 12);
 
     expect(statuses).toEqual([401, 401, 401, 401, 401, 401, 401, 401, 401, 401, 429, 429]);
+  });
+
+  test('ends when the clock is set back by a month', async () => {
+    const { email } = await signUpUser(server);
+    await sendWrongPasswords(email, 10);
+    server.clock.freeze('2026-12-12T14:00:00Z');
+
+    const response = await signInWithPassword(server, email);
+
+    expect(response.status).toBe(200);
   });
 
   test('does not count right passwords', async () => {

@@ -6,6 +6,7 @@ import {
   requestSlot,
   saveRules,
 } from '../support/bookingFactories.ts';
+import { holdUserLock, waitForBlockedQueries } from '../support/databaseLocks.ts';
 import { getSuccessBody } from '../support/httpClient.ts';
 import { CAPTURED_ONCE, getPaymentState } from '../support/ledgerQueries.ts';
 import {
@@ -87,6 +88,22 @@ test('refuses acceptance once the dancer has another lesson at that time', async
   const response = await acceptReschedule(instructor, reschedule);
 
   expect(response.body.error.code).toBe('schedule_conflict');
+});
+
+test('refuses acceptance when a concurrent request for that time gets the dancer’s lock first', async () => {
+  const { instructor, dancer, reschedule } = await createProposedReschedule(server);
+  const { danceClass } = await createBookableClass(server);
+  await server.jobQueue.drain();
+  const releaseLock = await holdUserLock(server, dancer);
+  const request = requestSlot(dancer, danceClass, { startUtc: reschedule.newStartUtc });
+  await waitForBlockedQueries(server.database, 1);
+
+  const acceptance = acceptReschedule(instructor, reschedule);
+  await waitForBlockedQueries(server.database, 2);
+  await releaseLock();
+
+  const responses = await Promise.all([request, acceptance]);
+  expect(responses.map(getOutcome)).toEqual(['requested', 'schedule_conflict']);
 });
 
 test('accepts one of two proposals for the same slot at once', async () => {

@@ -2,13 +2,17 @@ import { expect, test } from 'vitest';
 import {
   createBookableClass,
   createClass,
+  createRequestedBooking,
   getOutcome,
   listPaymentStatuses,
   requestSlot,
 } from '../support/bookingFactories.ts';
 import { getSuccessBody } from '../support/httpClient.ts';
+import { addConfirmedBooking } from '../support/lifecycleFactories.ts';
 import { startTestServer } from '../support/testServer.ts';
 import { createDancer, createInstructor } from '../support/userFactories.ts';
+
+const EXCLUSION_VIOLATION_SQLSTATE = '23P01';
 
 const server = await startTestServer();
 
@@ -111,4 +115,17 @@ test('leaves one authorization after concurrent requests with the same idempoten
 
   const paymentStatuses = await listPaymentStatuses(server, dancer);
   expect(paymentStatuses.filter((status) => status !== 'voided')).toEqual(['authorized']);
+});
+
+test('the database refuses an overlap that bypasses the locks', async () => {
+  const fixture = await createRequestedBooking(server, { startUtc: '2027-01-18T22:00:00Z' });
+  const laterBooking = await addConfirmedBooking(fixture, '2027-01-18T23:00:00Z');
+
+  const update = server.database
+    .updateTable('bookings')
+    .set({ startUtc: '2027-01-18T22:30:00Z' })
+    .where('id', '=', laterBooking.id)
+    .execute();
+
+  await expect(update).rejects.toMatchObject({ code: EXCLUSION_VIOLATION_SQLSTATE });
 });

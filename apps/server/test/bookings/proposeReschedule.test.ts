@@ -3,6 +3,7 @@ import { createConfirmedBooking, createRequestedBooking, requestSlot } from '../
 import {
   createProposedReschedule,
   proposeReschedule,
+  rejectReschedule,
   reloadBooking,
   rescheduleBooking,
 } from '../support/lifecycleFactories.ts';
@@ -69,6 +70,16 @@ test('accepts one of two concurrent proposals', async () => {
   ]);
 
   expect(responses.map((response) => response.status).sort()).toEqual([200, 409]);
+});
+
+test('does not count a rejected proposal toward the limit', async () => {
+  const fixture = await createProposedReschedule(server);
+  await rejectReschedule(fixture.instructor, fixture.reschedule);
+  await rescheduleBooking(fixture, '2027-01-21T23:00:00Z');
+
+  const response = await proposeReschedule(fixture.dancer, fixture.booking);
+
+  expect(response.body.status).toBe('pending');
 });
 
 test('refuses a third reschedule', async () => {

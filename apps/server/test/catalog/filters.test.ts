@@ -19,6 +19,7 @@ async function createSalsaAndTangoClasses() {
 
 test.each([
   ['styleId=tango', ['Ochos']],
+  ['styleId=&query=', ['Ochos', 'Shines']],
   ['levels=advanced', ['Ochos']],
   ['levels=beginner&levels=advanced', ['Ochos', 'Shines']],
   ['durationsMin=60', ['Shines']],

@@ -104,6 +104,15 @@ describe('updating', () => {
     expect(response.body).toEqual({ ...danceClass, priceMinor: 5200 });
   });
 
+  test('refuses another user’s photo as the cover', async () => {
+    const { instructor, dancer, danceClass } = await createBookableClass(server);
+    const photo = await createPhoto(server, dancer);
+
+    const response = await instructor.patch(`/v1/classes/${danceClass.id}`, { coverPhotoId: photo.id });
+
+    expect(response.status).toBe(404);
+  });
+
   test('removes the cover photo', async () => {
     const instructor = await createInstructor(server);
     const photo = await createPhoto(server, instructor);

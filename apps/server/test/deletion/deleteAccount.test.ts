@@ -9,7 +9,7 @@ import {
   listPaymentStatuses,
   requestSlot,
 } from '../support/bookingFactories.ts';
-import { holdLock, waitForBlockedQueries } from '../support/databaseLocks.ts';
+import { holdUserLock, waitForBlockedQueries } from '../support/databaseLocks.ts';
 import { getSuccessBody } from '../support/httpClient.ts';
 import { createCompletedBooking, reloadBooking } from '../support/lifecycleFactories.ts';
 import { startTestServer } from '../support/testServer.ts';
@@ -113,11 +113,7 @@ describe.each([
         sendDeletion: () => deleteAccount(fixture[role]),
       };
       await server.jobQueue.drain();
-      const releaseLock = await holdLock(
-        server.databaseUrl,
-        'select from users where id = $1 for no key update',
-        [fixture[role].id],
-      );
+      const releaseLock = await holdUserLock(server, fixture[role]);
       const firstResponse = actions[firstAction]();
       await waitForBlockedQueries(server.database, 1);
       const secondResponse = actions[secondAction]();

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { createFakeErrorReporter } from '../../dev/fakes/fakeErrorReporter.ts';
 import { createDatabase } from '../../src/db/database.ts';
-import { holdLock, waitForBlockedQueries } from '../support/databaseLocks.ts';
+import { holdUserLock, waitForBlockedQueries } from '../support/databaseLocks.ts';
 import { startDatabaseProxy } from '../support/databaseProxy.ts';
 import { createLimitedApp, getAuthorizationHeaders } from '../support/limitedApp.ts';
 import { startTestServer } from '../support/testServer.ts';
@@ -40,7 +40,7 @@ test('refuses requests, instead of waiting, once a health check has timed out', 
   const { proxy, app, getStatus } = await startAppBehindProxy();
   proxy.stall();
 
-  await expect.poll(() => app.isUnderPressure(), { timeout: 20_000 }).toBe(true);
+  await expect.poll(() => app.isUnderPressure()).toBe(true);
 
   expect(await getStatus('/v1/operator')).toBe(503);
 });
@@ -61,13 +61,13 @@ test('recovers when the database returns', async () => {
 
   proxy.restore();
 
-  await expect.poll(() => getStatus('/v1/me'), { timeout: 20_000 }).toBe(200);
+  await expect.poll(() => getStatus('/v1/me')).toBe(200);
 });
 
 test('answers 503 when PostgreSQL terminates the connection of a transaction', async () => {
   const dancer = await createDancer(server);
   await server.jobQueue.drain();
-  await holdLock(server.databaseUrl, 'select from users where id = $1 for update', [dancer.id]);
+  await holdUserLock(server, dancer);
   const responsePromise = dancer.patch('/v1/me', { timeZone: 'Europe/Lisbon' });
   await waitForBlockedQueries(server.database);
 

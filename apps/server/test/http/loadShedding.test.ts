@@ -65,7 +65,7 @@ test('accepts requests again after the active one was aborted', async () => {
 
   await releaseLock();
 
-  await expect.poll(() => getStatus(app), { timeout: 20_000 }).toBe(200);
+  await expect.poll(() => getStatus(app)).toBe(200);
 });
 
 test('does not count a request whose body is still arriving', async () => {

@@ -55,6 +55,14 @@ test('accepts an empty JSON body on a route that takes none', async () => {
   expect(response.statusCode).toBe(200);
 });
 
+test('answers a malformed id with not_found', async () => {
+  const dancer = await createDancer(server);
+
+  const response = await dancer.get('/v1/bookings/no.such');
+
+  expect(response.body.error.code).toBe('not_found');
+});
+
 test('accepts a body of 128 KiB', async () => {
   const response = await postJson('/v1/auth/sign-out', '{"refreshToken":"x"}'.padEnd(131_072));
 

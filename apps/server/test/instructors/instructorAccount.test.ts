@@ -26,6 +26,12 @@ describe('profile', () => {
     expect(await getInstructorAccount(instructor)).toEqual({ profile: null, payoutAccount: null });
   });
 
+  test('returns the style ids as styles', async () => {
+    const response = await saveProfile(await createNewInstructor(server), { styleIds: ['tango', 'salsa'] });
+
+    expect(response.body.styles).toEqual(['tango', 'salsa']);
+  });
+
   test('saves a studio', async () => {
     const instructor = await createNewInstructor(server);
 

@@ -12,6 +12,7 @@ import {
 import { cancelBooking, createCompletedBooking, proposeReschedule } from '../support/lifecycleFactories.ts';
 import { listDeliveredMails, listDeliveredPushes, registerDevice } from '../support/notificationFactories.ts';
 import { startTestServer } from '../support/testServer.ts';
+import { createEmail } from '../support/userFactories.ts';
 
 const server = await startTestServer();
 
@@ -55,6 +56,15 @@ test.each([
   expect(await listDeliveredPushes(server, token)).toMatchObject([
     { title, data: { type: 'booking_expired' } },
   ]);
+});
+
+test('names a dancer without a name as Someone', async () => {
+  const { instructor, danceClass } = await createBookableClass(server);
+  const token = await registerDevice(server, instructor);
+
+  await requestSlot(await server.signIn(createEmail()), danceClass);
+
+  expect(await listDeliveredPushes(server, token)).toMatchObject([{ title: 'Someone requested a lesson' }]);
 });
 
 test('notifies the instructor of a cancelled request', async () => {

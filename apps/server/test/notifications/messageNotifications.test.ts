@@ -9,6 +9,7 @@ import {
   registerDevice,
 } from '../support/notificationFactories.ts';
 import { startTestServer } from '../support/testServer.ts';
+import { createEmail } from '../support/userFactories.ts';
 
 const server = await startTestServer();
 
@@ -26,6 +27,16 @@ describe('push', () => {
         data: { type: 'message_received', conversationId: conversation.id, role: 'instructor' },
       },
     ]);
+  });
+
+  test('names a sender without a name as Someone', async () => {
+    const dancer = await server.signIn(createEmail());
+    const { instructor, conversation } = await createConversation(server, { dancer });
+    const token = await registerDevice(server, instructor);
+
+    await sendMessage(dancer, conversation);
+
+    expect(await listDeliveredPushes(server, token)).toMatchObject([{ title: 'Someone' }]);
   });
 
   test('shortens 2,000 emoji to an excerpt', async () => {

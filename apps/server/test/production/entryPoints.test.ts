@@ -68,9 +68,7 @@ describe('the production server', () => {
   test('e-mails the confirmation from its job queue', async () => {
     const { dancer } = await bookLesson();
 
-    await expect
-      .poll(() => smtpServer.listMails(dancer.email).at(-1).subject, { timeout: 20_000 })
-      .toMatch(/confirmed/i);
+    await expect.poll(() => smtpServer.listMails(dancer.email).at(-1).subject).toMatch(/confirmed/i);
   });
 
   test('migrates an empty database when two instances start together', async () => {

@@ -11,6 +11,10 @@ export async function holdLock(databaseUrl, statement, values = []) {
   return () => client.query('commit');
 }
 
+export function holdUserLock({ databaseUrl }, user) {
+  return holdLock(databaseUrl, 'select from users where id = $1 for no key update', [user.id]);
+}
+
 /** Resolves once `queryCount` queries whose text contains `queryText` wait for a lock in `database`. */
 export async function waitForBlockedQueries(database, queryCount = 1, queryText = '') {
   const query = sql`
@@ -18,6 +22,6 @@ export async function waitForBlockedQueries(database, queryCount = 1, queryText 
     where datname = current_database() and wait_event_type = 'Lock' and strpos(query, ${queryText}) > 0
   `;
   await expect
-    .poll(async () => (await query.execute(database)).rows.length, { timeout: 20_000 })
+    .poll(async () => (await query.execute(database)).rows.length)
     .toBeGreaterThanOrEqual(queryCount);
 }

@@ -1,6 +1,7 @@
 import { getSuccessBody } from './httpClient.ts';
 import { createDancer, INSTRUCTOR_PROFILE, PAYOUT_ACCOUNT, signUpUser } from './userFactories.ts';
 
+/** In New York, the first slot after `START_TIME` starts at 2027-01-18T23:00Z. */
 export const MONDAY_RULE = { weekday: 1, startLocal: '18:00', endLocal: '20:00' };
 
 const INSTRUCTOR_USER = { displayName: 'Lucía Reyes', roles: ['instructor'], timeZone: 'America/New_York' };
