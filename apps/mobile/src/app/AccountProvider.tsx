@@ -9,6 +9,7 @@ import { createQueryClient } from '../data/queryClient';
 import { useServices } from '../data/services';
 import { useOptionalUser } from '../data/session';
 import { usePorts } from '../ports/Ports';
+import type { Storage } from '../ports/Storage';
 
 function SignedOutData({ children }: { children: ReactNode }): ReactNode {
   const [queryClient] = useState(createQueryClient);
@@ -20,11 +21,15 @@ function SignedInData({ userId, children }: { userId: string; children: ReactNod
   const { sessionStore } = useServices();
   const [queryClient] = useState(createQueryClient);
   const [cacheOptions] = useState(() => {
-    // The persister throttles its writes, so the last one can come after the sign-out.
-    function setItem(key: string, value: string): void {
-      if (sessionStore.getState().session?.user.id === userId) storage.setItem(key, value);
-    }
-    return createOfflineCacheOptions({ ...storage, setItem }, userId);
+    const cacheStorage: Storage = {
+      getItem: (key) => storage.getItem(key),
+      removeItem: (key) => storage.removeItem(key),
+      // The persister throttles its writes, so the last one can come after the sign-out.
+      setItem(key, value) {
+        if (sessionStore.getState().session?.user.id === userId) storage.setItem(key, value);
+      },
+    };
+    return createOfflineCacheOptions(cacheStorage, userId);
   });
   const [outboxStore] = useState(() => createOutboxStore(storage, userId));
 

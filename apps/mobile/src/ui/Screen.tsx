@@ -42,7 +42,7 @@ export function ScreenBody({ gap = 20, footer, refreshControl, children }: Scree
         style={styles.fill}
         contentContainerStyle={[
           styles.content,
-          { gap, paddingBottom: SCREEN_PADDING + (footer ? 0 : insets.bottom) },
+          { gap, paddingBottom: SCREEN_PADDING + (footerHeight > 0 ? 0 : insets.bottom) },
         ]}
         bottomOffset={footerHeight + FIELD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
