@@ -178,6 +178,17 @@ describe('the class editor', () => {
     expect((await saveNewClass(instructor)).coverUrl).toMatch(/^\/photos\/\w{64}$/);
   });
 
+  test('disables saving while a photo uploads', async () => {
+    const { device } = await renderNewClass();
+    device.photoLibrary.setPhoto(readSamplePhoto());
+    device.network.injectFault(/^POST \/v1\/photos/, 'stall');
+
+    await pressButton('Add photo');
+
+    await screen.findByText('Your photo is still uploading.');
+    expect(screen.getByRole('button', { name: 'Save and set hours' })).toBeDisabled();
+  });
+
   test('keeps what was typed when the save fails', async () => {
     const { device } = await renderNewClass();
     device.network.injectFault(/^POST \/v1\/classes/, 'fail');

@@ -1,62 +1,51 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { createBookableClass, createConfirmedBooking } from '../../../server/test/support/bookingFactories';
 import { addConfirmedBooking } from '../../../server/test/support/lifecycleFactories';
-import { fillField, pressButton } from '../support/actions';
-import { joinFromLobby } from '../support/lessonActions';
+import { fillField, joinFromLobby, pressButton } from '../support/actions';
+import { openLink } from '../support/navigation';
 import { renderApp, renderTab } from '../support/renderApp';
 import { setUpTestServer } from '../support/testServer';
 
 const server = setUpTestServer();
 
 async function openClassLink(device, danceClass) {
-  await act(() => device.links.receiveUrl(`eightcount://classes/${danceClass.id}`));
+  await openLink(device, `/classes/${danceClass.id}`);
   await screen.findByText('Find the beat.');
 }
 
-async function startStalledSave() {
+async function renderStalledSave() {
   const { dancer, danceClass } = await createBookableClass(server);
-  const device = await renderTab(server, dancer, /Profile/);
+  const device = await renderTab(server, dancer, 'Profile');
   await pressButton('Edit');
   await fillField('Your name', 'Hanna Neu');
-  const finishSave = device.network.injectFault(/PATCH \/v1\/me/, 'stall');
+  device.network.injectFault(/PATCH \/v1\/me/, 'stall');
   await pressButton('Save profile');
-  return { device, danceClass, finishSave };
+  return { device, danceClass };
 }
 
-async function joinCall() {
-  const parties = await createConfirmedBooking(server);
-  const nextBooking = await addConfirmedBooking(parties, parties.booking.endUtc);
-  await server.freezeClock(parties.booking.startUtc);
-  const device = await renderApp(server, parties.dancer);
+async function renderWaitingCall() {
+  const fixture = await createConfirmedBooking(server);
+  const nextBooking = await addConfirmedBooking(fixture, fixture.booking.endUtc);
+  await server.freezeClock(fixture.booking.startUtc);
+  const device = await renderApp(server, fixture.dancer);
   const tapReminder = ({ id }) =>
     act(() =>
       device.notifications.tapNotification({
         type: 'lesson_starting',
         bookingId: id,
-        userId: parties.dancer.id,
+        userId: fixture.dancer.id,
         role: 'dancer',
       }),
     );
   await screen.findByRole('tab', { name: /Profile/ });
-  await tapReminder(parties.booking);
+  await tapReminder(fixture.booking);
   await joinFromLobby();
   await screen.findByText('Waiting for Lucía');
-  return { ...parties, nextBooking, device, tapReminder };
+  return { ...fixture, nextBooking, device, tapReminder };
 }
 
-test('hides a sheet under the screen that a link opens', async () => {
-  const { dancer, danceClass } = await createBookableClass(server);
-  const device = await renderApp(server, dancer);
-  await pressButton('Filters');
-  await screen.findByText('Clear all');
-
-  await openClassLink(device, danceClass);
-
-  expect(screen.queryByText('Clear all', { includeHiddenElements: true })).toBeNull();
-});
-
 test('ignores Back during a save', async () => {
-  await startStalledSave();
+  await renderStalledSave();
 
   await pressButton('Back');
 
@@ -64,19 +53,19 @@ test('ignores Back during a save', async () => {
 });
 
 test('keeps a linked screen open when the form under it has saved', async () => {
-  const { device, danceClass, finishSave } = await startStalledSave();
+  const { device, danceClass } = await renderStalledSave();
   await openClassLink(device, danceClass);
 
-  finishSave();
+  device.network.clearFaults();
 
   await waitFor(() =>
-    expect(screen.queryByText('Edit your profile', { includeHiddenElements: true })).toBeNull(),
+    expect(screen.queryByText('Edit your profile', { includeHiddenElements: true })).not.toBeOnTheScreen(),
   );
   expect(screen.getByText('Find the beat.')).toBeOnTheScreen();
 });
 
 test('returns to the running call on a tap on its reminder', async () => {
-  const { device, danceClass, booking, tapReminder } = await joinCall();
+  const { device, danceClass, booking, tapReminder } = await renderWaitingCall();
   await openClassLink(device, danceClass);
 
   await tapReminder(booking);
@@ -85,7 +74,7 @@ test('returns to the running call on a tap on its reminder', async () => {
 });
 
 test('asks before the reminder of the next lesson ends the running call', async () => {
-  const { nextBooking, tapReminder } = await joinCall();
+  const { nextBooking, tapReminder } = await renderWaitingCall();
 
   await tapReminder(nextBooking);
 

@@ -16,11 +16,14 @@ describe('paging', () => {
     return renderTab(server, dancer, 'Bookings');
   }
 
+  /** Each of the 20 rows, and the footer, is 120 high in Jest. */
   async function scrollToEndOfFirstPage() {
-    await fireEvent.scroll(await screen.findByText('Mon 1 Feb, 01:00 your time'), {
+    await screen.findByText('Mon 1 Feb, 01:00 your time');
+    const list = screen.container.queryAll(({ type }) => type === 'RCTScrollView').at(-1);
+    await fireEvent.scroll(list, {
       nativeEvent: {
-        contentOffset: { x: 0, y: 2280 },
-        contentSize: { width: 390, height: 3000 },
+        contentOffset: { x: 0, y: 1800 },
+        contentSize: { width: 390, height: 2520 },
         layoutMeasurement: { width: 390, height: 720 },
       },
     });
