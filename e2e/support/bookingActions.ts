@@ -1,6 +1,7 @@
+import { MONDAY_RULE } from '../../apps/server/test/support/teachingFactories.ts';
 import { openTab, pressButton } from './actions.ts';
 
-export const MONDAY_RULES = [{ weekday: 1, startLocal: '18:00', endLocal: '20:00' }];
+export const MONDAY_RULES = [MONDAY_RULE];
 
 export async function openClassCalendar(page, classTitle = /Salsa On2 from step one/) {
   await page.getByRole('button', { name: classTitle }).click();

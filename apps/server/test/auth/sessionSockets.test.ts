@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { changePassword, requestNextCode, resetPassword } from '../support/authRequests.ts';
+import { connectEventSocket } from '../support/eventSockets.ts';
 import { getSuccessBody } from '../support/httpClient.ts';
-import { openSessionSocket } from '../support/sessionSocket.ts';
 import { startTestServer } from '../support/testServer.ts';
 import { signUpUser } from '../support/userFactories.ts';
 
@@ -14,7 +14,7 @@ test.each([
   ['account deletion', (user) => user.delete('/v1/me')],
 ])('%s closes the socket of another device', async (_action, sendRequest) => {
   const user = await signUpUser(server);
-  const { closeCode } = await openSessionSocket(serverUrl, await server.signIn(user.email));
+  const { closeCode } = await connectEventSocket(serverUrl, await server.signIn(user.email));
 
   await getSuccessBody(sendRequest(user));
 

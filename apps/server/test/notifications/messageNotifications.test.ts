@@ -45,7 +45,9 @@ describe('push', () => {
 
     await sendMessage(dancer, conversation, { text: '💃'.repeat(2000) });
 
-    expect(await listDeliveredPushes(server, token)).toMatchObject([{ body: `${'💃'.repeat(249)}…` }]);
+    expect(await listDeliveredPushes(server, token)).toMatchObject([
+      { body: `${'💃'.repeat(249)}…`, data: { type: 'message_received' } },
+    ]);
   });
 });
 

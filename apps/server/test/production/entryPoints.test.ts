@@ -4,10 +4,10 @@ import { createTemporaryDatabase, dropDatabase } from '../../dev/databases.ts';
 import { createDatabase } from '../../src/db/database.ts';
 import { confirmBooking, createClass, requestSlot } from '../support/bookingFactories.ts';
 import { holdLock, waitForBlockedQueries } from '../support/databaseLocks.ts';
+import { connectEventSocket } from '../support/eventSockets.ts';
 import { getSuccessBody } from '../support/httpClient.ts';
 import { REQUIRED_VARIABLES, spawnEntryPoint, startProductionServer } from '../support/productionProcess.ts';
 import { startSentryServer } from '../support/sentryServer.ts';
-import { openSessionSocket } from '../support/sessionSocket.ts';
 import { REJECTED_RECIPIENT, startSmtpServer } from '../support/smtpServer.ts';
 import { createDancer, createEmail, createInstructor, PASSWORD } from '../support/userFactories.ts';
 
@@ -96,12 +96,12 @@ describe('the production server', () => {
   });
 
   test('closes a socket that sends a frame above 64 KiB', async () => {
-    const { socket, closeCode } = await openSessionSocket(
+    const { sendText, closeCode } = await connectEventSocket(
       server.url,
       await signUpWithDeliveredCode(createEmail()),
     );
 
-    socket.send('x'.repeat(65_537));
+    sendText('x'.repeat(65_537));
 
     expect(await closeCode).toBe(1009);
   });
@@ -136,7 +136,7 @@ describe('on SIGTERM, the server', () => {
   async function stopServerDuringRequest() {
     const ownServer = await startOwnServer();
     const user = ownServer.createClient((await signUpWithDeliveredCode(createEmail())).session);
-    const { closeCode } = await openSessionSocket(ownServer.url, user);
+    const { closeCode } = await connectEventSocket(ownServer.url, user);
     const releaseLock = await holdLock(databaseUrl, 'lock table calendar_feeds');
     const response = user.get('/v1/me/calendar-feed');
     await waitForBlockedQueries(database, 1, 'calendar_feeds');
@@ -181,7 +181,7 @@ describe('the operator’s entry point', () => {
 
   test('closes the socket of a user whom it suspends', async () => {
     const user = await signUpWithDeliveredCode(createEmail());
-    const { closeCode } = await openSessionSocket(secondServer.url, user);
+    const { closeCode } = await connectEventSocket(secondServer.url, user);
 
     await spawnEntryPoint('admin.ts', env, ['suspend-user', user.id]).exited;
 

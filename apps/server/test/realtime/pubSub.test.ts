@@ -1,4 +1,4 @@
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { RECONNECTED_TOPIC, startPubSub } from '../../src/realtime/pubSub.ts';
 import { startDatabaseProxy } from '../support/databaseProxy.ts';
 import { terminateListenConnections } from '../support/listenConnections.ts';
@@ -84,7 +84,7 @@ test('delivers again after an outage in which attempts to reconnect fail', async
   const subscriber = await startSubscriber(proxy.url);
   const reconnected = waitForMessage(subscriber, RECONNECTED_TOPIC);
   proxy.disconnect();
-  await vi.waitUntil(() => subscriber.warnings.length >= 4, { timeout: 30_000 });
+  await expect.poll(() => subscriber.warnings.length).toBeGreaterThanOrEqual(4);
 
   proxy.restore();
   await reconnected;

@@ -2,9 +2,6 @@ import { CLASS_FIELDS, createClass } from './bookingFactories.ts';
 import { getSuccessBody } from './httpClient.ts';
 import { createInstructor } from './userFactories.ts';
 
-/** In New York, the first slot after `START_TIME` starts at 2027-01-18T23:00Z. */
-export const MONDAY_EVENING_RULES = [{ weekday: 1, startLocal: '18:00', endLocal: '20:00' }];
-
 /** Creates a class of a new instructor, ranked and searchable. */
 export async function createIndexedClass(server, classFields = {}, instructorFields = {}) {
   const instructor = await createInstructor(server, instructorFields);

@@ -30,11 +30,11 @@ test('refuses a booking that is not confirmed', async () => {
   expect(response.body.error.code).toBe('invalid_transition');
 });
 
-test('answers a stranger with 404', async () => {
+test('answers an unrelated user with 404', async () => {
   const { booking } = await createLessonAt(server, '23:00');
-  const stranger = await createDancer(server);
+  const unrelatedUser = await createDancer(server);
 
-  const response = await stranger.post(`/v1/bookings/${booking.id}/join`);
+  const response = await unrelatedUser.post(`/v1/bookings/${booking.id}/join`);
 
   expect(response.status).toBe(404);
 });

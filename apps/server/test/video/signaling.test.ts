@@ -1,6 +1,7 @@
-import { afterAll, describe, expect, test } from 'vitest';
+import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { createApp } from '../../src/app.ts';
 import { startPubSub } from '../../src/realtime/pubSub.ts';
+import { signOut } from '../support/authRequests.ts';
 import { createConfirmedBooking } from '../support/bookingFactories.ts';
 import {
   createLessonAt,
@@ -9,6 +10,7 @@ import {
   observeRoom,
   openSignalingSocket,
 } from '../support/callSockets.ts';
+import { cancelBooking } from '../support/lifecycleFactories.ts';
 import { startTestServer } from '../support/testServer.ts';
 
 const LOOPBACK = { host: '127.0.0.1', port: 0 };
@@ -35,6 +37,13 @@ async function startCall() {
   const sendToDancer = (signal) =>
     instructorSocket.send({ type: 'signal', recipientId: instructorSocket.peer.attendanceId, signal });
   return { ...fixture, dancerSocket, instructorSocket, sendToDancer };
+}
+
+/** Like `startCall`, except that the sockets' 10-second poll runs only when the test advances the timers. */
+function startCallWithFakeTimers() {
+  vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+  onTestFinished(() => vi.useRealTimers());
+  return startCall();
 }
 
 describe('handshake', () => {
@@ -66,7 +75,7 @@ describe('handshake', () => {
   test('refuses the join token of a session that has ended', async () => {
     const { dancer, booking } = await createLessonAt(server, '23:00');
     const token = await getJoinToken(dancer, booking);
-    await dancer.post('/v1/auth/sign-out', { refreshToken: dancer.session.refreshToken });
+    await signOut(server, dancer.session);
 
     expect(await openSignalingSocket(url, booking, token).closed).toBe('unauthenticated');
   });
@@ -118,7 +127,7 @@ describe('signals', () => {
   });
 
   test('closes a socket that sends 300 frames at once', async () => {
-    const { dancerSocket } = await startCall();
+    const { dancerSocket } = await startCallWithFakeTimers();
 
     Array(300)
       .fill({ type: 'signal', recipientId: 'another-attendance', signal: OFFER })
@@ -191,7 +200,7 @@ describe('closing', () => {
   test('closes the room when the booking is cancelled', async () => {
     const { instructor, booking, instructorSocket } = await startCall();
 
-    await instructor.post(`/v1/bookings/${booking.id}/cancel`, { expectedRefundMinor: 4800 });
+    await cancelBooking(instructor, booking, 4800);
 
     expect((await instructorSocket.readFrame('closed')).reason).toBe('cancelled');
   });
@@ -199,15 +208,16 @@ describe('closing', () => {
   test('closes the socket when its session ends', async () => {
     const { dancer, dancerSocket } = await startCall();
 
-    await dancer.post('/v1/auth/sign-out', { refreshToken: dancer.session.refreshToken });
+    await signOut(server, dancer.session);
 
     expect(await dancerSocket.closed).toBe('unauthenticated');
   });
 
   test('closes the room five minutes after the end', async () => {
-    const { dancerSocket } = await startCall();
+    const { dancerSocket } = await startCallWithFakeTimers();
 
     server.clock.freeze('2027-01-19T00:05:00Z');
+    vi.advanceTimersByTime(10_000);
 
     expect((await dancerSocket.readFrame('closed')).reason).toBe('ended');
   });

@@ -1,16 +1,9 @@
-import { beforeAll, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { DEMO_DANCER_EMAIL, DEMO_INSTRUCTOR_EMAIL } from '../../dev/demo/credentials.ts';
-import { seedDemoData } from '../../dev/demo/seedDemoData.ts';
 import { seedJoinableLesson } from '../../dev/demo/seedJoinableLesson.ts';
-import { START_TIME } from '../support/startTime.ts';
-import { startTestServer } from '../support/testServer.ts';
+import { startDemoServer } from '../support/demoServer.ts';
 
-const server = await startTestServer();
-
-beforeAll(() => {
-  server.clock.freeze(START_TIME);
-  return seedDemoData(server);
-});
+const server = await startDemoServer();
 
 async function simulateStart(now) {
   server.clock.freeze(now);
