@@ -32,3 +32,4 @@ create table blocks (
   blocked_id entity_id not null references users,
   primary key (blocker_id, blocked_id)
 );
+create index on blocks (blocked_id);

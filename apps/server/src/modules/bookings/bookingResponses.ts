@@ -1,6 +1,6 @@
 import type { Booking } from '@eightcount/contracts/bookings';
 import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
-import type { Bookings, DB } from '../../db/schema.ts';
+import type { Bookings, DB, Reschedules } from '../../db/schema.ts';
 import { formatInstant } from '../../formatInstant.ts';
 import { isClassListed } from '../classes/queries.ts';
 import { getPhotoUrl } from '../users/photos.ts';
@@ -23,6 +23,11 @@ export interface BookingDetails extends Selectable<Bookings> {
   newStartUtc: Date | null;
 }
 
+// The limit keeps PostgreSQL from hashing every pending proposal for one page of bookings.
+const pendingReschedule = sql<Selectable<Reschedules>>`(
+  select * from reschedules where bookings.status = 'confirmed' and booking_id = bookings.id and status = 'pending' limit 1
+)`;
+
 /** Adds to `query` the joins that the API's form of a booking needs. */
 export function selectBookingDetails(
   query: BookingQuery,
@@ -32,9 +37,7 @@ export function selectBookingDetails(
     .leftJoin('instructors', 'instructors.userId', 'bookings.instructorId')
     .innerJoin('users as dancer', 'dancer.id', 'bookings.dancerId')
     .innerJoin('users as instructor', 'instructor.id', 'bookings.instructorId')
-    .leftJoin('reschedules', (join) =>
-      join.onRef('reschedules.bookingId', '=', 'bookings.id').on('reschedules.status', '=', 'pending'),
-    )
+    .leftJoinLateral(pendingReschedule.as('reschedule'), (join) => join.onTrue())
     .selectAll('bookings')
     .select([
       'classes.styleId',
@@ -46,9 +49,9 @@ export function selectBookingDetails(
       'dancer.timeZone as dancerTimeZone',
       'instructor.displayName as instructorName',
       'instructor.photoId as instructorPhotoId',
-      'reschedules.id as rescheduleId',
-      'reschedules.proposedBy',
-      'reschedules.newStartUtc',
+      'reschedule.id as rescheduleId',
+      'reschedule.proposedBy',
+      'reschedule.newStartUtc',
     ]);
 }
 

@@ -3,8 +3,8 @@ import type { Blackout, Schedule, TimeRange } from '@eightcount/domain/slots';
 import { sql, type RawBuilder } from 'kysely';
 import { throwNotFound } from '../../ApiError.ts';
 import type { Database } from '../../db/database.ts';
-import { isAnyOf } from '../../db/isAnyOf.ts';
 import { precompileQuery, type Placeholders } from '../../db/precompileQuery.ts';
+import { isAnyOf } from '../../db/stablePlans.ts';
 import { classRules } from '../availability/queries.ts';
 import { isClassListed } from '../classes/queries.ts';
 

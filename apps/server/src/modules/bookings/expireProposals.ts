@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { Dependencies } from '../../dependencies.ts';
 import { processDueRows } from './processDueRows.ts';
 import { publishBookingChanged } from './publishBookingChanged.ts';
@@ -27,7 +28,7 @@ export function expireProposals(dependencies: Dependencies): Promise<void> {
   const overdueProposals = dependencies.database
     .selectFrom('reschedules')
     .select(['id', 'bookingId', 'deadline as dueAt'])
-    .where('status', '=', 'pending')
+    .where('status', '=', sql.lit('pending'))
     .where('deadline', '<', dependencies.clock.now());
   return processDueRows(dependencies, overdueProposals, ({ bookingId }) =>
     expireOverdueProposal(dependencies, bookingId),

@@ -4,6 +4,7 @@ import { sql, type Expression } from 'kysely';
 import { pageByPosition, parsePagePosition, type PagePosition } from '../../db/pageByInstant.ts';
 import { createPage } from '../../db/pagination.ts';
 import { precompileQuery, type Placeholders, type PrecompiledQuery } from '../../db/precompileQuery.ts';
+import { hideValue } from '../../db/stablePlans.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { selectBookingDetails, toBooking, type BookingDetails } from './bookingResponses.ts';
 import { isEndAfter } from './queries.ts';
@@ -37,11 +38,19 @@ function precompileViewQuery(view: BookingView): PrecompiledQuery<BookingFilter,
     (database, { dancerId, instructorId, classId, now, ...position }: Placeholders<BookingFilter>) => {
       const query = database
         .selectFrom('bookings')
-        .where((eb) => eb.and({ dancerId, 'bookings.instructorId': instructorId, classId }))
-        .where(getViewCondition(view, now));
-      return selectBookingDetails(
-        pageByPosition(query, [`bookings.${column}`, 'bookings.id'], direction, position),
-      );
+        .where((eb) =>
+          eb.and({
+            dancerId: dancerId && hideValue(dancerId, 'text'),
+            instructorId: instructorId && hideValue(instructorId, 'text'),
+            classId,
+          }),
+        )
+        .where(getViewCondition(view, hideValue(now, 'timestamptz')));
+      // In a subquery, so that only the rows of the page are joined.
+      const page = pageByPosition(query, [column, 'id'], direction, position).selectAll().as('bookings');
+      return selectBookingDetails(database.selectFrom(page))
+        .orderBy(`bookings.${column}`, direction)
+        .orderBy('bookings.id', direction);
     },
   );
 }

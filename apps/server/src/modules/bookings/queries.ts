@@ -28,7 +28,7 @@ const queryBookingRow = precompileQuery((database, { bookingId }: Placeholders<{
           eb
             .selectFrom('reschedules')
             .whereRef('bookingId', '=', 'bookings.id')
-            .where('reschedules.status', '=', 'pending'),
+            .where('reschedules.status', '=', sql.lit('pending')),
         )
         .$castTo<boolean>()
         .as('hasPendingReschedule'),

@@ -1,4 +1,4 @@
-import type { Selectable } from 'kysely';
+import { sql, type Selectable } from 'kysely';
 import { ApiError, throwNotFound } from '../../ApiError.ts';
 import type { Database, Transaction } from '../../db/database.ts';
 import type { Reschedules } from '../../db/schema.ts';
@@ -34,7 +34,7 @@ export function findPendingReschedule(
     .selectFrom('reschedules')
     .selectAll()
     .where('bookingId', '=', bookingId)
-    .where('status', '=', 'pending')
+    .where('status', '=', sql.lit('pending'))
     .executeTakeFirst();
 }
 
@@ -57,6 +57,6 @@ export async function closePendingReschedule(
     .updateTable('reschedules')
     .set({ status })
     .where('bookingId', '=', bookingId)
-    .where('status', '=', 'pending')
+    .where('status', '=', sql.lit('pending'))
     .execute();
 }

@@ -1,8 +1,8 @@
 import type { Lesson } from '@eightcount/contracts/calendar';
 import { getOtherRole } from '@eightcount/domain/roles';
-import { sql } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import type { BookingEventType } from '../../db/schema.ts';
+import { hideValue } from '../../db/stablePlans.ts';
 import type { BookingQuery } from '../bookings/bookingResponses.ts';
 
 export interface CalendarLesson extends Lesson {
@@ -15,12 +15,12 @@ const REVISION_EVENT_TYPES: BookingEventType[] = ['acceptReschedule', 'cancel', 
 
 /** Selects the user's bookings in both roles that start after `startsAfter`, earliest first. */
 export function selectUserBookings(database: Database, userId: string, startsAfter: Date): BookingQuery {
-  // The subquery hides the id from PostgreSQL, which for a busy instructor would scan all bookings in start order.
-  const partyId = sql<string>`(select ${userId}::text)`;
+  // Given a busy instructor's id, PostgreSQL would scan all bookings in start order.
+  const partyId = hideValue(userId, 'text');
   return database
     .selectFrom('bookings')
     .where((eb) => eb.or({ 'bookings.dancerId': partyId, 'bookings.instructorId': partyId }))
-    .where('bookings.startUtc', '>', startsAfter)
+    .where('bookings.startUtc', '>', hideValue(startsAfter, 'timestamptz'))
     .orderBy('bookings.startUtc');
 }
 

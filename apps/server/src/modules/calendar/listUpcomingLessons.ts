@@ -1,5 +1,6 @@
 import type { Lesson } from '@eightcount/contracts/calendar';
 import { MAX_REMINDED_LESSON_COUNT } from '@eightcount/domain/reminders';
+import { sql } from 'kysely';
 import type { Dependencies } from '../../dependencies.ts';
 import { loadLessons, selectUserBookings } from './lessons.ts';
 
@@ -8,7 +9,7 @@ export async function listUpcomingLessons(
   { actorId }: { actorId: string },
 ): Promise<{ items: Lesson[] }> {
   const query = selectUserBookings(database, actorId, clock.now())
-    .where('bookings.status', '=', 'confirmed')
-    .limit(MAX_REMINDED_LESSON_COUNT);
+    .where('bookings.status', '=', sql.lit('confirmed'))
+    .limit(sql.lit(MAX_REMINDED_LESSON_COUNT));
   return { items: await loadLessons(query, actorId) };
 }

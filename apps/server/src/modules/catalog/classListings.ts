@@ -1,8 +1,8 @@
 import type { ClassListing, InstructorSummary } from '@eightcount/contracts/catalog';
 import { sql, type Selectable } from 'kysely';
-import { isAnyOf } from '../../db/isAnyOf.ts';
 import { precompileQuery, type Placeholders } from '../../db/precompileQuery.ts';
 import type { Instructors, Users } from '../../db/schema.ts';
+import { isAnyOf } from '../../db/stablePlans.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { formatInstant } from '../../formatInstant.ts';
 import { isClassListed, toDanceClass } from '../classes/queries.ts';

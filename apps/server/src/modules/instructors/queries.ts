@@ -75,5 +75,10 @@ export async function setCurrencyLocked(transaction: Transaction, userId: string
 export async function updatePublished(transaction: Transaction, userId: string): Promise<void> {
   const hasPayoutAccount = (await findPayoutAccount(transaction, userId)) !== undefined;
   const published = hasPayoutAccount && (await isUserActive(transaction, userId));
-  await transaction.updateTable('instructors').set({ published }).where('userId', '=', userId).execute();
+  await transaction
+    .updateTable('instructors')
+    .set({ published })
+    .where('userId', '=', userId)
+    .where('published', '<>', published)
+    .execute();
 }

@@ -86,7 +86,7 @@ export function precompileConversationQuery<Input extends { now: Date }>(
         where styles.id = coalesce(
           (select style_id from classes where classes.id = booking.class_id),
           instructors.style_ids[1]
-        )
+        ) limit 1
       )`.as('styleName'),
       ]),
   );

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { pageByPosition, parsePagePosition, type PagePosition } from '../../db/pageByInstant.ts';
 import { createPage } from '../../db/pagination.ts';
 import { precompileQuery, type Placeholders } from '../../db/precompileQuery.ts';
+import { hideValue } from '../../db/stablePlans.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { precompileConversationQuery } from './conversationResponses.ts';
 
@@ -12,31 +13,34 @@ interface ConversationFilter extends PagePosition {
   now: Date;
 }
 
-const queryUnreadTotal = precompileQuery((database, { actorId }: Placeholders<{ actorId: string }>) =>
+const queryUnreadCounts = precompileQuery((database, { actorId }: Placeholders<{ actorId: string }>) =>
   database
     .selectFrom('conversationMembers')
-    .select((eb) => eb.fn.sum<number | null>('unreadCount').as('unreadCount'))
+    .select('unreadCount')
     .where('userId', '=', actorId)
     .where('unreadCount', '>', sql.lit(0)),
 );
 
 const queryConversations = precompileConversationQuery(
   (database, { actorId, searchText, ...position }: Placeholders<ConversationFilter>) => {
-    const page = pageByPosition(
-      database
-        .selectFrom('conversationMembers')
-        .where('conversationMembers.userId', '=', actorId)
-        .where('conversationMembers.lastMessageAt', 'is not', null),
-      ['conversationMembers.lastMessageAt', 'conversationMembers.conversationId'],
-      'desc',
-      position,
-    );
-    if (!searchText) return page;
+    let members = database
+      .selectFrom('conversationMembers')
+      .selectAll()
+      .where('userId', '=', hideValue(actorId, 'text'))
+      .where('lastMessageAt', 'is not', null);
+    if (searchText) {
+      const otherUserName = sql`(select display_name from users where id = other_user_id)`;
+      members = members.where(
+        sql<boolean>`strpos(lower(unaccent(${otherUserName})), lower(unaccent(${searchText}))) > 0`,
+      );
+    }
 
-    const otherUserName = sql`(select display_name from users where id = conversation_members.other_user_id)`;
-    return page.where(
-      sql<boolean>`strpos(lower(unaccent(${otherUserName})), lower(unaccent(${searchText}))) > 0`,
-    );
+    // In a subquery, so that only the rows of the page are joined.
+    const page = pageByPosition(members, ['lastMessageAt', 'conversationId'], 'desc', position);
+    return database
+      .selectFrom(page.as('conversationMembers'))
+      .orderBy('conversationMembers.lastMessageAt', 'desc')
+      .orderBy('conversationMembers.conversationId', 'desc');
   },
 );
 
@@ -45,12 +49,10 @@ export async function listConversations(
   { actorId, query, cursor }: ConversationListQuery & { actorId: string },
 ): Promise<ConversationPage> {
   const filter = { actorId, searchText: query || undefined, now: clock.now(), ...parsePagePosition(cursor) };
-  const [conversations, [total]] = await Promise.all([
-    queryConversations(database, filter),
-    queryUnreadTotal(database, { actorId }),
-  ]);
-  return {
-    ...createPage(conversations, ({ lastMessageAt, id }) => [lastMessageAt ?? '', id]),
-    totalUnreadCount: total?.unreadCount ?? 0,
-  };
+  const conversations = await queryConversations(database, filter);
+  const page = createPage(conversations, ({ lastMessageAt, id }) => [lastMessageAt ?? '', id]);
+
+  const hasEveryConversation = !query && !cursor && !page.nextCursor;
+  const counts = hasEveryConversation ? conversations : await queryUnreadCounts(database, { actorId });
+  return { ...page, totalUnreadCount: counts.reduce((sum, { unreadCount }) => sum + unreadCount, 0) };
 }

@@ -2,9 +2,9 @@ import type { User } from '@eightcount/contracts/users';
 import type { Selectable } from 'kysely';
 import { throwNotFound } from '../../ApiError.ts';
 import type { Database, Transaction } from '../../db/database.ts';
-import { isAnyOf } from '../../db/isAnyOf.ts';
 import { precompileQuery, type Placeholders } from '../../db/precompileQuery.ts';
 import type { Users } from '../../db/schema.ts';
+import { isAnyOf } from '../../db/stablePlans.ts';
 import { getPhotoUrl } from './photos.ts';
 
 type UserStatus = Pick<Selectable<Users>, 'id' | 'suspendedAt' | 'deletedAt'>;
@@ -45,16 +45,17 @@ export async function insertUser(transaction: Transaction, email: string, now: D
 }
 
 const queryUserLocks = precompileQuery((database, { userIds }: Placeholders<{ userIds: string[] }>) =>
-// Lock in id order: two transactions with swapped users would deadlock.
- database
+  // Lock in id order: two transactions with swapped users would deadlock.
+  database
     .selectFrom('users')
     .select(['id', 'suspendedAt', 'deletedAt'])
     .where(isAnyOf('id', userIds))
     .orderBy('id')
-    .forNoKeyUpdate());
+    .forNoKeyUpdate(),
+);
 
 export function lockUsers(transaction: Transaction, userIds: string[]): Promise<UserStatus[]> {
-return queryUserLocks(transaction, { userIds });
+  return queryUserLocks(transaction, { userIds });
 }
 
 /** Like `lockUsers`. Throws `not_found` if one of the users is suspended or deleted once the lock is held. */
