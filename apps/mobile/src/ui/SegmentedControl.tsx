@@ -8,6 +8,7 @@ import { Text } from './Text';
 import { RADII } from './theme/metrics';
 import { useColors } from './theme/useColors';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
 interface SegmentedControlProps<Value> {
   label: string;
@@ -23,6 +24,8 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
   const colors = useColors();
+  // Equal widths would break a long word of large text.
+  const flexBasis = useIsLargeText() ? 'auto' : 0;
   return (
     <Row
       role="radiogroup"
@@ -41,7 +44,7 @@ export function SegmentedControl<Value extends string | number>({
             haptic="selection"
             hitSlop={{ top: 3, bottom: 3 }}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && { backgroundColor: colors.inverseSurface }]}
+            style={[styles.segment, { flexBasis }, isSelected && { backgroundColor: colors.inverseSurface }]}
           >
             {option.icon && <Icon icon={option.icon} size={17} color={color} />}
             <Text variant="label" color={color} align="center" style={styles.label}>
@@ -57,7 +60,8 @@ export function SegmentedControl<Value extends string | number>({
 const styles = StyleSheet.create({
   track: { padding: 3, borderRadius: RADII.full },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: 38,
     flexDirection: 'row',
     alignItems: 'center',

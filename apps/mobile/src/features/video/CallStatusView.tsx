@@ -47,7 +47,13 @@ export function CallStatusView({ booking, call }: { booking: Booking; call: Call
         )}
       </Column>
       <Column gap={4}>
-        <Text role="heading" variant={isCompact ? 'title' : 'headline'} align="center" numberOfLines={2}>
+        <Text
+          role="heading"
+          variant={isCompact ? 'title' : 'headline'}
+          align="center"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.3}
+        >
           {title}
         </Text>
         <SecondaryText align="center">{message}</SecondaryText>
