@@ -75,19 +75,17 @@ export function precompileConversationQuery<Input extends { now: Date }>(
           .whereRef('messages.sequence', '=', 'conversations.lastSequence')
           .as('lastMessage'),
         sql<boolean>`exists (
-        select from blocks where blocker_id = conversation_members.user_id and blocked_id = other_user.id
-      )`.as('isBlocked'),
+          select from blocks where blocker_id = conversation_members.user_id and blocked_id = other_user.id
+        )`.as('isBlocked'),
         sql<boolean>`exists (
-        select from reschedules
+          select from reschedules
           where booking.status = 'confirmed' and booking_id = booking.id and reschedules.status = 'pending'
-      )`.as('hasPendingReschedule'),
+        )`.as('hasPendingReschedule'),
         sql<string | null>`(
-        select name from styles
-        where styles.id = coalesce(
-          (select style_id from classes where classes.id = booking.class_id),
-          instructors.style_ids[1]
-        ) limit 1
-      )`.as('styleName'),
+          select name from styles
+          where id = coalesce((select style_id from classes where id = booking.class_id), instructors.style_ids[1])
+          limit 1
+        )`.as('styleName'),
       ]),
   );
 
