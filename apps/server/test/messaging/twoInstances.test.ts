@@ -21,9 +21,9 @@ function closeSocketsPeriodically(client, intervalMs) {
 async function loseAcknowledgement({ network }) {
   const countPosts = () => network.requestLines.filter((line) => line.startsWith('POST')).length;
   const postCount = countPosts();
-  const clearFault = network.injectFault(/^POST/, 'lose_response');
+  network.injectFault(/^POST/, 'lose_response');
   await vi.waitUntil(() => countPosts() > postCount, { timeout: TIMEOUT_MS });
-  clearFault();
+  network.clearFaults();
 }
 
 async function loadFinalThread(client, sequence) {
