@@ -1,21 +1,22 @@
 import type { ReactNode } from 'react';
-import { MD3DarkTheme, MD3LightTheme, PaperProvider, type MD3Theme } from 'react-native-paper';
+import { DefaultTheme, PaperProvider, type MD3Theme } from 'react-native-paper';
 import { DARK_COLORS, LIGHT_COLORS, type Colors } from './colors';
 import { FONTS, TYPOGRAPHY } from './typography';
 
-function createPaperTheme(baseTheme: MD3Theme, colors: Colors): MD3Theme {
+// Both themes extend DefaultTheme: importing MD3DarkTheme would put all of Paper in the bundle.
+function createPaperTheme(colors: Colors): MD3Theme {
   const { surface } = colors;
   const labelFont = { ...TYPOGRAPHY.label, fontWeight: 'normal', letterSpacing: 0 } as const;
   return {
-    ...baseTheme,
+    ...DefaultTheme,
     fonts: {
-      ...baseTheme.fonts,
+      ...DefaultTheme.fonts,
       default: { fontFamily: FONTS.regular, fontWeight: 'normal', letterSpacing: 0 },
       labelLarge: labelFont,
       bodyMedium: labelFont,
     },
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       ...colors,
       onSurface: colors.textPrimary,
       onSurfaceVariant: colors.textSecondary,
@@ -36,8 +37,8 @@ function createPaperTheme(baseTheme: MD3Theme, colors: Colors): MD3Theme {
   };
 }
 
-const LIGHT_THEME = createPaperTheme(MD3LightTheme, LIGHT_COLORS);
-const DARK_THEME = createPaperTheme(MD3DarkTheme, DARK_COLORS);
+const LIGHT_THEME = createPaperTheme(LIGHT_COLORS);
+const DARK_THEME = { ...createPaperTheme(DARK_COLORS), dark: true };
 const PAPER_SETTINGS = { rippleEffectEnabled: false };
 
 export function ThemeProvider({ isDark, children }: { isDark: boolean; children: ReactNode }): ReactNode {
