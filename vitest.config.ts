@@ -2,8 +2,8 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    // Each server test file opens up to 18 connections, and PostgreSQL allows 100 by default.
-    maxWorkers: 4,
+    // A test file opens up to 18 connections, or about 40 with several instances. PostgreSQL allows 100 by default.
+    maxWorkers: 3,
     projects: [
       { test: { name: 'packages', include: ['packages/*/src/**/*.test.ts'], testTimeout: 60_000 } },
       {

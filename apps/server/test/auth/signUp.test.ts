@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
-import { signInWithPassword, startSignUp, verifyCode } from '../support/authRequests.ts';
+import { signInWithPassword } from '../support/authRequests.ts';
 import { startTestServer } from '../support/testServer.ts';
-import { createEmail, PASSWORD, signUpUser } from '../support/userFactories.ts';
+import { createEmail, PASSWORD, signUpUser, startSignUp, verifyCode } from '../support/userFactories.ts';
 
 const server = await startTestServer();
 

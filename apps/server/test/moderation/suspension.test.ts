@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { runAdminCommand } from '../support/adminCommands.ts';
-import { requestNextCode, signInWithPassword, verifyCode } from '../support/authRequests.ts';
+import { requestNextCode, signInWithPassword } from '../support/authRequests.ts';
 import {
   createBookableClass,
   createConfirmedBooking,
@@ -10,7 +10,7 @@ import {
 } from '../support/bookingFactories.ts';
 import { addConfirmedBooking, reloadBooking } from '../support/lifecycleFactories.ts';
 import { startTestServer } from '../support/testServer.ts';
-import { createDancer, signUpUser } from '../support/userFactories.ts';
+import { createDancer, signUpUser, verifyCode } from '../support/userFactories.ts';
 
 const server = await startTestServer();
 
