@@ -10,6 +10,6 @@ export function setUpTestServer() {
     ),
   );
   beforeEach(() => server.reset());
-  afterAll(() => server.stop());
+  afterAll(() => server.stop?.());
   return server;
 }
