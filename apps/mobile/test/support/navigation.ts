@@ -12,8 +12,9 @@ export async function openProfileRow(rowLabel) {
   await pressButton(new RegExp(`^${rowLabel}`));
 }
 
+/** Follows a link to `path` once the app has started. */
 export async function openLink(device, path) {
-  await screen.findByRole('tab', { name: 'Profile' });
+  await screen.findByRole('tab', { name: 'Profile', includeHiddenElements: true });
   await act(() => device.links.receiveUrl(`eightcount:/${path}`));
 }
 
