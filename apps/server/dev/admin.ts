@@ -3,7 +3,7 @@ import { pino } from 'pino';
 import { createAdminProgram } from '../src/cli/adminProgram.ts';
 import { connectPostgres } from '../src/connectPostgres.ts';
 import type { ConnectedDependencies } from '../src/dependencies.ts';
-import { runEntryPoint } from '../src/StartupError.ts';
+import { runEntryPoint } from '../src/runEntryPoint.ts';
 import { getDevDatabaseUrl } from './databases.ts';
 import { createDevDependencies } from './devDependencies.ts';
 

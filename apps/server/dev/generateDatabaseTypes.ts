@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { pino } from 'pino';
 import { createDatabase } from '../src/db/database.ts';
 import { migrateDatabase } from '../src/db/migrate.ts';
-import { runEntryPoint } from '../src/StartupError.ts';
+import { runEntryPoint } from '../src/runEntryPoint.ts';
 import { createTemporaryDatabase, dropDatabase } from './databases.ts';
 
 await runEntryPoint(async () => {

@@ -1,6 +1,6 @@
 import { pino } from 'pino';
 import type { Mail } from '../src/ports/MailSender.ts';
-import { runEntryPoint } from '../src/StartupError.ts';
+import { runEntryPoint } from '../src/runEntryPoint.ts';
 import { createDatabaseIfMissing, getDevDatabaseUrl } from './databases.ts';
 import { DEMO_DANCER_EMAIL, DEMO_INSTRUCTOR_EMAIL, DEMO_PASSWORD } from './demo/credentials.ts';
 import { seedDemoData } from './demo/seedDemoData.ts';

@@ -2,7 +2,7 @@
 // It sends its address to the parent, and drops the database when the parent disconnects.
 import { parseArgs } from 'node:util';
 import { pino } from 'pino';
-import { runEntryPoint } from '../src/StartupError.ts';
+import { runEntryPoint } from '../src/runEntryPoint.ts';
 import { createTemporaryDatabase, dropDatabase } from './databases.ts';
 import { deleteAllData } from './deleteAllData.ts';
 import { seedDemoData } from './demo/seedDemoData.ts';

@@ -1,7 +1,7 @@
 import { connectProductionDependencies } from './adapters/productionDependencies.ts';
 import { parseConfig } from './config.ts';
+import { runEntryPoint } from './runEntryPoint.ts';
 import { runServer } from './runServer.ts';
-import { runEntryPoint } from './StartupError.ts';
 
 await runEntryPoint(async () => {
   const config = parseConfig(process.env);

@@ -8,9 +8,11 @@ export type Slot = z.infer<typeof slotSchema>;
 const slotListSchema = z.object({ timeZone: z.string(), items: z.array(slotSchema) });
 export type SlotList = z.infer<typeof slotListSchema>;
 
-const dateRangeSchema = z
+/** Inclusive dates in the teaching zone. */
+const slotListQuerySchema = z
   .object({ from: localDateSchema, to: localDateSchema })
   .refine(({ from, to }) => from <= to, { path: ['to'], error: 'to must not be before from' });
+export type SlotListQuery = z.infer<typeof slotListQuerySchema>;
 
 export const slotRoutes = {
   listClassSlots: {
@@ -18,7 +20,7 @@ export const slotRoutes = {
     path: '/v1/classes/:id/slots',
     summary: 'List the open slots of a class between two dates of the teaching zone, inclusive',
     params: idParamsSchema,
-    query: dateRangeSchema,
+    query: slotListQuerySchema,
     response: slotListSchema,
   },
   listRescheduleSlots: {
@@ -26,7 +28,7 @@ export const slotRoutes = {
     path: '/v1/bookings/:id/slots',
     summary: 'List the slots to which a booking can be rescheduled, between two dates of the teaching zone',
     params: idParamsSchema,
-    query: dateRangeSchema,
+    query: slotListQuerySchema,
     response: slotListSchema,
   },
 } satisfies RouteTable;

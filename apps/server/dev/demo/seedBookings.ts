@@ -7,8 +7,8 @@ import type { JobQueue } from '../../src/jobs/jobQueue.ts';
 import { cancelBooking } from '../../src/modules/bookings/cancelBooking.ts';
 import { declineBooking } from '../../src/modules/bookings/declineBooking.ts';
 import { expireRequests } from '../../src/modules/bookings/expireRequests.ts';
+import { listRescheduleSlots } from '../../src/modules/bookings/listRescheduleSlots.ts';
 import { proposeReschedule } from '../../src/modules/bookings/proposeReschedule.ts';
-import { listRescheduleSlots } from '../../src/modules/bookings/rescheduleSlots.ts';
 import type { DevDependencies } from '../devDependencies.ts';
 import { createDemoUser } from './accounts.ts';
 import { DEMO_DANCERS } from './dancers.ts';
@@ -20,7 +20,7 @@ import {
   SEARCH_DAY_COUNT,
   toBookingInput,
   type DemoContext,
-} from './requestDemoLesson.ts';
+} from './demoLessons.ts';
 import { seedPastLessons } from './seedPastLessons.ts';
 import { seedTodaysLessons } from './seedTodaysLessons.ts';
 

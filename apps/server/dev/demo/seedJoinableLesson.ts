@@ -5,7 +5,7 @@ import { listOwnedClasses } from '../../src/modules/classes/queries.ts';
 import { findUserIdByEmail } from '../../src/modules/users/queries.ts';
 import type { DevServer } from '../devServer.ts';
 import { DEMO_DANCER_EMAIL, DEMO_INSTRUCTOR_EMAIL } from './credentials.ts';
-import { confirmDemoLesson } from './requestDemoLesson.ts';
+import { confirmDemoLesson } from './demoLessons.ts';
 
 const CLASS_TITLE = 'Salsa On2 from step one';
 const START_DELAY_MS = 5 * MINUTE_MS;

@@ -5,8 +5,8 @@ import { saveInstructorNote } from '../../src/modules/bookings/saveInstructorNot
 import { listPayoutsDue, recordPayout } from '../../src/modules/payments/payouts.ts';
 import { createReview } from '../../src/modules/reviews/createReview.ts';
 import { replyToReview } from '../../src/modules/reviews/replyToReview.ts';
+import { confirmDemoLesson, toBookingInput, type DemoContext } from './demoLessons.ts';
 import pastLessons from './pastLessons.json' with { type: 'json' };
-import { confirmDemoLesson, toBookingInput, type DemoContext } from './requestDemoLesson.ts';
 
 type PastLesson = (typeof pastLessons)[number];
 

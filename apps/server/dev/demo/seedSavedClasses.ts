@@ -1,6 +1,6 @@
 import type { DanceClass } from '@eightcount/contracts/classes';
 import { SECOND_MS } from '@eightcount/domain/durations';
-import { addSavedClass } from '../../src/modules/catalog/savedClasses.ts';
+import { addSavedClass } from '../../src/modules/catalog/addSavedClass.ts';
 import type { DevDependencies } from '../devDependencies.ts';
 import { DEMO_DANCER_EMAIL } from './credentials.ts';
 

@@ -3,7 +3,7 @@ import { toMinuteOfDay } from '@eightcount/domain/localDates';
 import { toLocalDateTime } from '@eightcount/domain/timeZones';
 import { saveAvailability } from '../../src/modules/availability/saveAvailability.ts';
 import { getClassSchedule } from '../../src/modules/bookings/classSchedule.ts';
-import { confirmDemoLesson, getDemoClass, type DemoContext } from './requestDemoLesson.ts';
+import { confirmDemoLesson, getDemoClass, type DemoContext } from './demoLessons.ts';
 
 const CLASS_TITLE = 'Bachata body movement';
 const DANCER_NAMES = ['Maya Chen', 'Daniel Osei'];

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
 import { createFakeErrorReporter } from '../../dev/fakes/fakeErrorReporter.ts';
 import { completeBookings } from '../../src/modules/bookings/completeBookings.ts';
-import { expireProposals } from '../../src/modules/bookings/expireProposals.ts';
+import { expireReschedules } from '../../src/modules/bookings/expireReschedules.ts';
 import { expireRequests } from '../../src/modules/bookings/expireRequests.ts';
 import { processDueRows } from '../../src/modules/bookings/processDueRows.ts';
 import { createConfirmedBooking, createRequestedBooking } from '../support/bookingFactories.ts';
@@ -67,7 +67,7 @@ describe.each([
   [
     'proposal expiry',
     createProposedReschedule,
-    expireProposals,
+    expireReschedules,
     ['request', 'confirm', 'proposeReschedule', 'expireReschedule'],
   ],
 ])('two concurrent runs of %s', (_name, createBooking, runJob, expectedEventTypes) => {

@@ -1,7 +1,7 @@
 import { pino } from 'pino';
 import { createTemporaryDatabase, dropDatabase } from '../../dev/databases.ts';
 import { connectPostgres } from '../../src/connectPostgres.ts';
-import { runEntryPoint } from '../../src/StartupError.ts';
+import { runEntryPoint } from '../../src/runEntryPoint.ts';
 
 let templateDatabaseUrl;
 

@@ -1,5 +1,7 @@
+import type { Page } from '@eightcount/contracts/primitives';
 import type { Blackout } from '@eightcount/domain/slots';
 import { toLocalDateTime } from '@eightcount/domain/timeZones';
+import { createSinglePage } from '../../db/pagination.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { findInstructorProfile } from '../instructors/queries.ts';
 import { listBlackoutsFrom } from './queries.ts';
@@ -7,8 +9,10 @@ import { listBlackoutsFrom } from './queries.ts';
 export async function listBlackouts(
   { database, clock }: Dependencies,
   { actorId }: { actorId: string },
-): Promise<Blackout[]> {
+): Promise<Page<Blackout>> {
   const profile = await findInstructorProfile(database, actorId);
-  if (!profile) return [];
-  return listBlackoutsFrom(database, actorId, toLocalDateTime(clock.now(), profile.timeZone).date);
+  if (!profile) return createSinglePage([]);
+
+  const today = toLocalDateTime(clock.now(), profile.timeZone).date;
+  return createSinglePage(await listBlackoutsFrom(database, actorId, today));
 }

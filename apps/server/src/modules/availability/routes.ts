@@ -1,5 +1,4 @@
 import { routes } from '@eightcount/contracts/routes';
-import { createSinglePage } from '../../db/pagination.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../http/router.ts';
 import { deleteBlackouts } from './deleteBlackouts.ts';
@@ -9,15 +8,11 @@ import { saveAvailability } from './saveAvailability.ts';
 import { saveBlackouts } from './saveBlackouts.ts';
 
 export function registerAvailabilityRoutes(router: Router, dependencies: Dependencies): void {
-  router.add(routes.listMyClasses, async ({ actorId }) =>
-    createSinglePage(await listMyClasses(dependencies, { actorId })),
-  );
+  router.add(routes.listMyClasses, ({ actorId }) => listMyClasses(dependencies, { actorId }));
   router.add(routes.saveAvailability, ({ actorId, params, body }) =>
     saveAvailability(dependencies, { ...body, actorId, classId: params.id }),
   );
-  router.add(routes.listBlackouts, async ({ actorId }) =>
-    createSinglePage(await listBlackouts(dependencies, { actorId })),
-  );
+  router.add(routes.listBlackouts, ({ actorId }) => listBlackouts(dependencies, { actorId }));
   router.add(routes.saveBlackouts, ({ actorId, params, body }) =>
     saveBlackouts(dependencies, { ...body, actorId, date: params.date }),
   );

@@ -3,7 +3,7 @@ import { getProposalDeadline } from '@eightcount/domain/bookingDeadlines';
 import type { Dependencies } from '../../dependencies.ts';
 import { assertActionAllowed, getBookingAsParticipant, type BookingInput } from './access.ts';
 import { changeSettledBooking } from './changeSettledBooking.ts';
-import { expireOverdueProposal } from './expireProposals.ts';
+import { expireOverdueReschedule } from './expireReschedules.ts';
 import { publishBookingChanged } from './publishBookingChanged.ts';
 import { recordBookingEvent } from './recordBookingEvent.ts';
 import { assertRescheduleSlotOpen } from './rescheduleSlots.ts';
@@ -16,7 +16,7 @@ export async function proposeReschedule(
   const { actorId: proposedBy, bookingId } = input;
   const newStartUtc = new Date(input.newStartUtc);
   const { booking, role } = await getBookingAsParticipant(dependencies.database, input);
-  if (booking.hasPendingReschedule) await expireOverdueProposal(dependencies, bookingId);
+  if (booking.hasPendingReschedule) await expireOverdueReschedule(dependencies, bookingId);
 
   const { id } = await changeSettledBooking(dependencies, bookingId, async (transaction, lockedBooking) => {
     const now = dependencies.clock.now();

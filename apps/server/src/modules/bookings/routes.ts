@@ -3,20 +3,22 @@ import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../http/router.ts';
 import { acceptReschedule } from './acceptReschedule.ts';
 import { cancelBooking } from './cancelBooking.ts';
+import { claimNoShow } from './claimNoShow.ts';
 import { confirmBooking } from './confirmBooking.ts';
 import { declineBooking } from './declineBooking.ts';
 import { getBooking } from './getBooking.ts';
 import { getLessonSummary } from './getLessonSummary.ts';
+import { getNoShowOffer } from './getNoShowOffer.ts';
 import { getPendingCounts } from './getPendingCounts.ts';
 import { listBookingEvents } from './listBookingEvents.ts';
 import { listBookings } from './listBookings.ts';
 import { listClassSlots } from './listClassSlots.ts';
 import { listConflictingBookings } from './listConflictingBookings.ts';
+import { listRescheduleSlots } from './listRescheduleSlots.ts';
 import { proposeReschedule } from './proposeReschedule.ts';
 import { rejectReschedule } from './rejectReschedule.ts';
 import { renewPayment } from './renewPayment.ts';
 import { requestBooking } from './requestBooking.ts';
-import { listRescheduleSlots } from './rescheduleSlots.ts';
 import { saveInstructorNote } from './saveInstructorNote.ts';
 
 export function registerBookingRoutes(router: Router, dependencies: Dependencies): void {
@@ -38,6 +40,12 @@ export function registerBookingRoutes(router: Router, dependencies: Dependencies
   );
   router.add(routes.cancelBooking, ({ actorId, params, body }) =>
     cancelBooking(dependencies, { ...body, actorId, bookingId: params.id }),
+  );
+  router.add(routes.getNoShowOffer, ({ actorId, params }) =>
+    getNoShowOffer(dependencies, { actorId, bookingId: params.id }),
+  );
+  router.add(routes.claimNoShow, ({ actorId, params }) =>
+    claimNoShow(dependencies, { actorId, bookingId: params.id }),
   );
   router.add(routes.renewPayment, ({ actorId, params }) =>
     renewPayment(dependencies, { actorId, bookingId: params.id }),

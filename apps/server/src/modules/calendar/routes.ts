@@ -3,7 +3,9 @@ import { routes } from '@eightcount/contracts/routes';
 import { z } from 'zod';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../http/router.ts';
-import { createCalendarFeed, deleteCalendarFeed, getCalendarFeed } from './feeds.ts';
+import { createCalendarFeed } from './createCalendarFeed.ts';
+import { deleteCalendarFeed } from './deleteCalendarFeed.ts';
+import { getCalendarFeed } from './getCalendarFeed.ts';
 import { getFeedContent } from './getFeedContent.ts';
 import { listUpcomingLessons } from './listUpcomingLessons.ts';
 
@@ -11,7 +13,7 @@ export function registerCalendarRoutes(router: Router, dependencies: Dependencie
   router.add(routes.listUpcomingLessons, ({ actorId }) => listUpcomingLessons(dependencies, { actorId }));
   router.add(routes.getCalendarFeed, ({ actorId }) => getCalendarFeed(dependencies, { actorId }));
   router.add(routes.createCalendarFeed, ({ actorId }) => createCalendarFeed(dependencies, { actorId }));
-  router.add(routes.deleteCalendarFeed, ({ actorId }) => deleteCalendarFeed(dependencies.database, actorId));
+  router.add(routes.deleteCalendarFeed, ({ actorId }) => deleteCalendarFeed(dependencies, { actorId }));
 
   // Calendar apps send no credentials, so the token in the path is the only access check.
   router.app.get<{ Params: { token: string } }>(

@@ -3,8 +3,8 @@ import { listTimeOfDayQuarterHours } from '@eightcount/domain/timesOfDay';
 import { sql, type RawBuilder } from 'kysely';
 import type { Placeholders } from '../../db/precompileQuery.ts';
 import type { Dependencies } from '../../dependencies.ts';
+import { buildTextQuery } from './buildTextQuery.ts';
 import { toQuarterHourMask } from './quarterHourMask.ts';
-import { buildTextQuery } from './vocabulary.ts';
 
 /** A `ClassFilter` in terms of the columns of `catalog_entries`. Null matches every entry. */
 export interface EntryFilter {

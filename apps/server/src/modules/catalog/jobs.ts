@@ -1,9 +1,10 @@
 import { HOUR_MS } from '@eightcount/domain/durations';
 import type { Dependencies } from '../../dependencies.ts';
 import type { PeriodicJob } from '../../jobs/scheduler.ts';
-import { deleteReplacedEntries } from './catalogEntries.ts';
+import { deleteReplacedEntries } from './deleteReplacedEntries.ts';
+import { enqueueDueRefreshes } from './enqueueDueRefreshes.ts';
 import { refreshCatalog } from './refreshCatalog.ts';
-import { enqueueDueRefreshes, REFRESH_CHECK_INTERVAL_MS } from './refreshSchedule.ts';
+import { REFRESH_CHECK_INTERVAL_MS } from './refreshSchedule.ts';
 
 export const catalogJobs: PeriodicJob[] = [
   { name: 'enqueueDueRefreshes', intervalMs: REFRESH_CHECK_INTERVAL_MS, run: enqueueDueRefreshes },

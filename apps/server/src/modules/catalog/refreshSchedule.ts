@@ -1,12 +1,10 @@
 import { addMs, DAY_MS, MINUTE_MS } from '@eightcount/domain/durations';
 import { getUtcOffsetMin } from '@eightcount/domain/timeZones';
 import type { Transaction } from '../../db/database.ts';
-import type { Dependencies } from '../../dependencies.ts';
 
 export const REFRESH_CHECK_INTERVAL_MS = 5 * MINUTE_MS;
 
-const MAX_ENTRY_AGE_MS = DAY_MS;
-const MAX_REFRESH_COUNT_PER_CHECK = 2000;
+export const MAX_ENTRY_AGE_MS = DAY_MS;
 
 /** Returns when entries that are computed `now` become due: after a day, or when the zone's UTC offset changes. */
 function getRefreshDueAt(timeZone: string, now: Date): Date {
@@ -35,25 +33,4 @@ export async function scheduleRefresh(
 
   const dueAt = getRefreshDueAt(instructor.timeZone, now);
   await transaction.insertInto('catalogRefreshes').values({ instructorId, dueAt }).execute();
-}
-
-export function enqueueDueRefreshes({ database, clock, jobQueue }: Dependencies): Promise<void> {
-  return database.transaction().execute(async (transaction) => {
-    const dueInstructorIds = transaction
-      .selectFrom('catalogRefreshes')
-      .select('instructorId')
-      .where('dueAt', '<=', clock.now())
-      .orderBy('dueAt')
-      .limit(MAX_REFRESH_COUNT_PER_CHECK)
-      .forUpdate()
-      .skipLocked();
-    // The new due time applies only if the job fails for good.
-    const payloads = await transaction
-      .updateTable('catalogRefreshes')
-      .set({ dueAt: addMs(clock.now(), MAX_ENTRY_AGE_MS) })
-      .where('instructorId', 'in', dueInstructorIds)
-      .returning('instructorId')
-      .execute();
-    for (const payload of payloads) await jobQueue.enqueue(transaction, 'refreshCatalog', payload);
-  });
 }

@@ -1,14 +1,16 @@
 import { routes } from '@eightcount/contracts/routes';
-import { createSinglePage } from '../../db/pagination.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../http/router.ts';
+import { addSavedClass } from './addSavedClass.ts';
 import { countClasses } from './countClasses.ts';
 import { getClass } from './getClass.ts';
 import { getInstructor } from './getInstructor.ts';
 import { getPriceHistogram } from './getPriceHistogram.ts';
 import { listClasses } from './listClasses.ts';
+import { listSavedClasses } from './listSavedClasses.ts';
+import { listSavedClassIds } from './listSavedClassIds.ts';
 import { registerPageRoutes } from './pages/routes.ts';
-import { addSavedClass, listSavedClasses, listSavedClassIds, removeSavedClass } from './savedClasses.ts';
+import { removeSavedClass } from './removeSavedClass.ts';
 
 export function registerCatalogRoutes(router: Router, dependencies: Dependencies): void {
   router.add(routes.listClasses, ({ query }) => listClasses(dependencies, query));
@@ -21,9 +23,7 @@ export function registerCatalogRoutes(router: Router, dependencies: Dependencies
   router.add(routes.listSavedClasses, ({ actorId, query }) =>
     listSavedClasses(dependencies, { ...query, actorId }),
   );
-  router.add(routes.listSavedClassIds, async ({ actorId }) =>
-    createSinglePage(await listSavedClassIds(dependencies, { actorId })),
-  );
+  router.add(routes.listSavedClassIds, ({ actorId }) => listSavedClassIds(dependencies, { actorId }));
   router.add(routes.addSavedClass, ({ actorId, params }) =>
     addSavedClass(dependencies, { actorId, classId: params.id }),
   );

@@ -2,10 +2,12 @@ import type { DanceStyle } from '@eightcount/contracts/classes';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import { ApiError } from '../../ApiError.ts';
 import type { Database } from '../../db/database.ts';
-import { isClassListed } from './queries.ts';
 
 /** Returns the seeded styles, followed by the custom styles that meet `customStyleCondition`. */
-function listStyles(database: Database, customStyleCondition: Expression<SqlBool>): Promise<DanceStyle[]> {
+export function listSeededAndCustomStyles(
+  database: Database,
+  customStyleCondition: Expression<SqlBool>,
+): Promise<DanceStyle[]> {
   return database
     .selectFrom('styles')
     .select(['id', 'name'])
@@ -13,26 +15,6 @@ function listStyles(database: Database, customStyleCondition: Expression<SqlBool
     .orderBy('sortIndex')
     .orderBy('normalizedName')
     .execute();
-}
-
-export function listBrowsableStyles(database: Database): Promise<DanceStyle[]> {
-  return listStyles(
-    database,
-    sql`exists (
-      select from classes join instructors on instructors.user_id = classes.instructor_id
-      where classes.style_id = styles.id and ${isClassListed}
-    )`,
-  );
-}
-
-export function listSelectableStyles(database: Database, instructorId: string): Promise<DanceStyle[]> {
-  return listStyles(
-    database,
-    sql`styles.id in (
-      select style_id from classes where instructor_id = ${instructorId}
-      union select unnest(style_ids) from instructors where user_id = ${instructorId}
-    )`,
-  );
 }
 
 /** Returns the existing styles among `styleIds`, in that order. */

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Transaction } from '../../db/database.ts';
 import { DELETED_CLASS_TITLE } from './eraseUserContent.ts';
-import { deletePayoutAccountIfPaid } from './payoutAccounts.ts';
+import { deletePayoutAccountIfPaid } from './queries.ts';
 
 const ERASED_STYLE_NAME = 'Dance';
 

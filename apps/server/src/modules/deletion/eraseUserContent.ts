@@ -1,5 +1,4 @@
 import type { Database } from '../../db/database.ts';
-import { deleteCalendarFeed } from '../calendar/feeds.ts';
 
 export const DELETED_CLASS_TITLE = 'Deleted class';
 
@@ -26,5 +25,5 @@ export async function eraseUserContent(database: Database, userId: string): Prom
     .deleteFrom('blocks')
     .where((eb) => eb.or({ blockerId: userId, blockedId: userId }))
     .execute();
-  await deleteCalendarFeed(database, userId);
+  await database.deleteFrom('calendarFeeds').where('userId', '=', userId).execute();
 }

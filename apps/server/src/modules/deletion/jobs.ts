@@ -1,8 +1,8 @@
 import { HOUR_MS, MINUTE_MS } from '@eightcount/domain/durations';
 import type { PeriodicJob } from '../../jobs/scheduler.ts';
+import { deletePaidPayoutAccounts } from './deletePaidPayoutAccounts.ts';
 import { deleteUnusedPhotos } from './deleteUnusedPhotos.ts';
 import { eraseLateContent } from './eraseLateContent.ts';
-import { deletePaidPayoutAccounts } from './payoutAccounts.ts';
 
 export const deletionJobs: PeriodicJob[] = [
   { name: 'deleteUnusedPhotos', intervalMs: HOUR_MS, run: deleteUnusedPhotos },

@@ -11,7 +11,6 @@ import { getCredentialRouteLimits } from '../../http/rateLimits.ts';
 import { sendPage, type PageContent } from '../catalog/pages/layout.ts';
 import { getUser } from '../users/queries.ts';
 import { deleteAccount } from './deleteAccount.ts';
-import { sendDeletionCode, verifyDeletionCode } from './deletionCodes.ts';
 import { getDeletionPreview } from './getDeletionPreview.ts';
 import {
   CONFIRMATION_PATH,
@@ -21,6 +20,8 @@ import {
   renderEmailPage,
   renderRefusedPage,
 } from './pages.ts';
+import { sendDeletionCode } from './sendDeletionCode.ts';
+import { verifyDeletionCode } from './verifyDeletionCode.ts';
 
 const EMPTY_FORM = { email: '', challengeId: '', code: '' };
 

@@ -1,6 +1,7 @@
 import type { Database } from '../../db/database.ts';
 import type { BookingQuery } from '../bookings/bookingResponses.ts';
 import type { BookingRow } from '../bookings/queries.ts';
+import { getUnpaidBalanceMinor } from '../payments/balances.ts';
 
 export type OpenBooking = Pick<BookingRow, 'id' | 'dancerId' | 'instructorId' | 'status'>;
 
@@ -16,4 +17,9 @@ export function listOpenBookings(database: Database, userId: string): Promise<Op
     .select(['id', 'dancerId', 'instructorId', 'status'])
     .where('status', 'in', ['requested', 'confirmed'])
     .execute();
+}
+
+export async function deletePayoutAccountIfPaid(database: Database, userId: string): Promise<void> {
+  if ((await getUnpaidBalanceMinor(database, userId)) > 0) return;
+  await database.deleteFrom('payoutAccounts').where('userId', '=', userId).execute();
 }

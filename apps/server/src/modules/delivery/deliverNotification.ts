@@ -2,10 +2,11 @@ import type { NotificationChannel } from '@eightcount/contracts/notifications';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Notification } from '../../jobs/notification.ts';
 import { createBookingDeliveries } from './bookingDeliveries.ts';
-import { createMailDelivery, sendDeliveries, type Delivery } from './deliveries.ts';
+import { createMailDelivery, type Delivery } from './deliveries.ts';
 import { createMessageDeliveries } from './messageDeliveries.ts';
 import { createPayoutAccountMail } from './payoutAccountMail.ts';
 import { findRecipient, type Recipient } from './recipient.ts';
+import { sendDeliveries } from './sendDeliveries.ts';
 
 async function listDeliveries(
   dependencies: Dependencies,

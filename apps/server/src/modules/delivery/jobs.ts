@@ -1,7 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from '@eightcount/domain/durations';
 import type { Dependencies } from '../../dependencies.ts';
 import type { PeriodicJob } from '../../jobs/scheduler.ts';
-import { deleteOldDeliveryRecords } from './deliveries.ts';
+import { deleteOldDeliveryRecords } from './deleteOldDeliveryRecords.ts';
 import { deliverNotification } from './deliverNotification.ts';
 import { enqueueBookingReminders } from './enqueueBookingReminders.ts';
 import { enqueueUnreadMessageMails } from './enqueueUnreadMessageMails.ts';

@@ -6,7 +6,8 @@ import type { Dependencies } from '../../dependencies.ts';
 import { EXPENSIVE_ROUTE_LIMITS } from '../../http/rateLimits.ts';
 import type { Router } from '../../http/router.ts';
 import { sendPage, type PageContent } from '../catalog/pages/layout.ts';
-import { consumeExportLink, createExportLink, EXPORT_PATH } from './exportLinks.ts';
+import { consumeExportLink } from './consumeExportLink.ts';
+import { createExportLink, EXPORT_PATH } from './createExportLink.ts';
 import { exportUserData } from './exportUserData.ts';
 
 const EXPIRED_LINK_PAGE: PageContent = {

@@ -1,7 +1,6 @@
 import { routes } from '@eightcount/contracts/routes';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../http/router.ts';
-import { blockUser, listBlockedUsers, unblockUser } from '../users/blocks.ts';
 import { getConversation } from './getConversation.ts';
 import { listConversationBookings } from './listConversationBookings.ts';
 import { listConversations } from './listConversations.ts';
@@ -32,9 +31,4 @@ export function registerMessagingRoutes(router: Router, dependencies: Dependenci
   router.add(routes.listConversationBookings, ({ actorId, params, query }) =>
     listConversationBookings(dependencies, { ...query, actorId, conversationId: params.id }),
   );
-  router.add(routes.listBlockedUsers, ({ actorId, query }) =>
-    listBlockedUsers(dependencies, { ...query, actorId }),
-  );
-  router.add(routes.blockUser, ({ actorId, params }) => blockUser(dependencies, { ...params, actorId }));
-  router.add(routes.unblockUser, ({ actorId, params }) => unblockUser(dependencies, { ...params, actorId }));
 }

@@ -6,8 +6,11 @@ import { z } from 'zod';
 import type { Dependencies } from '../../dependencies.ts';
 import { EXPENSIVE_ROUTE_LIMITS } from '../../http/rateLimits.ts';
 import type { Router } from '../../http/router.ts';
+import { blockUser } from './blockUser.ts';
+import { listBlockedUsers } from './listBlockedUsers.ts';
 import { getPhotoImage } from './photos.ts';
 import { getUser } from './queries.ts';
+import { unblockUser } from './unblockUser.ts';
 import { updateUser } from './updateUser.ts';
 import { uploadPhoto } from './uploadPhoto.ts';
 
@@ -46,6 +49,11 @@ function registerOperatorRoutes(router: Router, { settings: { operator } }: Depe
 export function registerUserRoutes(router: Router, dependencies: Dependencies): void {
   router.add(routes.getMe, ({ actorId }) => getUser(dependencies.database, actorId));
   router.add(routes.updateMe, ({ actorId, body }) => updateUser(dependencies, { ...body, actorId }));
+  router.add(routes.listBlockedUsers, ({ actorId, query }) =>
+    listBlockedUsers(dependencies, { ...query, actorId }),
+  );
+  router.add(routes.blockUser, ({ actorId, params }) => blockUser(dependencies, { ...params, actorId }));
+  router.add(routes.unblockUser, ({ actorId, params }) => unblockUser(dependencies, { ...params, actorId }));
   registerPhotoRoutes(router, dependencies);
   registerOperatorRoutes(router, dependencies);
 }

@@ -1,5 +1,5 @@
 import type { Dependencies } from '../../dependencies.ts';
-import { consumeChallenge, sendChallenge, throwInvalidCode, type CodeInput } from '../auth/challenges.ts';
+import { sendChallenge } from '../auth/challenges.ts';
 import { createDeletionMail, createUnknownAddressDeletionMail } from '../auth/codeMails.ts';
 import { findUserIdByEmail } from '../users/queries.ts';
 
@@ -11,10 +11,4 @@ export async function sendDeletionCode(
   const userId = await findUserIdByEmail(dependencies.database, email);
   const createMail = userId ? createDeletionMail : createUnknownAddressDeletionMail;
   return sendChallenge(dependencies, { email, passwordHash: null }, createMail);
-}
-
-/** Returns the id of the user to whom the code was sent. */
-export async function verifyDeletionCode(dependencies: Dependencies, input: CodeInput): Promise<string> {
-  const { email } = await consumeChallenge(dependencies, input);
-  return (await findUserIdByEmail(dependencies.database, email)) ?? throwInvalidCode();
 }

@@ -1,7 +1,7 @@
+import { hash, randomBytes } from 'node:crypto';
 import type { ExportLink } from '@eightcount/contracts/account';
 import { EXPORT_LINK_LIFETIME_MS } from '@eightcount/domain/accountLimits';
 import { addMs } from '@eightcount/domain/durations';
-import { hash, randomBytes } from 'node:crypto';
 import type { Dependencies } from '../../dependencies.ts';
 
 export const EXPORT_PATH = '/account/exports';
@@ -19,20 +19,4 @@ export async function createExportLink(
     .onConflict((conflict) => conflict.column('sessionId').doUpdateSet(link))
     .execute();
   return { url: `${EXPORT_PATH}/${token}`, expiresAt: link.expiresAt.toISOString() };
-}
-
-/** Deletes the link of `token` and returns the id of its user, unless it is unknown, expired or used. */
-export async function consumeExportLink(
-  { database, clock }: Dependencies,
-  token: string,
-): Promise<string | undefined> {
-  const link = await database
-    .deleteFrom('exportLinks')
-    .using('sessions')
-    .whereRef('sessions.id', '=', 'exportLinks.sessionId')
-    .where('tokenHash', '=', hash('sha256', token))
-    .where('expiresAt', '>', clock.now())
-    .returning('userId')
-    .executeTakeFirst();
-  return link?.userId;
 }

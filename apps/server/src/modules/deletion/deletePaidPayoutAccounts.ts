@@ -1,11 +1,5 @@
-import type { Database } from '../../db/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { getUnpaidBalanceMinor } from '../payments/balances.ts';
-
-export async function deletePayoutAccountIfPaid(database: Database, userId: string): Promise<void> {
-  if ((await getUnpaidBalanceMinor(database, userId)) > 0) return;
-  await database.deleteFrom('payoutAccounts').where('userId', '=', userId).execute();
-}
+import { deletePayoutAccountIfPaid } from './queries.ts';
 
 /** Deletes the payout accounts of deleted users whose balance has since been paid or refunded. */
 export async function deletePaidPayoutAccounts({ database }: Dependencies): Promise<void> {

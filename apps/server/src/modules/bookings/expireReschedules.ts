@@ -7,7 +7,7 @@ import { recordBookingEvent } from './recordBookingEvent.ts';
 import { closePendingReschedule, findPendingReschedule } from './rescheduleQueries.ts';
 
 /** Rejects the booking's pending proposal if its deadline has passed. */
-export async function expireOverdueProposal(dependencies: Dependencies, bookingId: string): Promise<void> {
+export async function expireOverdueReschedule(dependencies: Dependencies, bookingId: string): Promise<void> {
   const changedBooking = await dependencies.database.transaction().execute(async (transaction) => {
     const booking = await lockBooking(transaction, bookingId);
     const reschedule = await findPendingReschedule(transaction, bookingId);
@@ -24,13 +24,13 @@ export async function expireOverdueProposal(dependencies: Dependencies, bookingI
   if (changedBooking) await publishBookingChanged(dependencies.pubSub, changedBooking);
 }
 
-export function expireProposals(dependencies: Dependencies): Promise<void> {
-  const overdueProposals = dependencies.database
+export function expireReschedules(dependencies: Dependencies): Promise<void> {
+  const overdueReschedules = dependencies.database
     .selectFrom('reschedules')
     .select(['id', 'bookingId', 'deadline as dueAt'])
     .where('status', '=', sql.lit('pending'))
     .where('deadline', '<', dependencies.clock.now());
-  return processDueRows(dependencies, overdueProposals, ({ bookingId }) =>
-    expireOverdueProposal(dependencies, bookingId),
+  return processDueRows(dependencies, overdueReschedules, ({ bookingId }) =>
+    expireOverdueReschedule(dependencies, bookingId),
   );
 }

@@ -1,7 +1,6 @@
 import { ApiError } from '../../ApiError.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { cancelBookingAsOperator, refundBookingAsOperator } from '../bookings/operatorActions.ts';
-import { recordPayout } from '../payments/payouts.ts';
 import { insertAuditEntry, type OperatorInput } from './auditLog.ts';
 
 const BOOKING_ACTIONS = { cancelBooking: cancelBookingAsOperator, refundBooking: refundBookingAsOperator };
@@ -21,20 +20,4 @@ export async function attemptBookingAction(
   }
   await insertAuditEntry(dependencies.database, action, input, dependencies.clock.now());
   return isApplied;
-}
-
-/** Records a payout to the instructor `subjectId`. The subject of its audit entry is the payout. */
-export function recordPayoutAsOperator(
-  dependencies: Dependencies,
-  { amountMinor, reference, ...input }: OperatorInput & { amountMinor: number; reference: string },
-): ReturnType<typeof recordPayout> {
-  return dependencies.database.transaction().execute(async (transaction) => {
-    const payout = await recordPayout(dependencies, transaction, {
-      instructorId: input.subjectId,
-      amountMinor,
-      reference,
-    });
-    await insertAuditEntry(transaction, 'recordPayout', { ...input, subjectId: payout.id }, payout.paidAt);
-    return payout;
-  });
 }

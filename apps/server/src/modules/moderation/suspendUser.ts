@@ -1,28 +1,9 @@
-import { ApiError, throwNotFound } from '../../ApiError.ts';
-import type { Transaction } from '../../db/database.ts';
+import { ApiError } from '../../ApiError.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { deleteUserSessions, publishSessionsEnded } from '../auth/sessions.ts';
-import { updatePublished } from '../instructors/queries.ts';
+import { attemptBookingAction } from './attemptBookingAction.ts';
 import { insertAuditEntry, type OperatorInput } from './auditLog.ts';
-import { attemptBookingAction } from './paymentActions.ts';
-
-async function setSuspendedAt(
-  { jobQueue }: Dependencies,
-  transaction: Transaction,
-  userId: string,
-  suspendedAt: Date | null,
-): Promise<void> {
-  const user = await transaction
-    .updateTable('users')
-    .set({ suspendedAt })
-    .where('id', '=', userId)
-    .where('deletedAt', 'is', null)
-    .returning('id')
-    .executeTakeFirst();
-  if (!user) throwNotFound('User', userId);
-  await updatePublished(transaction, userId);
-  await jobQueue.enqueue(transaction, 'refreshCatalog', { instructorId: userId });
-}
+import { setSuspendedAt } from './setSuspendedAt.ts';
 
 async function cancelUpcomingBookings(dependencies: Dependencies, input: OperatorInput): Promise<number> {
   const { database, clock } = dependencies;
@@ -60,11 +41,4 @@ export async function suspendUser(dependencies: Dependencies, input: OperatorInp
   });
   await publishSessionsEnded(pubSub, endedSessionIds);
   return cancelUpcomingBookings(dependencies, input);
-}
-
-export function restoreUser(dependencies: Dependencies, input: OperatorInput): Promise<void> {
-  return dependencies.database.transaction().execute(async (transaction) => {
-    await setSuspendedAt(dependencies, transaction, input.subjectId, null);
-    await insertAuditEntry(transaction, 'restoreUser', input, dependencies.clock.now());
-  });
 }

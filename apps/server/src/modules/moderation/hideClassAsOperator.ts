@@ -1,6 +1,5 @@
 import { throwNotFound } from '../../ApiError.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { hideReview } from '../reviews/hideReview.ts';
 import { lockUsers } from '../users/queries.ts';
 import { insertAuditEntry, type OperatorInput } from './auditLog.ts';
 
@@ -26,12 +25,5 @@ export function hideClassAsOperator(
       .execute();
     await jobQueue.enqueue(transaction, 'refreshCatalog', { instructorId });
     await insertAuditEntry(transaction, 'hideClass', input, clock.now());
-  });
-}
-
-export function hideReviewAsOperator(dependencies: Dependencies, input: OperatorInput): Promise<void> {
-  return dependencies.database.transaction().execute(async (transaction) => {
-    await hideReview(dependencies, transaction, input.subjectId);
-    await insertAuditEntry(transaction, 'hideReview', input, dependencies.clock.now());
   });
 }
