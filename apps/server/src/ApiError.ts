@@ -13,3 +13,7 @@ export class ApiError extends Error {
 export function throwNotFound(resource: string, id: string): never {
   throw new ApiError('not_found', `${resource} ${id} does not exist`);
 }
+
+export function isApiError(error: unknown, code: ErrorCode): boolean {
+  return error instanceof ApiError && error.code === code;
+}

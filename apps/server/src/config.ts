@@ -74,6 +74,12 @@ export function parseConfig(environment: NodeJS.ProcessEnv): Config {
   throw new StartupError(['Invalid configuration (see .env.example):', ...problems].join('\n  '));
 }
 
+export interface ServiceAccount {
+  projectId: string;
+  clientEmail: string;
+  privateKey: string;
+}
+
 const serviceAccountSchema = z.object({
   project_id: z.string(),
   client_email: z.string(),
@@ -81,11 +87,7 @@ const serviceAccountSchema = z.object({
 });
 
 /** Reads the key file of a Firebase service account. */
-export function readServiceAccount(path: string): {
-  projectId: string;
-  clientEmail: string;
-  privateKey: string;
-} {
+export function readServiceAccount(path: string): ServiceAccount {
   try {
     const account = serviceAccountSchema.parse(JSON.parse(readFileSync(path, 'utf8')));
     createPrivateKey(account.private_key);

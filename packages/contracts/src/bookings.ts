@@ -5,6 +5,7 @@ import {
   createPageSchema,
   createTextSchema,
   currencySchema,
+  idempotencyKeySchema,
   idParamsSchema,
   idSchema,
   instantSchema,
@@ -77,7 +78,7 @@ export const bookingRequestSchema = z.object({
   startUtc: instantSchema,
   expectedPriceMinor: z.int(),
   expectedDurationMin: z.int(),
-  idempotencyKey: createTextSchema(200).min(1),
+  idempotencyKey: idempotencyKeySchema,
   dancerNote: createTextSchema(MAX_DANCER_NOTE_LENGTH).optional(),
 });
 export type BookingRequest = z.infer<typeof bookingRequestSchema>;

@@ -5,6 +5,7 @@ import {
   createPageSchema,
   createTextSchema,
   currencySchema,
+  idempotencyKeySchema,
   idParamsSchema,
   idSchema,
   instantSchema,
@@ -37,7 +38,7 @@ export type ClassInput = z.infer<typeof classInputSchema>;
 
 /** A repeated `idempotencyKey` updates the class that its first request created. */
 const classCreationSchema = classInputSchema.extend({
-  idempotencyKey: createTextSchema(200).min(1).optional(),
+  idempotencyKey: idempotencyKeySchema.optional(),
 });
 export type ClassCreation = z.infer<typeof classCreationSchema>;
 

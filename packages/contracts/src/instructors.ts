@@ -7,13 +7,10 @@ import {
   createTextSchema,
   currencySchema,
   idSchema,
+  removeDuplicates,
   timeZoneSchema,
 } from './primitives.ts';
 import type { RouteTable } from './route.ts';
-
-function removeDuplicates(values: string[]): string[] {
-  return [...new Set(values)];
-}
 
 export const instructorInputSchema = z.object({
   bio: createTextSchema(2000),

@@ -6,6 +6,7 @@ import {
   createLineSchema,
   createPageSchema,
   createTextSchema,
+  idempotencyKeySchema,
   idParamsSchema,
   idSchema,
   instantSchema,
@@ -36,7 +37,7 @@ export type Message = z.infer<typeof messageSchema>;
 export const messageTextSchema = createTextSchema(MAX_MESSAGE_LENGTH).min(1, 'Write a message');
 
 const messageInputSchema = z.object({
-  clientMessageId: createTextSchema(200).min(1),
+  clientMessageId: idempotencyKeySchema,
   text: messageTextSchema,
   attachment: attachmentSchema.nullish(),
 });

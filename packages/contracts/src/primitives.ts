@@ -38,3 +38,10 @@ export function createTextSchema(maxLength: number): z.ZodString {
 export function createLineSchema(maxLength: number): z.ZodString {
   return createTextSchema(maxLength).overwrite((text) => text.replace(/\s+/g, ' '));
 }
+
+/** A key that the client chooses, by which the server recognizes a repeated request. */
+export const idempotencyKeySchema = createTextSchema(200).min(1);
+
+export function removeDuplicates<Value>(values: Value[]): Value[] {
+  return [...new Set(values)];
+}

@@ -1,5 +1,12 @@
 import { z } from 'zod';
-import { createLineSchema, idSchema, instantSchema, roleSchema, timeZoneSchema } from './primitives.ts';
+import {
+  createLineSchema,
+  idSchema,
+  instantSchema,
+  removeDuplicates,
+  roleSchema,
+  timeZoneSchema,
+} from './primitives.ts';
 import type { RouteTable } from './route.ts';
 
 /** What other users may see of a user. */
@@ -24,11 +31,7 @@ export const displayNameSchema = createLineSchema(60).min(1, 'Enter your name');
 
 const userUpdateSchema = z.object({
   displayName: displayNameSchema.optional(),
-  roles: z
-    .array(roleSchema)
-    .min(1)
-    .overwrite((roles) => [...new Set(roles)])
-    .optional(),
+  roles: z.array(roleSchema).min(1).overwrite(removeDuplicates).optional(),
   timeZone: timeZoneSchema.optional(),
   photoId: idSchema.nullable().optional(),
 });

@@ -8,6 +8,9 @@ export const BOOKING_STATUSES = [
 ] as const;
 export type BookingStatus = (typeof BOOKING_STATUSES)[number];
 
+/** The statuses in which a booking occupies its slot. */
+export const OPEN_BOOKING_STATUSES: readonly BookingStatus[] = ['requested', 'confirmed'];
+
 export const PAYMENT_STATUSES = ['authorized', 'captured', 'voided', 'refunded'] as const;
 export type PaymentStatus = (typeof PAYMENT_STATUSES)[number];
 

@@ -1,6 +1,6 @@
-import { getWeekday, toEpochDay, type LocalDate } from './localDates.ts';
+import { fromMinuteOfDay, getWeekday, toEpochDay, type LocalDate } from './localDates.ts';
 import { getUtcOffsetMin, toInstantMs, toLocalDateTime } from './timeZones.ts';
-import { DAY_MS, MINUTE_MS } from './durations.ts';
+import { addMs, DAY_MS, MINUTE_MS } from './durations.ts';
 
 export const WEEKDAY_NAMES = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
 
@@ -83,9 +83,10 @@ export function formatLongDate(date: LocalDate): string {
 
 /** `18:00` or `6:00 PM` */
 export function formatMinuteOfDay(minuteOfDay: number, uses24HourClock: boolean): string {
+  if (uses24HourClock) return fromMinuteOfDay(minuteOfDay);
+
   const hours = Math.floor(minuteOfDay / 60);
   const minutes = String(minuteOfDay % 60).padStart(2, '0');
-  if (uses24HourClock) return `${String(hours).padStart(2, '0')}:${minutes}`;
   return `${hours % 12 || 12}:${minutes} ${hours % 24 < 12 ? 'AM' : 'PM'}`;
 }
 
@@ -123,5 +124,5 @@ export function formatDateTime(instant: Date, format: TimeFormat): string {
 /** Like `formatDateTime`, except that midnight reads as 23:59 of the day before. */
 export function formatDeadline(deadline: Date, format: TimeFormat): string {
   const isMidnight = toLocalDateTime(deadline, format.timeZone).minuteOfDay === 0;
-  return formatDateTime(isMidnight ? new Date(deadline.getTime() - MINUTE_MS) : deadline, format);
+  return formatDateTime(isMidnight ? addMs(deadline, -MINUTE_MS) : deadline, format);
 }

@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import sharp from 'sharp';
 import type { Dependencies } from '../../src/dependencies.ts';
 import { savePasswordHash } from '../../src/modules/auth/queries.ts';
-import { insertUser } from '../../src/modules/users/queries.ts';
+import { findUserIdByEmail, insertUser } from '../../src/modules/users/queries.ts';
 import { storePhoto } from '../../src/modules/users/storePhoto.ts';
 import { updateUser } from '../../src/modules/users/updateUser.ts';
 import { DEMO_PASSWORD } from './credentials.ts';
@@ -37,4 +37,10 @@ export async function createDemoUser(
   const photoId = avatarName ? await storeAvatar(dependencies, actorId, avatarName) : null;
   await updateUser(dependencies, { actorId, displayName, timeZone, roles: [role], photoId });
   return actorId;
+}
+
+export async function getDemoUserId({ database }: Dependencies, email: string): Promise<string> {
+  const userId = await findUserIdByEmail(database, email);
+  if (!userId) throw new Error(`email ${email} is not a demo account`);
+  return userId;
 }

@@ -1,10 +1,12 @@
 import type { DemoUser } from './accounts.ts';
 import { DEMO_DANCER_EMAIL } from './credentials.ts';
 
+export const DEMO_DANCER_NAME = 'Hanna Weber';
+
 export const DEMO_DANCERS: DemoUser[] = [
   {
     email: DEMO_DANCER_EMAIL,
-    displayName: 'Hanna Weber',
+    displayName: DEMO_DANCER_NAME,
     timeZone: 'Europe/Berlin',
     avatarName: 'avatar-09',
   },

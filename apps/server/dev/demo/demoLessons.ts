@@ -6,7 +6,7 @@ import { addDays } from '@eightcount/domain/localDates';
 import type { Role } from '@eightcount/domain/roles';
 import { toLocalDateTime } from '@eightcount/domain/timeZones';
 import { randomUUID } from 'node:crypto';
-import { ApiError } from '../../src/ApiError.ts';
+import { isApiError } from '../../src/ApiError.ts';
 import type { BookingInput } from '../../src/modules/bookings/access.ts';
 import { confirmBooking } from '../../src/modules/bookings/confirmBooking.ts';
 import { listClassSlots } from '../../src/modules/bookings/listClassSlots.ts';
@@ -48,7 +48,7 @@ export async function claimFirstSlot<Result>(
     try {
       return await claim(startUtc);
     } catch (error) {
-      if (!(error instanceof ApiError && error.code === 'schedule_conflict')) throw error;
+      if (!isApiError(error, 'schedule_conflict')) throw error;
     }
   }
   throw new Error(`The dancer is free for none of ${slots.items.length} slots`);

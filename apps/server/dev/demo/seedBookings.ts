@@ -11,7 +11,7 @@ import { listRescheduleSlots } from '../../src/modules/bookings/listRescheduleSl
 import { proposeReschedule } from '../../src/modules/bookings/proposeReschedule.ts';
 import type { DevDependencies } from '../devDependencies.ts';
 import { createDemoUser } from './accounts.ts';
-import { DEMO_DANCERS } from './dancers.ts';
+import { DEMO_DANCER_NAME, DEMO_DANCERS } from './dancers.ts';
 import {
   ANSWER_DELAY_MS,
   claimFirstSlot,
@@ -24,7 +24,7 @@ import {
 import { seedPastLessons } from './seedPastLessons.ts';
 import { seedTodaysLessons } from './seedTodaysLessons.ts';
 
-const DEMO_DANCER = { dancerName: 'Hanna Weber' };
+const DEMO_DANCER = { dancerName: DEMO_DANCER_NAME };
 
 /** Gives the demo dancer an expired, a declined and a cancelled booking. */
 async function seedEndedBookings(context: DemoContext, now: Date): Promise<void> {

@@ -4,17 +4,11 @@ import { listConversationBookings } from '../../src/modules/messaging/listConver
 import { markConversationRead } from '../../src/modules/messaging/markConversationRead.ts';
 import { sendMessage } from '../../src/modules/messaging/sendMessage.ts';
 import { startConversation } from '../../src/modules/messaging/startConversation.ts';
-import { findUserIdByEmail } from '../../src/modules/users/queries.ts';
 import type { DevDependencies } from '../devDependencies.ts';
+import { getDemoUserId } from './accounts.ts';
 import { DEMO_CONVERSATIONS, type DemoConversation } from './conversations.ts';
 
 const MESSAGE_INTERVAL_MS = 22 * MINUTE_MS;
-
-async function getDemoUserId({ database }: DevDependencies, email: string): Promise<string> {
-  const userId = await findUserIdByEmail(database, email);
-  if (!userId) throw new Error(`email ${email} is not a demo account`);
-  return userId;
-}
 
 async function seedConversation(
   dependencies: DevDependencies,

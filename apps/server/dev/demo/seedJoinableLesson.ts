@@ -1,10 +1,12 @@
 import type { DanceClass } from '@eightcount/contracts/classes';
+import { OPEN_BOOKING_STATUSES } from '@eightcount/domain/bookingTransitions';
 import { addMs, DAY_MS, MINUTE_MS } from '@eightcount/domain/durations';
 import { cancelBookingAsOperator } from '../../src/modules/bookings/operatorActions.ts';
 import { listOwnedClasses } from '../../src/modules/classes/queries.ts';
-import { findUserIdByEmail } from '../../src/modules/users/queries.ts';
 import type { DevServer } from '../devServer.ts';
+import { getDemoUserId } from './accounts.ts';
 import { DEMO_DANCER_EMAIL, DEMO_INSTRUCTOR_EMAIL } from './credentials.ts';
+import { DEMO_DANCER_NAME } from './dancers.ts';
 import { confirmDemoLesson } from './demoLessons.ts';
 
 const CLASS_TITLE = 'Salsa On2 from step one';
@@ -14,8 +16,8 @@ const START_DELAY_MS = 5 * MINUTE_MS;
 async function bookLesson(server: DevServer, dancerId: string, danceClass: DanceClass): Promise<string> {
   server.clock.advance(-DAY_MS);
   const booking = await confirmDemoLesson(
-    { ...server, classes: [danceClass], dancerIdsByName: new Map([[DEMO_DANCER_EMAIL, dancerId]]) },
-    { dancerName: DEMO_DANCER_EMAIL, classTitle: danceClass.title, minDayCount: 30 },
+    { ...server, classes: [danceClass], dancerIdsByName: new Map([[DEMO_DANCER_NAME, dancerId]]) },
+    { dancerName: DEMO_DANCER_NAME, classTitle: danceClass.title, minDayCount: 30 },
   );
   return booking.id;
 }
@@ -23,9 +25,8 @@ async function bookLesson(server: DevServer, dancerId: string, danceClass: Dance
 /** Gives the two demo accounts a confirmed lesson that starts in five minutes. May leave the clock frozen. */
 export async function seedJoinableLesson(server: DevServer): Promise<void> {
   const { database, clock, jobQueue } = server;
-  const dancerId = await findUserIdByEmail(database, DEMO_DANCER_EMAIL);
-  const instructorId = await findUserIdByEmail(database, DEMO_INSTRUCTOR_EMAIL);
-  if (!dancerId || !instructorId) throw new Error('A demo account does not exist');
+  const dancerId = await getDemoUserId(server, DEMO_DANCER_EMAIL);
+  const instructorId = await getDemoUserId(server, DEMO_INSTRUCTOR_EMAIL);
   const classes = (await listOwnedClasses(database, instructorId)).filter(({ active }) => active);
   const danceClass = classes.find(({ title }) => title === CLASS_TITLE) ?? classes[0];
   if (!danceClass) throw new Error('The demo instructor has no active class');
@@ -36,7 +37,7 @@ export async function seedJoinableLesson(server: DevServer): Promise<void> {
   const overlappingBookings = await database
     .selectFrom('bookings')
     .select(['id', 'classId', 'dancerId', 'status'])
-    .where('status', 'in', ['requested', 'confirmed'])
+    .where('status', 'in', OPEN_BOOKING_STATUSES)
     .where((eb) => eb.or([eb('dancerId', 'in', userIds), eb('instructorId', 'in', userIds)]))
     .where('startUtc', '<', endUtc)
     .where('endUtc', '>', startUtc)

@@ -1,14 +1,9 @@
 import { getNotificationCategory, getSubjectId } from '@eightcount/contracts/pushPayloads';
 import { JWT } from 'google-auth-library';
 import { z } from 'zod';
+import type { ServiceAccount } from '../config.ts';
 import type { Push, PushSender } from '../ports/PushSender.ts';
 import { truncateText } from '../truncateText.ts';
-
-interface ServiceAccount {
-  projectId: string;
-  clientEmail: string;
-  privateKey: string;
-}
 
 const MESSAGING_SCOPE = 'https://www.googleapis.com/auth/firebase.messaging';
 const TIMEOUT_MS = 10_000;

@@ -1,6 +1,6 @@
 import { formatDecimalAmount } from '@eightcount/domain/money';
 import { stringify } from 'csv-stringify/sync';
-import type { listPayoutsDue } from '../modules/payments/payouts.ts';
+import type { PayoutDue } from '../modules/payments/payouts.ts';
 
 const PAYOUT_COLUMNS = [
   'instructorId',
@@ -24,7 +24,7 @@ export function formatJson(value: unknown): string {
   return escapeControlCharacters(JSON.stringify(value, null, 2));
 }
 
-export function formatPayoutsCsv(payouts: Awaited<ReturnType<typeof listPayoutsDue>>): string {
+export function formatPayoutsCsv(payouts: PayoutDue[]): string {
   const rows = payouts.map((payout) => ({
     ...payout,
     amount: formatDecimalAmount(payout.amountMinor, payout.currency),

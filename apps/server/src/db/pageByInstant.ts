@@ -23,8 +23,8 @@ export function parsePagePosition(cursor: string | undefined): PagePosition {
   return { afterInstant: new Date(instant), afterId };
 }
 
-/** Like `pageByInstant`, for a precompiled query, whose caller parses the cursor. */
-export function pageByPosition<Schema, Table extends keyof Schema, Row>(
+/** Orders `query` by an instant and an id, and limits it to the rows that `createPage` needs after the position. */
+export function pageByInstant<Schema, Table extends keyof Schema, Row>(
   query: SelectQueryBuilder<Schema, Table, Row>,
   [instantColumn, idColumn]: SortColumns<Schema, Table>,
   direction: OrderByDirection,
@@ -38,14 +38,4 @@ export function pageByPosition<Schema, Table extends keyof Schema, Row>(
     direction === 'asc' ? '>' : '<',
     sql`(${afterInstant}, ${afterId})`,
   );
-}
-
-/** Orders `query` by an instant and an id, and limits it to the rows that `createPage` needs after `cursor`. */
-export function pageByInstant<Schema, Table extends keyof Schema, Row>(
-  query: SelectQueryBuilder<Schema, Table, Row>,
-  columns: SortColumns<Schema, Table>,
-  direction: OrderByDirection,
-  cursor: string | undefined,
-): SelectQueryBuilder<Schema, Table, Row> {
-  return pageByPosition(query, columns, direction, parsePagePosition(cursor));
 }

@@ -2,11 +2,17 @@ import { EVENT_SOCKET_PATH, type SocketEvent } from '@eightcount/contracts/socke
 import type { ControlFrame } from '@eightcount/contracts/socketProtocol';
 import { ACCESS_TOKEN_LIFETIME_MS } from '@eightcount/domain/accountLimits';
 import type { WebSocket } from 'ws';
-import { ApiError } from '../ApiError.ts';
 import type { Dependencies } from '../dependencies.ts';
 import type { Router } from '../http/router.ts';
 import { RECONNECTED_TOPIC, type PubSub } from './pubSub.ts';
-import { addCloseListener, closeSocket, readToken, sendFrame, startHeartbeat } from './sockets.ts';
+import {
+  addCloseListener,
+  closeSocket,
+  handleSocketError,
+  readToken,
+  sendFrame,
+  startHeartbeat,
+} from './sockets.ts';
 import { getSessionEndedTopic, getUserTopic } from './userEvents.ts';
 
 async function forwardUserEvents(router: Router, pubSub: PubSub, socket: WebSocket): Promise<void> {
@@ -35,10 +41,8 @@ async function forwardUserEvents(router: Router, pubSub: PubSub, socket: WebSock
 export function registerEventSocket(router: Router, { pubSub, errorReporter }: Dependencies): void {
   router.app.get(EVENT_SOCKET_PATH, { websocket: true, schema: { hide: true } }, (socket) => {
     startHeartbeat(socket);
-    forwardUserEvents(router, pubSub, socket).catch((error: unknown) => {
-      if (error instanceof ApiError) return closeSocket(socket, error.code);
-      errorReporter.report(error);
-      closeSocket(socket, 'internal_error');
-    });
+    forwardUserEvents(router, pubSub, socket).catch((error: unknown) =>
+      handleSocketError(errorReporter, socket, error),
+    );
   });
 }

@@ -7,6 +7,7 @@ import {
 } from '@eightcount/contracts/socketProtocol';
 import type { WebSocket } from 'ws';
 import { ApiError } from '../ApiError.ts';
+import type { ErrorReporter } from '../ports/ErrorReporter.ts';
 
 /** Close codes from 4000 are for applications. Ours add the HTTP status of the error. */
 const CLOSE_CODE_OFFSET = 4000;
@@ -17,6 +18,18 @@ export function sendFrame<Frame extends { type: string }>(socket: WebSocket, fra
 
 export function closeSocket(socket: WebSocket, code: ErrorCode): void {
   socket.close(CLOSE_CODE_OFFSET + STATUS_BY_ERROR_CODE[code], code);
+}
+
+/** Closes `socket` with the code of an `ApiError`. Any other error is reported with `tags`. */
+export function handleSocketError(
+  errorReporter: ErrorReporter,
+  socket: WebSocket,
+  error: unknown,
+  tags?: Record<string, string>,
+): void {
+  if (error instanceof ApiError) return closeSocket(socket, error.code);
+  errorReporter.report(error, tags);
+  closeSocket(socket, 'internal_error');
 }
 
 /** Calls `cleanUp` when `socket` closes, or at once if it has closed already. */

@@ -20,11 +20,11 @@ create table ledger_entries (
   primary key (idempotency_key, account)
 );
 
-create function reject_ledger_change() returns trigger language plpgsql as $$
+create function reject_change() returns trigger language plpgsql as $$
 begin
-  raise exception 'ledger_entries is append-only';
+  raise exception '% is append-only', tg_table_name;
 end
 $$;
 
 create trigger ledger_entries_append_only before update or delete on ledger_entries
-  for each statement execute function reject_ledger_change();
+  for each statement execute function reject_change();

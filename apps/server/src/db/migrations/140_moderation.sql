@@ -23,11 +23,5 @@ create table audit_entries (
   created_at timestamptz not null
 );
 
-create function reject_audit_change() returns trigger language plpgsql as $$
-begin
-  raise exception 'audit_entries is append-only';
-end
-$$;
-
 create trigger audit_entries_append_only before update or delete on audit_entries
-  for each statement execute function reject_audit_change();
+  for each statement execute function reject_change();

@@ -4,12 +4,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import type { Caller } from '../../http/router.ts';
 import { lockUsers } from '../users/queries.ts';
 import { savePasswordHash } from './queries.ts';
-import {
-  deleteUserSessions,
-  findSessionUserIds,
-  publishSessionsEnded,
-  throwSessionEnded,
-} from './sessions.ts';
+import { deleteUserSessions, isSessionActive, publishSessionsEnded, throwSessionEnded } from './sessions.ts';
 import { assertPassword } from './verifyPassword.ts';
 
 export async function changePassword(
@@ -22,8 +17,7 @@ export async function changePassword(
   const endedSessionIds = await dependencies.database.transaction().execute(async (transaction) => {
     await lockUsers(transaction, [actorId]);
     // A password reset that committed during the verification has ended this session, and must not be undone.
-    const [sessionUserId] = await findSessionUserIds(transaction, [sessionId]);
-    if (!sessionUserId) throwSessionEnded();
+    if (!(await isSessionActive(transaction, sessionId))) throwSessionEnded();
     await savePasswordHash(transaction, actorId, passwordHash);
     return deleteUserSessions(transaction, actorId, sessionId);
   });

@@ -65,6 +65,11 @@ export async function findSessionUserIds(
   return sessionIds.map((sessionId) => userIdBySessionId.get(sessionId));
 }
 
+export async function isSessionActive(database: Database, sessionId: string): Promise<boolean> {
+  const [userId] = await findSessionUserIds(database, [sessionId]);
+  return userId !== undefined;
+}
+
 export function throwSessionEnded(): never {
   throw new ApiError('unauthenticated', 'The session of this access token has ended');
 }

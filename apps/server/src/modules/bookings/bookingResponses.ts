@@ -4,9 +4,7 @@ import type { Bookings, DB, Reschedules } from '../../db/schema.ts';
 import { formatInstant } from '../../formatInstant.ts';
 import { isClassListed } from '../classes/queries.ts';
 import { getPhotoUrl } from '../users/photos.ts';
-import { getDurationMin } from './queries.ts';
-
-export type BookingQuery = SelectQueryBuilder<DB, 'bookings', object>;
+import { getDurationMin, type BookingQuery } from './queries.ts';
 
 export interface BookingDetails extends Selectable<Bookings> {
   styleId: string;

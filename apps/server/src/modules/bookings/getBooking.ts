@@ -5,14 +5,10 @@ import type { Dependencies } from '../../dependencies.ts';
 import type { BookingInput } from './access.ts';
 import { selectBookingDetails, toBooking } from './bookingResponses.ts';
 import { publishBookingChanged } from './publishBookingChanged.ts';
+import { selectUserBookings } from './queries.ts';
 
 const queryBooking = precompileQuery((database, { actorId, bookingId }: Placeholders<BookingInput>) =>
-  selectBookingDetails(
-    database
-      .selectFrom('bookings')
-      .where('bookings.id', '=', bookingId)
-      .where((eb) => eb.or({ 'bookings.dancerId': actorId, 'bookings.instructorId': actorId })),
-  ),
+  selectBookingDetails(selectUserBookings(database, actorId).where('bookings.id', '=', bookingId)),
 );
 
 export async function getBooking(

@@ -1,7 +1,7 @@
 import type { Booking, BookingListQuery, BookingView } from '@eightcount/contracts/bookings';
 import type { Page } from '@eightcount/contracts/primitives';
 import { sql, type Expression } from 'kysely';
-import { pageByPosition, parsePagePosition, type PagePosition } from '../../db/pageByInstant.ts';
+import { pageByInstant, parsePagePosition, type PagePosition } from '../../db/pageByInstant.ts';
 import { createPage } from '../../db/pagination.ts';
 import { precompileQuery, type Placeholders, type PrecompiledQuery } from '../../db/precompileQuery.ts';
 import { hideValue } from '../../db/stablePlans.ts';
@@ -47,7 +47,7 @@ function precompileViewQuery(view: BookingView): PrecompiledQuery<BookingFilter,
         )
         .where(getViewCondition(view, hideValue(now, 'timestamptz')));
       // In a subquery, so that only the rows of the page are joined.
-      const page = pageByPosition(query, [column, 'id'], direction, position).selectAll().as('bookings');
+      const page = pageByInstant(query, [column, 'id'], direction, position).selectAll().as('bookings');
       return selectBookingDetails(database.selectFrom(page))
         .orderBy(`bookings.${column}`, direction)
         .orderBy('bookings.id', direction);

@@ -1,6 +1,7 @@
 import type { Booking } from '@eightcount/contracts/bookings';
 import type { Page } from '@eightcount/contracts/primitives';
 import { hasAvailabilityConflict } from '@eightcount/domain/bookingConflicts';
+import { OPEN_BOOKING_STATUSES } from '@eightcount/domain/bookingTransitions';
 import { addMs } from '@eightcount/domain/durations';
 import { BOOKING_HORIZON_MS } from '@eightcount/domain/slots';
 import { createSinglePage } from '../../db/pagination.ts';
@@ -20,7 +21,7 @@ export async function listConflictingBookings(
     .selectFrom('bookings')
     .select(['id', 'classId', 'startUtc', 'endUtc'])
     .where('instructorId', '=', actorId)
-    .where('status', 'in', ['requested', 'confirmed'])
+    .where('status', 'in', OPEN_BOOKING_STATUSES)
     .where(isEndAfter(now))
     .execute();
   const classIds = [...new Set(lessons.map((lesson) => lesson.classId))];

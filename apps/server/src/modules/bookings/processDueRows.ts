@@ -1,5 +1,5 @@
 import { sql, type AliasableExpression } from 'kysely';
-import { ApiError } from '../../ApiError.ts';
+import { isApiError } from '../../ApiError.ts';
 import type { Dependencies } from '../../dependencies.ts';
 
 interface DueRow {
@@ -27,7 +27,7 @@ export async function processDueRows(
       try {
         await processRow(row);
       } catch (error) {
-        const isAlreadyReported = error instanceof ApiError && error.code === 'payment_failed';
+        const isAlreadyReported = isApiError(error, 'payment_failed');
         if (!isAlreadyReported) errorReporter.report(error, { bookingId: row.bookingId });
       }
     }

@@ -1,12 +1,13 @@
 import type { BookingState } from '@eightcount/domain/bookingTransitions';
 import { MINUTE_MS } from '@eightcount/domain/durations';
-import { sql, type Expression, type Selectable, type Updateable } from 'kysely';
+import { sql, type Expression, type Selectable, type SelectQueryBuilder, type Updateable } from 'kysely';
 import { throwNotFound } from '../../ApiError.ts';
 import type { Database, Transaction } from '../../db/database.ts';
 import { precompileQuery, type Placeholders } from '../../db/precompileQuery.ts';
-import type { Bookings } from '../../db/schema.ts';
+import type { Bookings, DB } from '../../db/schema.ts';
 
 export type BookingRow = Selectable<Bookings> & BookingState;
+export type BookingQuery = SelectQueryBuilder<DB, 'bookings', object>;
 
 export function getDurationMin({ startUtc, endUtc }: Pick<BookingRow, 'startUtc' | 'endUtc'>): number {
   return (endUtc.getTime() - startUtc.getTime()) / MINUTE_MS;
@@ -16,6 +17,13 @@ export function getDurationMin({ startUtc, endUtc }: Pick<BookingRow, 'startUtc'
 export function isEndAfter(instant: Date | Expression<Date>): Expression<boolean> {
   // No lesson lasts a day. The bound on start_utc lets the index scan skip the user's history.
   return sql`(bookings.end_utc > ${instant} and bookings.start_utc > ${instant}::timestamptz - interval '24 hours')`;
+}
+
+/** Selects the user's bookings in both roles. */
+export function selectUserBookings(database: Database, userId: Expression<string> | string): BookingQuery {
+  return database
+    .selectFrom('bookings')
+    .where((eb) => eb.or({ 'bookings.dancerId': userId, 'bookings.instructorId': userId }));
 }
 
 const queryBookingRow = precompileQuery((database, { bookingId }: Placeholders<{ bookingId: string }>) =>

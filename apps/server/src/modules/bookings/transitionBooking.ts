@@ -2,7 +2,7 @@ import type { Booking } from '@eightcount/contracts/bookings';
 import { isRequestOverdue } from '@eightcount/domain/bookingDeadlines';
 import { isTransitionLegal, type BookingTransition } from '@eightcount/domain/bookingTransitions';
 import type { Role } from '@eightcount/domain/roles';
-import { ApiError } from '../../ApiError.ts';
+import { ApiError, isApiError } from '../../ApiError.ts';
 import type { Transaction } from '../../db/database.ts';
 import type { PaymentOperationKind } from '../../db/schema.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -86,7 +86,7 @@ export async function transitionAsSystem(
       throw new ApiError('invalid_transition', `Booking ${bookingId} is already ${booking.status}`);
     });
   } catch (error) {
-    if (!(error instanceof ApiError && error.code === 'invalid_transition')) throw error;
+    if (!isApiError(error, 'invalid_transition')) throw error;
   }
 }
 

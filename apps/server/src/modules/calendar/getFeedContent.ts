@@ -2,7 +2,7 @@ import { addMs, DAY_MS } from '@eightcount/domain/durations';
 import { ApiError } from '../../ApiError.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { isUserActive } from '../users/queries.ts';
-import { loadLessons, selectUserBookings } from './lessons.ts';
+import { loadLessons, selectCalendarBookings } from './lessons.ts';
 import { renderFeed } from './renderCalendar.ts';
 
 const FEED_HISTORY_MS = 90 * DAY_MS;
@@ -22,6 +22,6 @@ export async function getFeedContent(
     throw new ApiError('not_found', 'No calendar feed has this token');
   }
 
-  const query = selectUserBookings(database, feed.userId, addMs(clock.now(), -FEED_HISTORY_MS));
+  const query = selectCalendarBookings(database, feed.userId, addMs(clock.now(), -FEED_HISTORY_MS));
   return renderFeed(dependencies, await loadLessons(query, feed.userId));
 }

@@ -3,7 +3,7 @@ import { getOtherRole } from '@eightcount/domain/roles';
 import type { Database } from '../../db/database.ts';
 import type { BookingEventType } from '../../db/schema.ts';
 import { hideValue } from '../../db/stablePlans.ts';
-import type { BookingQuery } from '../bookings/bookingResponses.ts';
+import { selectUserBookings, type BookingQuery } from '../bookings/queries.ts';
 
 export interface CalendarLesson extends Lesson {
   endUtc: string;
@@ -14,12 +14,9 @@ export interface CalendarLesson extends Lesson {
 const REVISION_EVENT_TYPES: BookingEventType[] = ['acceptReschedule', 'cancel', 'claimNoShow'];
 
 /** Selects the user's bookings in both roles that start after `startsAfter`, earliest first. */
-export function selectUserBookings(database: Database, userId: string, startsAfter: Date): BookingQuery {
+export function selectCalendarBookings(database: Database, userId: string, startsAfter: Date): BookingQuery {
   // Given a busy instructor's id, PostgreSQL would scan all bookings in start order.
-  const partyId = hideValue(userId, 'text');
-  return database
-    .selectFrom('bookings')
-    .where((eb) => eb.or({ 'bookings.dancerId': partyId, 'bookings.instructorId': partyId }))
+  return selectUserBookings(database, hideValue(userId, 'text'))
     .where('bookings.startUtc', '>', hideValue(startsAfter, 'timestamptz'))
     .orderBy('bookings.startUtc');
 }

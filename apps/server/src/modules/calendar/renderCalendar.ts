@@ -6,7 +6,7 @@ import ical, {
   type ICalEventData,
 } from 'ical-generator';
 import type { Dependencies } from '../../dependencies.ts';
-import type { MailAttachment } from '../notifications/mailTemplate.ts';
+import type { MailAttachment } from '../../ports/MailSender.ts';
 import type { CalendarLesson } from './lessons.ts';
 
 const PRODUCT_ID = '//Eightcount//Lessons//EN';

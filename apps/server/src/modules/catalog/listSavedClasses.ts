@@ -1,6 +1,6 @@
 import type { ClassListing } from '@eightcount/contracts/catalog';
 import type { Page } from '@eightcount/contracts/primitives';
-import { pageByInstant } from '../../db/pageByInstant.ts';
+import { pageByInstant, parsePagePosition } from '../../db/pageByInstant.ts';
 import { createPage } from '../../db/pagination.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { listListingsById } from './classListings.ts';
@@ -14,7 +14,7 @@ export async function listSavedClasses(
     selectSavedClasses(dependencies.database, actorId),
     ['savedAt', 'classId'],
     'desc',
-    cursor,
+    parsePagePosition(cursor),
   );
   const { items, nextCursor } = createPage(await query.execute(), (row) => [
     row.savedAt.toISOString(),

@@ -1,5 +1,5 @@
 import type { User } from '@eightcount/contracts/users';
-import { ApiError } from '../../ApiError.ts';
+import { ApiError, isApiError } from '../../ApiError.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { deleteUserSessions, publishSessionsEnded } from '../auth/sessions.ts';
 import { getParticipantRole } from '../bookings/access.ts';
@@ -27,7 +27,7 @@ async function cancelRequest(
       },
     );
   } catch (error) {
-    const wasAnswered = error instanceof ApiError && error.code === 'invalid_transition';
+    const wasAnswered = isApiError(error, 'invalid_transition');
     if (!wasAnswered) throw error;
   }
 }

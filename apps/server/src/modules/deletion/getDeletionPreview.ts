@@ -2,9 +2,10 @@ import type { DeletionPreview } from '@eightcount/contracts/account';
 import { PAGE_SIZE } from '../../db/pagination.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { loadBookings } from '../bookings/bookingResponses.ts';
+import { selectUserBookings } from '../bookings/queries.ts';
 import { findInstructorProfile } from '../instructors/queries.ts';
 import { getUnpaidBalanceMinor } from '../payments/balances.ts';
-import { listOpenBookings, selectUserBookings } from './queries.ts';
+import { listOpenBookings } from './queries.ts';
 
 export async function getDeletionPreview(
   { database }: Dependencies,

@@ -4,27 +4,17 @@ import { CODE_LENGTH } from '@eightcount/domain/accountLimits';
 import { formatMoney } from '@eightcount/domain/money';
 import { formatCity, formatDateTime } from '@eightcount/domain/timeLabels';
 import { html } from 'hono/html';
-import type { Html, PageContent } from '../catalog/pages/layout.ts';
+import { renderNarrowPage, type Html, type PageContent } from '../catalog/pages/layout.ts';
 
 export const DELETION_PATH = '/account/delete';
 export const CONFIRMATION_PATH = '/account/delete/confirm';
-
-function createPage(title: string, content: Html): PageContent {
-  return {
-    title,
-    body: html`<div class="narrow stack">
-      <h1>${title}</h1>
-      ${content}
-    </div>`,
-  };
-}
 
 function renderError(errorMessage: string | undefined): Html | null {
   return errorMessage ? html`<p class="notice error" role="alert">${errorMessage}</p>` : null;
 }
 
 export function renderEmailPage({ email }: { email: string }, errorMessage?: string): PageContent {
-  return createPage(
+  return renderNarrowPage(
     'Delete your account',
     html`<p class="secondary">
         Enter the e-mail address of your Eightcount account, and we’ll send you a code to confirm.
@@ -57,7 +47,7 @@ export function renderCodePage(
   { email, challengeId }: { email: string; challengeId: string },
   errorMessage?: string,
 ): PageContent {
-  return createPage(
+  return renderNarrowPage(
     'Check your e-mail',
     html`<p class="secondary">
         If <strong>${email}</strong> has an account, we sent it a ${CODE_LENGTH}-digit code. Deleting can’t be
@@ -82,7 +72,7 @@ function renderLesson({ classTitle, startUtc }: Booking, timeZone: string): Html
 }
 
 export function renderRefusedPage(confirmedBookings: Booking[], timeZone: string): PageContent {
-  return createPage(
+  return renderNarrowPage(
     'You still have lessons',
     html`<p class="secondary">
         Your account hasn’t been deleted. Cancel these lessons in the app, or wait until an hour after the
@@ -95,7 +85,7 @@ export function renderRefusedPage(confirmedBookings: Booking[], timeZone: string
 
 export function renderDeletedPage(unpaidBalance: DeletionPreview['unpaidBalance']): PageContent {
   const amount = unpaidBalance && formatMoney(unpaidBalance.amountMinor, unpaidBalance.currency);
-  return createPage(
+  return renderNarrowPage(
     'Your account is deleted',
     html`<p class="secondary">You’re signed out on every device. Thank you for dancing with us.</p>
       ${amount && html`<p class="notice">We’ll still pay your ${amount}, then remove your payout account.</p>`}`,

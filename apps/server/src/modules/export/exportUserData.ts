@@ -1,6 +1,7 @@
 import type { Database } from '../../db/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { classRules } from '../availability/queries.ts';
+import { selectUserBookings } from '../bookings/queries.ts';
 import { findInstructorProfile } from '../instructors/queries.ts';
 import { getNotificationSettings } from '../notifications/queries.ts';
 import { getUser } from '../users/queries.ts';
@@ -71,11 +72,9 @@ async function getTeachingSections(database: Database, userId: string): Promise<
 
 async function getActivitySections(database: Database, userId: string): Promise<Sections> {
   return {
-    bookings: await database
-      .selectFrom('bookings')
+    bookings: await selectUserBookings(database, userId)
       .select(['id', 'classTitle', 'dancerId', 'instructorId', 'requestedAt', 'startUtc', 'endUtc', 'status'])
       .select(['priceMinor', 'feeMinor', 'currency', 'paymentStatus', 'dancerNote', 'instructorNote'])
-      .where((eb) => eb.or({ dancerId: userId, instructorId: userId }))
       .orderBy('startUtc')
       .execute(),
     attendances: await database

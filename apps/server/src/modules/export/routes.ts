@@ -5,21 +5,18 @@ import { html } from 'hono/html';
 import type { Dependencies } from '../../dependencies.ts';
 import { EXPENSIVE_ROUTE_LIMITS } from '../../http/rateLimits.ts';
 import type { Router } from '../../http/router.ts';
-import { sendPage, type PageContent } from '../catalog/pages/layout.ts';
+import { renderNarrowPage, sendPage } from '../catalog/pages/layout.ts';
 import { consumeExportLink } from './consumeExportLink.ts';
 import { createExportLink, EXPORT_PATH } from './createExportLink.ts';
 import { exportUserData } from './exportUserData.ts';
 
-const EXPIRED_LINK_PAGE: PageContent = {
-  title: 'This link has expired',
-  body: html`<div class="narrow stack">
-    <h1>This link has expired</h1>
-    <p class="secondary">
-      To keep your data private, a download link works once and for ${EXPORT_LINK_LIFETIME_MS / MINUTE_MS}
-      minutes. Go back to the app and ask for your data again.
-    </p>
-  </div>`,
-};
+const EXPIRED_LINK_PAGE = renderNarrowPage(
+  'This link has expired',
+  html`<p class="secondary">
+    To keep your data private, a download link works once and for ${EXPORT_LINK_LIFETIME_MS / MINUTE_MS}
+    minutes. Go back to the app and ask for your data again.
+  </p>`,
+);
 
 export function registerExportRoutes(router: Router, dependencies: Dependencies): void {
   router.add(

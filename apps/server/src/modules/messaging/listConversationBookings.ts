@@ -1,6 +1,6 @@
 import type { Booking } from '@eightcount/contracts/bookings';
 import type { Page } from '@eightcount/contracts/primitives';
-import { pageByInstant } from '../../db/pageByInstant.ts';
+import { pageByInstant, parsePagePosition } from '../../db/pageByInstant.ts';
 import { createPage } from '../../db/pagination.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { loadBookings } from '../bookings/bookingResponses.ts';
@@ -17,7 +17,7 @@ export async function listConversationBookings(
     selectBookingsBetween(database, [input.actorId, otherUserId]),
     ['bookings.startUtc', 'bookings.id'],
     'desc',
-    input.cursor,
+    parsePagePosition(input.cursor),
   );
   return createPage(await loadBookings(query), (booking) => [booking.startUtc, booking.id]);
 }

@@ -1,6 +1,6 @@
 import type { ConversationListQuery, ConversationPage } from '@eightcount/contracts/messaging';
 import { sql } from 'kysely';
-import { pageByPosition, parsePagePosition, type PagePosition } from '../../db/pageByInstant.ts';
+import { pageByInstant, parsePagePosition, type PagePosition } from '../../db/pageByInstant.ts';
 import { createPage } from '../../db/pagination.ts';
 import { precompileQuery, type Placeholders } from '../../db/precompileQuery.ts';
 import { hideValue } from '../../db/stablePlans.ts';
@@ -36,7 +36,7 @@ const queryConversations = precompileConversationQuery(
     }
 
     // In a subquery, so that only the rows of the page are joined.
-    const page = pageByPosition(members, ['lastMessageAt', 'conversationId'], 'desc', position);
+    const page = pageByInstant(members, ['lastMessageAt', 'conversationId'], 'desc', position);
     return database
       .selectFrom(page.as('conversationMembers'))
       .orderBy('conversationMembers.lastMessageAt', 'desc')

@@ -1,5 +1,5 @@
 import type { Database } from '../../db/database.ts';
-import type { BookingQuery } from '../bookings/bookingResponses.ts';
+import type { BookingQuery } from '../bookings/queries.ts';
 
 /** Selects the bookings between two users, whichever of them is the instructor. */
 export function selectBookingsBetween(database: Database, userIds: [string, string]): BookingQuery {

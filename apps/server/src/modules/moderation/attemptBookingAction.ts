@@ -1,4 +1,4 @@
-import { ApiError } from '../../ApiError.ts';
+import { isApiError } from '../../ApiError.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { cancelBookingAsOperator, refundBookingAsOperator } from '../bookings/operatorActions.ts';
 import { insertAuditEntry, type OperatorInput } from './auditLog.ts';
@@ -15,7 +15,7 @@ export async function attemptBookingAction(
   try {
     await BOOKING_ACTIONS[action](dependencies, input.subjectId);
   } catch (error) {
-    if (!(error instanceof ApiError && error.code === 'payment_failed')) throw error;
+    if (!isApiError(error, 'payment_failed')) throw error;
     isApplied = false;
   }
   await insertAuditEntry(dependencies.database, action, input, dependencies.clock.now());

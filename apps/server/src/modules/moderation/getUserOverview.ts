@@ -1,4 +1,5 @@
 import type { Database } from '../../db/database.ts';
+import { selectUserBookings } from '../bookings/queries.ts';
 
 /** Returns what the operator needs to answer a support request: the user and their `limit` latest bookings. */
 export async function getUserOverview(database: Database, userId: string, limit: number): Promise<object> {
@@ -7,10 +8,8 @@ export async function getUserOverview(database: Database, userId: string, limit:
     .select(['id', 'displayName', 'roles', 'createdAt', 'suspendedAt'])
     .where('id', '=', userId)
     .executeTakeFirstOrThrow();
-  const bookings = await database
-    .selectFrom('bookings')
+  const bookings = await selectUserBookings(database, userId)
     .select(['id', 'classTitle', 'dancerId', 'instructorId', 'startUtc', 'status', 'paymentStatus'])
-    .where((eb) => eb.or({ dancerId: userId, instructorId: userId }))
     .orderBy('startUtc', 'desc')
     .limit(limit)
     .execute();

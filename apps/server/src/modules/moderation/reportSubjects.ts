@@ -1,6 +1,7 @@
 import type { ReportSubject } from '@eightcount/contracts/moderation';
 import { throwNotFound } from '../../ApiError.ts';
 import type { Database } from '../../db/database.ts';
+import { selectUserBookings } from '../bookings/queries.ts';
 
 /** The current content of a reported subject. `userId` is its author or, for a booking, the other party. */
 export interface SubjectContent {
@@ -44,8 +45,7 @@ const FIND_CONTENT_BY_TYPE: Record<ReportSubject['type'], FindContent> = {
       .where('member.userId', '=', reporterId)
       .executeTakeFirst(),
   booking: (database, bookingId, reporterId) =>
-    database
-      .selectFrom('bookings')
+    selectUserBookings(database, reporterId)
       .select((eb) =>
         eb
           .case()
@@ -57,7 +57,6 @@ const FIND_CONTENT_BY_TYPE: Record<ReportSubject['type'], FindContent> = {
       )
       .select(['classTitle', 'startUtc', 'status', 'paymentStatus', 'dancerNote', 'instructorNote'])
       .where('id', '=', bookingId)
-      .where((eb) => eb.or({ dancerId: reporterId, instructorId: reporterId }))
       .executeTakeFirst(),
 };
 

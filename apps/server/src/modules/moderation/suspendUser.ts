@@ -1,16 +1,15 @@
 import { ApiError } from '../../ApiError.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { deleteUserSessions, publishSessionsEnded } from '../auth/sessions.ts';
+import { selectUserBookings } from '../bookings/queries.ts';
 import { attemptBookingAction } from './attemptBookingAction.ts';
 import { insertAuditEntry, type OperatorInput } from './auditLog.ts';
 import { setSuspendedAt } from './setSuspendedAt.ts';
 
 async function cancelUpcomingBookings(dependencies: Dependencies, input: OperatorInput): Promise<number> {
   const { database, clock } = dependencies;
-  const bookings = await database
-    .selectFrom('bookings')
+  const bookings = await selectUserBookings(database, input.subjectId)
     .select('id')
-    .where((eb) => eb.or({ dancerId: input.subjectId, instructorId: input.subjectId }))
     .where((eb) =>
       eb.or([eb('status', '=', 'requested'), eb('status', '=', 'confirmed').and('endUtc', '>', clock.now())]),
     )

@@ -1,6 +1,4 @@
-import type { Mail } from '../../ports/MailSender.ts';
-
-export type MailAttachment = NonNullable<Mail['attachments']>[number];
+import type { MailAttachment } from '../../ports/MailSender.ts';
 
 /** A lesson's start in one zone. */
 export interface MailTime {

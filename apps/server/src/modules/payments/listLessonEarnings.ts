@@ -1,6 +1,6 @@
 import type { LessonEarnings } from '@eightcount/contracts/earnings';
 import type { Page } from '@eightcount/contracts/primitives';
-import { pageByInstant } from '../../db/pageByInstant.ts';
+import { pageByInstant, parsePagePosition } from '../../db/pageByInstant.ts';
 import { createPage } from '../../db/pagination.ts';
 import type { Dependencies } from '../../dependencies.ts';
 
@@ -16,7 +16,8 @@ export async function listLessonEarnings(
     .where('instructorId', '=', actorId)
     .where('paymentStatus', '=', 'captured')
     .$narrowType<{ status: LessonEarnings['status'] }>();
-  const rows = await pageByInstant(query, ['bookings.startUtc', 'bookings.id'], 'desc', cursor).execute();
+  const position = parsePagePosition(cursor);
+  const rows = await pageByInstant(query, ['bookings.startUtc', 'bookings.id'], 'desc', position).execute();
 
   const lessons = rows.map((row) => ({
     ...row,

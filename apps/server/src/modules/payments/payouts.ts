@@ -7,9 +7,9 @@ import type { Payouts } from '../../db/schema.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { findBalances, selectBalances } from './balances.ts';
 
-type Payout = Selectable<Payouts>;
+export type Payout = Selectable<Payouts>;
 
-interface PayoutDue {
+export interface PayoutDue {
   instructorId: string;
   displayName: string;
   holderName: string;

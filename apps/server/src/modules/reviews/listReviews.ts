@@ -1,6 +1,6 @@
 import type { Page } from '@eightcount/contracts/primitives';
 import type { Review, ReviewListQuery } from '@eightcount/contracts/reviews';
-import { pageByInstant } from '../../db/pageByInstant.ts';
+import { pageByInstant, parsePagePosition } from '../../db/pageByInstant.ts';
 import { createPage } from '../../db/pagination.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { loadReviews } from './reviewResponses.ts';
@@ -16,7 +16,7 @@ export async function listReviews(
   if (classId) query = query.where('reviews.classId', '=', classId);
 
   const reviews = await loadReviews(
-    pageByInstant(query, ['reviews.createdAt', 'reviews.id'], 'desc', cursor),
+    pageByInstant(query, ['reviews.createdAt', 'reviews.id'], 'desc', parsePagePosition(cursor)),
   );
   return createPage(reviews, (review) => [review.createdAt, review.id]);
 }

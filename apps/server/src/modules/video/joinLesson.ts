@@ -1,8 +1,7 @@
 import type { JoinCredentials } from '@eightcount/contracts/video';
 import { getCallEndsAt } from '@eightcount/domain/attendance';
 import type { Dependencies } from '../../dependencies.ts';
-import { getParticipantRole, type BookingInput } from '../bookings/access.ts';
-import { getBookingRow } from '../bookings/queries.ts';
+import { getBookingAsParticipant, type BookingInput } from '../bookings/access.ts';
 import { createIceServers } from './iceServers.ts';
 import { signJoinToken } from './joinTokens.ts';
 import { assertCanJoin } from './roomRules.ts';
@@ -12,8 +11,8 @@ export async function joinLesson(
   { actorId, sessionId, bookingId }: BookingInput & { sessionId: string },
 ): Promise<JoinCredentials> {
   const { database, clock, settings } = dependencies;
-  const booking = await getBookingRow(database, bookingId);
-  const participant = { bookingId, userId: actorId, sessionId, role: getParticipantRole(booking, actorId) };
+  const { booking, role } = await getBookingAsParticipant(database, { actorId, bookingId });
+  const participant = { bookingId, userId: actorId, sessionId, role };
   await assertCanJoin(database, booking, participant, clock.now());
 
   return {

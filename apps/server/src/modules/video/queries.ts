@@ -40,15 +40,6 @@ export async function deleteMember(
     .execute();
 }
 
-export async function isSessionActive(database: Database, sessionId: string): Promise<boolean> {
-  const session = await database
-    .selectFrom('sessions')
-    .select('id')
-    .where('id', '=', sessionId)
-    .executeTakeFirst();
-  return session !== undefined;
-}
-
 export async function insertSignal(
   database: Database,
   { senderId, recipientId, signal }: { senderId: string; recipientId: string; signal: Signal },

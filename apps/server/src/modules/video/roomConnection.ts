@@ -12,11 +12,12 @@ import { isDeepStrictEqual } from 'node:util';
 import { ApiError } from '../../ApiError.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { sendFrame } from '../../realtime/sockets.ts';
+import { isSessionActive } from '../auth/sessions.ts';
 import { updateOpenAttendance } from '../bookings/attendances.ts';
 import { getBookingRow } from '../bookings/queries.ts';
 import { enterCall } from './enterCall.ts';
 import type { Participant } from './joinTokens.ts';
-import { deleteMember, dequeueSignals, findMember, insertSignal, isSessionActive } from './queries.ts';
+import { deleteMember, dequeueSignals, findMember, insertSignal } from './queries.ts';
 import { findCloseReason } from './roomRules.ts';
 import { publishRoomChanged } from './roomTopic.ts';
 

@@ -9,6 +9,7 @@ import { RECONNECTED_TOPIC } from '../../realtime/pubSub.ts';
 import {
   addCloseListener,
   closeSocket,
+  handleSocketError,
   readToken,
   sendFrame,
   startHeartbeat,
@@ -90,9 +91,7 @@ export function registerSignalingSocket({ app }: Router, dependencies: Dependenc
     { websocket: true, schema: { hide: true } },
     (socket, { params: { id: bookingId } }) => {
       function handleError(error: unknown): void {
-        if (error instanceof ApiError) return closeSocket(socket, error.code);
-        dependencies.errorReporter.report(error, { bookingId });
-        closeSocket(socket, 'internal_error');
+        handleSocketError(dependencies.errorReporter, socket, error, { bookingId });
       }
 
       startHeartbeat(socket);

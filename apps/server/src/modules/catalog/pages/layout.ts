@@ -10,6 +10,15 @@ export interface PageContent {
   body: Html;
 }
 
+/** Renders a page of one narrow column, with `title` as its heading. */
+export function renderNarrowPage(title: string, content: Html): PageContent {
+  const body = html`<div class="narrow stack">
+    <h1>${title}</h1>
+    ${content}
+  </div>`;
+  return { title, body };
+}
+
 /** Sends `body` between the site's header and footer. `site.css` defines the classes that it may use. */
 export async function sendPage(reply: FastifyReply, { title, metadata, body }: PageContent): Promise<void> {
   const page = await html`<!doctype html>
