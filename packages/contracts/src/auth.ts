@@ -1,4 +1,9 @@
-import { CODE_LENGTH, MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '@eightcount/domain/accountLimits';
+import {
+  CODE_LENGTH,
+  MAX_EMAIL_LENGTH,
+  MAX_PASSWORD_LENGTH,
+  MIN_PASSWORD_LENGTH,
+} from '@eightcount/domain/accountLimits';
 import { z } from 'zod';
 import { idSchema } from './primitives.ts';
 import type { RouteTable } from './route.ts';
@@ -9,7 +14,7 @@ export const emailSchema = z
   .trim()
   .toLowerCase()
   .min(1, { error: 'Enter your e-mail address', abort: true })
-  .max(254, { error: 'This address is too long', abort: true })
+  .max(MAX_EMAIL_LENGTH, { error: 'This address is too long', abort: true })
   .includes('@', { error: 'This address needs an @', abort: true })
   .regex(/@.+\.[^.]{2,}$/, { error: 'This address needs an ending, like .com', abort: true })
   .regex(z.regexes.html5Email, 'Check this address for typing errors');

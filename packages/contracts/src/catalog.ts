@@ -1,3 +1,4 @@
+import { MAX_MATCH_COUNT, MAX_QUERY_LENGTH } from '@eightcount/domain/catalogLimits';
 import { TIMES_OF_DAY } from '@eightcount/domain/timesOfDay';
 import { z } from 'zod';
 import { CLASS_DURATIONS_MIN, CLASS_LEVELS, classSchema, styleSchema } from './classes.ts';
@@ -14,7 +15,6 @@ import {
 import type { RouteTable } from './route.ts';
 import { publicUserSchema } from './users.ts';
 
-const MAX_QUERY_LENGTH = 100;
 const MAX_FILTER_VALUE_COUNT = 100;
 
 const instructorSummarySchema = publicUserSchema.extend({
@@ -99,7 +99,7 @@ export const catalogRoutes = {
   countClasses: {
     method: 'GET',
     path: '/v1/class-count',
-    summary: 'Count the listed classes that match a filter, up to 100',
+    summary: `Count the listed classes that match a filter, up to ${MAX_MATCH_COUNT}`,
     query: classFilterSchema,
     response: classCountSchema,
   },

@@ -1,4 +1,10 @@
-import { MAX_PRICE_MINOR } from '@eightcount/domain/classLimits';
+import {
+  MAX_DESCRIPTION_LENGTH,
+  MAX_PRICE_MINOR,
+  MAX_STYLE_NAME_LENGTH,
+  MAX_TITLE_LENGTH,
+  MIN_TITLE_LENGTH,
+} from '@eightcount/domain/classLimits';
 import { z } from 'zod';
 import {
   createLineSchema,
@@ -25,9 +31,12 @@ export const CLASS_LEVEL_LABELS: Record<ClassLevel, string> = {
 export const CLASS_DURATIONS_MIN: readonly number[] = [30, 45, 60, 90];
 
 export const classInputSchema = z.object({
-  title: createLineSchema(80).min(3, 'Use at least 3 characters'),
+  title: createLineSchema(MAX_TITLE_LENGTH).min(
+    MIN_TITLE_LENGTH,
+    `Use at least ${MIN_TITLE_LENGTH} characters`,
+  ),
   styleId: idSchema,
-  description: createTextSchema(2000),
+  description: createTextSchema(MAX_DESCRIPTION_LENGTH),
   durationMin: z.literal(CLASS_DURATIONS_MIN),
   priceMinor: z.int().min(1, 'Enter a price above zero').max(MAX_PRICE_MINOR, 'Enter a lower price'),
   level: z.enum(CLASS_LEVELS),
@@ -65,7 +74,10 @@ export type ClassDeletion = z.infer<typeof classDeletionSchema>;
 export const styleSchema = z.object({ id: idSchema, name: z.string() });
 export type DanceStyle = z.infer<typeof styleSchema>;
 
-export const styleNameSchema = createLineSchema(40).regex(/[\p{L}\p{N}]/u, 'Enter the name of the style');
+export const styleNameSchema = createLineSchema(MAX_STYLE_NAME_LENGTH).regex(
+  /[\p{L}\p{N}]/u,
+  'Enter the name of the style',
+);
 
 export const classRoutes = {
   listStyles: {

@@ -1,5 +1,12 @@
-import { MAX_BUFFER_MIN, MAX_LANGUAGE_COUNT, MAX_PROFILE_STYLE_COUNT } from '@eightcount/domain/classLimits';
+import {
+  MAX_BIO_LENGTH,
+  MAX_BUFFER_MIN,
+  MAX_LANGUAGE_COUNT,
+  MAX_PROFILE_STYLE_COUNT,
+  MAX_STUDIO_NAME_LENGTH,
+} from '@eightcount/domain/classLimits';
 import { LANGUAGES } from '@eightcount/domain/languages';
+import { MAX_ACCOUNT_REFERENCE_LENGTH, MAX_HOLDER_NAME_LENGTH } from '@eightcount/domain/payoutLimits';
 import { z } from 'zod';
 import { currentPasswordSchema } from './auth.ts';
 import {
@@ -13,12 +20,12 @@ import {
 import type { RouteTable } from './route.ts';
 
 export const instructorInputSchema = z.object({
-  bio: createTextSchema(2000),
+  bio: createTextSchema(MAX_BIO_LENGTH),
   styleIds: z
     .array(idSchema)
     .max(MAX_PROFILE_STYLE_COUNT, `Choose at most ${MAX_PROFILE_STYLE_COUNT} styles`)
     .overwrite(removeDuplicates),
-  studioName: createLineSchema(80).nullable().default(null),
+  studioName: createLineSchema(MAX_STUDIO_NAME_LENGTH).nullable().default(null),
   timeZone: timeZoneSchema,
   currency: currencySchema,
   /** ISO 639-1 codes. */
@@ -57,8 +64,8 @@ const instructorProfileSchema = z.object({
 export type InstructorProfile = z.infer<typeof instructorProfileSchema>;
 
 export const payoutAccountInputSchema = z.object({
-  holderName: createLineSchema(100).min(1, 'Enter the account holder’s name'),
-  accountReference: createLineSchema(100).min(1, 'Enter your account details'),
+  holderName: createLineSchema(MAX_HOLDER_NAME_LENGTH).min(1, 'Enter the account holder’s name'),
+  accountReference: createLineSchema(MAX_ACCOUNT_REFERENCE_LENGTH).min(1, 'Enter your account details'),
   password: currentPasswordSchema.optional(),
 });
 export type PayoutAccountInput = z.infer<typeof payoutAccountInputSchema>;

@@ -1,4 +1,5 @@
 import { BOOKING_STATUSES } from '@eightcount/domain/bookingTransitions';
+import { MAX_QUERY_LENGTH } from '@eightcount/domain/catalogLimits';
 import { MAX_MESSAGE_LENGTH } from '@eightcount/domain/messageLimits';
 import { z } from 'zod';
 import { bookingSchema } from './bookings.ts';
@@ -74,7 +75,7 @@ export type Conversation = z.infer<typeof conversationSchema>;
 
 const conversationListQuerySchema = pageQuerySchema.extend({
   /** Part of the other member's name. */
-  query: createLineSchema(100).optional(),
+  query: createLineSchema(MAX_QUERY_LENGTH).optional(),
 });
 export type ConversationListQuery = z.infer<typeof conversationListQuerySchema>;
 

@@ -1,3 +1,4 @@
+import { MAX_REPORT_DETAILS_LENGTH } from '@eightcount/domain/accountLimits';
 import { z } from 'zod';
 import { createTextSchema, idSchema } from './primitives.ts';
 import type { RouteTable } from './route.ts';
@@ -22,7 +23,7 @@ export type ReportSubject = z.infer<typeof reportSubjectSchema>;
 export const reportInputSchema = z.object({
   subject: reportSubjectSchema,
   reason: z.enum(REPORT_REASONS, 'Choose a reason'),
-  details: createTextSchema(1000).optional(),
+  details: createTextSchema(MAX_REPORT_DETAILS_LENGTH).optional(),
 });
 export type ReportInput = z.infer<typeof reportInputSchema>;
 

@@ -1,3 +1,4 @@
+import { MAX_DISPLAY_NAME_LENGTH } from '@eightcount/domain/accountLimits';
 import { z } from 'zod';
 import {
   createLineSchema,
@@ -27,7 +28,7 @@ export const userSchema = publicUserSchema.extend({
 });
 export type User = z.infer<typeof userSchema>;
 
-export const displayNameSchema = createLineSchema(60).min(1, 'Enter your name');
+export const displayNameSchema = createLineSchema(MAX_DISPLAY_NAME_LENGTH).min(1, 'Enter your name');
 
 const userUpdateSchema = z.object({
   displayName: displayNameSchema.optional(),

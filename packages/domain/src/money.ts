@@ -3,6 +3,8 @@ import { DAY_MS } from './durations.ts';
 
 export const PLATFORM_FEE_PERCENT = 15;
 export const AUTHORIZATION_LIFETIME_MS = 7 * DAY_MS;
+/** The number of monthly totals that an instructor sees, the current month included. */
+export const EARNINGS_MONTH_COUNT = 6;
 
 export function getEarningsMinor(priceMinor: number): number {
   return Math.floor((priceMinor * (100 - PLATFORM_FEE_PERCENT)) / 100);

@@ -1,11 +1,10 @@
-import { addMs, DAY_MS } from '@eightcount/domain/durations';
+import { CALENDAR_FEED_HISTORY_MS } from '@eightcount/domain/bookingLimits';
+import { addMs } from '@eightcount/domain/durations';
 import { ApiError } from '../../ApiError.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { isUserActive } from '../users/queries.ts';
 import { loadLessons, selectCalendarBookings } from './lessons.ts';
 import { renderFeed } from './renderCalendar.ts';
-
-const FEED_HISTORY_MS = 90 * DAY_MS;
 
 /** Returns the iCalendar text of the feed with `token`. */
 export async function getFeedContent(
@@ -22,6 +21,6 @@ export async function getFeedContent(
     throw new ApiError('not_found', 'No calendar feed has this token');
   }
 
-  const query = selectCalendarBookings(database, feed.userId, addMs(clock.now(), -FEED_HISTORY_MS));
+  const query = selectCalendarBookings(database, feed.userId, addMs(clock.now(), -CALENDAR_FEED_HISTORY_MS));
   return renderFeed(dependencies, await loadLessons(query, feed.userId));
 }

@@ -1,10 +1,9 @@
+import { MAX_SAVED_CLASS_COUNT } from '@eightcount/domain/catalogLimits';
 import { ApiError, throwNotFound } from '../../ApiError.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { listListingsById } from './classListings.ts';
 import { listSavedClassIds } from './listSavedClassIds.ts';
 import type { SavedClassInput } from './savedClasses.ts';
-
-const MAX_SAVED_CLASS_COUNT = 500;
 
 export async function addSavedClass(
   dependencies: Dependencies,

@@ -1,9 +1,8 @@
 import type { InstructorProfile, PayoutAccount } from '@eightcount/contracts/instructors';
+import { ACCOUNT_REFERENCE_SUFFIX_LENGTH } from '@eightcount/domain/payoutLimits';
 import { ApiError } from '../../ApiError.ts';
 import type { Database, Transaction } from '../../db/database.ts';
 import { isUserActive } from '../users/queries.ts';
-
-const VISIBLE_REFERENCE_LENGTH = 4;
 
 export function getRatingAvg({ ratingSum, ratingCount }: { ratingSum: number; ratingCount: number }): number {
   return ratingCount === 0 ? 0 : ratingSum / ratingCount;
@@ -20,24 +19,24 @@ export async function findInstructorProfile(
     .select('payoutAccounts.id as payoutAccountId')
     .where('instructors.userId', '=', userId)
     .executeTakeFirst();
-  return (
-    row && {
-      userId: row.userId,
-      bio: row.bio,
-      styleIds: row.styleIds,
-      styles: row.styleIds,
-      studioName: row.studioName,
-      timeZone: row.timeZone,
-      currency: row.currency,
-      isCurrencyLocked: row.isCurrencyLocked,
-      languages: row.languages,
-      bufferMin: row.bufferMin,
-      payoutAccountId: row.payoutAccountId,
-      published: row.published,
-      ratingAvg: getRatingAvg(row),
-      ratingCount: row.ratingCount,
-    }
-  );
+  if (!row) return undefined;
+
+  return {
+    userId: row.userId,
+    bio: row.bio,
+    styleIds: row.styleIds,
+    styles: row.styleIds,
+    studioName: row.studioName,
+    timeZone: row.timeZone,
+    currency: row.currency,
+    isCurrencyLocked: row.isCurrencyLocked,
+    languages: row.languages,
+    bufferMin: row.bufferMin,
+    payoutAccountId: row.payoutAccountId,
+    published: row.published,
+    ratingAvg: getRatingAvg(row),
+    ratingCount: row.ratingCount,
+  };
 }
 
 export async function getInstructorProfile(database: Database, userId: string): Promise<InstructorProfile> {
@@ -55,12 +54,13 @@ export async function findPayoutAccount(
     .selectAll()
     .where('userId', '=', userId)
     .executeTakeFirst();
-  return (
-    row && {
-      holderName: row.holderName,
-      accountReferenceSuffix: row.accountReference.replaceAll(' ', '').slice(-VISIBLE_REFERENCE_LENGTH),
-    }
-  );
+  if (!row) return undefined;
+
+  const compactReference = row.accountReference.replaceAll(' ', '');
+  return {
+    holderName: row.holderName,
+    accountReferenceSuffix: compactReference.slice(-ACCOUNT_REFERENCE_SUFFIX_LENGTH),
+  };
 }
 
 export async function setCurrencyLocked(transaction: Transaction, userId: string): Promise<void> {

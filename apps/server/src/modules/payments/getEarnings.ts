@@ -1,12 +1,11 @@
 import type { Earnings } from '@eightcount/contracts/earnings';
 import { toEpochDay } from '@eightcount/domain/localDates';
+import { EARNINGS_MONTH_COUNT } from '@eightcount/domain/money';
 import { addMonths, getMonth, type Month } from '@eightcount/domain/months';
 import { toInstantMs, toLocalDateTime } from '@eightcount/domain/timeZones';
 import { sql } from 'kysely';
 import type { Dependencies } from '../../dependencies.ts';
 import { earnedMinorSum, findBalances } from './balances.ts';
-
-const MONTH_COUNT = 6;
 
 function getMonthStart(month: Month, timeZone: string): Date {
   return new Date(toInstantMs(toEpochDay(`${month}-01`), 0, timeZone));
@@ -18,8 +17,10 @@ async function listMonthlyEarnings(
   timeZone: string,
 ): Promise<Earnings['months']> {
   const nextMonth = addMonths(getMonth(toLocalDateTime(clock.now(), timeZone).date), 1);
-  const firstMonth = addMonths(nextMonth, -MONTH_COUNT);
-  const months = Array.from({ length: MONTH_COUNT }, (_, monthIndex) => addMonths(firstMonth, monthIndex));
+  const firstMonth = addMonths(nextMonth, -EARNINGS_MONTH_COUNT);
+  const months = Array.from({ length: EARNINGS_MONTH_COUNT }, (_, monthIndex) =>
+    addMonths(firstMonth, monthIndex),
+  );
   const monthStarts = months.map((month) => getMonthStart(month, timeZone));
 
   const totals = await database

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@eightcount/domain/durations';
+import { JOIN_TOKEN_LIFETIME_MS } from '@eightcount/domain/accountLimits';
 import type { Role } from '@eightcount/domain/roles';
 import { throwNotFound } from '../../ApiError.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -11,8 +11,6 @@ export type Participant = {
   sessionId: string;
   role: Role;
 };
-
-const JOIN_TOKEN_LIFETIME_MS = 2 * MINUTE_MS;
 
 export function signJoinToken(dependencies: Dependencies, participant: Participant): string {
   return signToken(dependencies, 'join', participant, JOIN_TOKEN_LIFETIME_MS);
