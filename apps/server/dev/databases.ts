@@ -11,8 +11,9 @@ const ENV_FILE_PATH = join(import.meta.dirname, '../../../.env');
 export function getDevDatabaseUrl(): string {
   if (existsSync(ENV_FILE_PATH)) process.loadEnvFile(ENV_FILE_PATH);
   const databaseUrl = process.env.DATABASE_URL || DEFAULT_DATABASE_URL;
-  if (!URL.canParse(databaseUrl))
+  if (!URL.canParse(databaseUrl)) {
     throw new StartupError(`DATABASE_URL must be a URL like ${DEFAULT_DATABASE_URL}`);
+  }
   return databaseUrl;
 }
 

@@ -21,12 +21,12 @@ await runEntryPoint(async () => {
   const server = await createDevServer(databaseUrl, {
     logger: pino({ level: 'warn' }),
     settings: { publicUrl: process.env.PUBLIC_URL || `http://${host}:${port}`, turn: readTurnSettings() },
-    // The e-mails that seeding causes would bury the start-up message.
+    // E-mails that are sent during seeding are not printed.
     onMail: (mail) => server.app.server.listening && printMail(mail),
   });
   await seedDemoData(server);
   server.clock.resume();
-  // The demo accounts may have been deleted or changed in the app. The server starts all the same.
+  // The demo accounts may have been deleted or changed in the app. That does not stop the start-up.
   await seedJoinableLesson(server).catch((error: Error) =>
     console.warn(`No demo lesson to join: ${error.message}`),
   );

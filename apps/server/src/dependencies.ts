@@ -28,7 +28,7 @@ export interface Settings {
   turn?: { urls: string[]; secret: string };
   /** Identifies the apps that may open links to `publicUrl`. */
   appLinks: { appleTeamId?: string; androidCertificateFingerprints: string[] };
-  /** The addresses and CIDR ranges of the proxies whose `X-Forwarded-For` is believed. */
+  /** The addresses and CIDR ranges of the proxies whose `X-Forwarded-For` is trusted. */
   trustedProxies?: string[];
   /** The dev server has none. */
   limits?: RequestLimits;

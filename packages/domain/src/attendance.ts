@@ -7,14 +7,14 @@ export const NO_SHOW_WINDOW_MIN = 15;
 const MIN_SHARED_DURATION_MS = 10 * MINUTE_MS;
 const CALL_GRACE_PERIOD_MS = 5 * MINUTE_MS;
 
-/** One uninterrupted stay of one party in the call. `leftAt` is null while it lasts. */
+/** One uninterrupted period in which one party is in the call. `leftAt` is null while it lasts. */
 export interface Attendance {
   role: Role;
   joinedAt: Date;
   leftAt: Date | null;
 }
 
-type Lesson = Pick<BookingState, 'status' | 'startUtc' | 'endUtc'>;
+type BookingTiming = Pick<BookingState, 'status' | 'startUtc' | 'endUtc'>;
 
 interface Interval {
   start: Date;
@@ -43,15 +43,15 @@ function listIntervals(attendances: Attendance[], role: Role, now: Date): Interv
 }
 
 /** Returns whether the status and the time allow a no-show claim, whatever the attendance. */
-export function isNoShowClaimPeriod({ status, startUtc, endUtc }: Lesson, now: Date): boolean {
+export function isNoShowClaimPeriod({ status, startUtc, endUtc }: BookingTiming, now: Date): boolean {
   return status === 'confirmed' && now >= getNoShowWindow(startUtc).end && now < getCompletesAt(endUtc);
 }
 
-/** Returns whether the dancer may claim a full refund because the instructor did not come. */
-export function isNoShowClaimable(lesson: Lesson, attendances: Attendance[], now: Date): boolean {
-  if (!isNoShowClaimPeriod(lesson, now)) return false;
+/** Returns whether the dancer may claim a full refund because the instructor did not attend. */
+export function isNoShowClaimable(booking: BookingTiming, attendances: Attendance[], now: Date): boolean {
+  if (!isNoShowClaimPeriod(booking, now)) return false;
 
-  const noShowWindow = getNoShowWindow(lesson.startUtc);
+  const noShowWindow = getNoShowWindow(booking.startUtc);
   const dancerIntervals = listIntervals(attendances, 'dancer', now);
   const instructorIntervals = listIntervals(attendances, 'instructor', now);
   const isInWindow = (interval: Interval): boolean => getOverlapMs(interval, noShowWindow) > 0;

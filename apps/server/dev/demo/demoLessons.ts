@@ -51,10 +51,10 @@ export async function claimFirstSlot<Result>(
       if (!isApiError(error, 'schedule_conflict')) throw error;
     }
   }
-  throw new Error(`The dancer is free for none of ${slots.items.length} slots`);
+  throw new Error(`Each of the ${slots.items.length} slots overlaps a booking of the dancer`);
 }
 
-/** Requests the first slot that suits `lesson`, at the clock's time. */
+/** Requests the first open slot that matches `lesson`, at the clock's time. */
 export async function requestDemoLesson(context: DemoContext, lesson: DemoLesson): Promise<Booking> {
   const actorId = context.dancerIdsByName.get(lesson.dancerName);
   if (!actorId) throw new Error(`dancerName ${lesson.dancerName} is not a demo dancer`);

@@ -37,8 +37,9 @@ async function seedConversation(
       text,
       attachment: hasBookingCard && booking ? { type: 'booking', bookingId: booking.id } : null,
     });
-    if (!isUnread || sequence < messages.length)
+    if (!isUnread || sequence < messages.length) {
       await markConversationRead(dependencies, { ...inputByRole[getOtherRole(sender)], sequence });
+    }
   }
 }
 

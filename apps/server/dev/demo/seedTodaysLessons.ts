@@ -14,7 +14,7 @@ const WINDOWS = [
   { startLocal: '22:30', endLocal: '23:30' },
 ];
 
-/** Leaves room for the lesson that the demo accounts can join at once. */
+/** Avoids an overlap with the lesson of `seedJoinableLesson`. */
 const MIN_LEAD_TIME_MIN = 90;
 
 /** Gives the demo instructor two lessons today: later ones if the day has room, otherwise earlier ones. */
@@ -27,7 +27,7 @@ export async function seedTodaysLessons(context: DemoContext, now: Date): Promis
   );
   const windows = [...laterWindows, ...WINDOWS].slice(0, DANCER_NAMES.length);
 
-  // She does not teach on every weekday, so the class has other rules while these lessons are requested.
+  // The class has no rule on some weekdays, so its rules are replaced while these lessons are requested.
   await saveAvailability(context, {
     actorId,
     classId,

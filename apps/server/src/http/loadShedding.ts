@@ -14,13 +14,13 @@ function getRouteKey({ method, routeOptions }: FastifyRequest): string {
 
 /**
  * A request is active while it is authenticated and while it is handled.
- * It is not while its body or its response is in transit, so slow clients cannot use up the limit.
+ * It is not while its body or its response is in transit, so slow clients cannot exhaust the limit.
  */
 function limitActiveRequests(app: FastifyInstance, maxActiveRequestCount: number): void {
   const activeRequests = new Set<FastifyRequest>();
   const activeCountByRoute = new Map<string, number>();
   const throttleRefusal = createRefusalThrottle();
-  // Created once, so that a refusal does not pay for a stack trace.
+  // Created once, so that a refusal does not capture a stack trace.
   const overloadError = new ApiError(
     'service_unavailable',
     `The route has used up its share of the ${maxActiveRequestCount} requests that may be in progress`,

@@ -33,7 +33,7 @@ const QUEUE_OPTIONS = {
   retryDelay: 5,
   retryBackoff: true,
   expireInSeconds: 120,
-  // Retries the jobs of an instance that died, long before they expire.
+  // Retries the jobs of an instance that crashed, long before they expire.
   heartbeatSeconds: 10,
   // Each monitoring pass counts the finished jobs too.
   deleteAfterSeconds: 3600,

@@ -29,7 +29,7 @@ async function forwardUserEvents(router: Router, pubSub: PubSub, socket: WebSock
   // The session may have ended between the first check and the subscription.
   await router.authenticateToken(accessToken);
 
-  // Bounds the life of a socket whose session ended without a NOTIFY, as when an instance dies after the commit.
+  // Bounds the lifetime of a socket whose session ended without a NOTIFY, as when an instance crashes after the commit.
   const expiryTimer = setTimeout(closeAsUnauthenticated, ACCESS_TOKEN_LIFETIME_MS);
   addCloseListener(socket, () => clearTimeout(expiryTimer));
 

@@ -36,7 +36,7 @@ const CLIENT_OPTIONS: pg.ClientConfig = {
 
 /** Returns a function that sends a NOTIFY. Those of one event loop turn share a commit, which takes a server-wide lock. */
 function createNotifier(database: Database): (payload: string) => Promise<void> {
-  const batcher = new DataLoader(
+  const notifyLoader = new DataLoader(
     async (payloads: readonly string[]) => {
       await sql`select pg_notify(${CHANNEL}, payload) from unnest(${payloads}::text[]) as payload`.execute(
         database,
@@ -51,7 +51,7 @@ function createNotifier(database: Database): (payload: string) => Promise<void> 
     if (byteCount > MAX_PAYLOAD_BYTES) {
       throw new RangeError(`payload has ${byteCount} bytes, expected at most ${MAX_PAYLOAD_BYTES}`);
     }
-    await batcher.load(payload);
+    await notifyLoader.load(payload);
   };
 }
 

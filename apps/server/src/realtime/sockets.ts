@@ -32,10 +32,10 @@ export function handleSocketError(
   closeSocket(socket, 'internal_error');
 }
 
-/** Calls `cleanUp` when `socket` closes, or at once if it has closed already. */
-export function addCloseListener(socket: WebSocket, cleanUp: () => void): void {
-  if (socket.readyState === socket.CLOSED) cleanUp();
-  else socket.once('close', cleanUp);
+/** Calls `listener` when `socket` closes, or at once if it has closed already. */
+export function addCloseListener(socket: WebSocket, listener: () => void): void {
+  if (socket.readyState === socket.CLOSED) listener();
+  else socket.once('close', listener);
 }
 
 /** Terminates `socket` when it misses a pong. Also sends `heartbeat` frames, since a client cannot observe pings. */

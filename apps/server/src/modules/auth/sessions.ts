@@ -39,8 +39,9 @@ export async function createSession(
   userId: string,
 ): Promise<Session> {
   await lockUsers(transaction, [userId]);
-  if (!(await isUserActive(transaction, userId)))
+  if (!(await isUserActive(transaction, userId))) {
     throw new ApiError('account_suspended', `User ${userId} is suspended`);
+  }
 
   const session = await transaction
     .insertInto('sessions')

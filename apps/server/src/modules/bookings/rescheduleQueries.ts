@@ -44,8 +44,9 @@ export async function assertReschedulePending(
   { id, bookingId }: RescheduleRow,
 ): Promise<void> {
   const pendingReschedule = await findPendingReschedule(transaction, bookingId);
-  if (pendingReschedule?.id !== id)
+  if (pendingReschedule?.id !== id) {
     throw new ApiError('invalid_transition', `Reschedule ${id} is not pending`);
+  }
 }
 
 export async function closePendingReschedule(

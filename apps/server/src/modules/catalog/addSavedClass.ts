@@ -1,7 +1,7 @@
 import { MAX_SAVED_CLASS_COUNT } from '@eightcount/domain/catalogLimits';
 import { ApiError, throwNotFound } from '../../ApiError.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { listListingsById } from './classListings.ts';
+import { listClassListingsById } from './classListings.ts';
 import { listSavedClassIds } from './listSavedClassIds.ts';
 import type { SavedClassInput } from './savedClasses.ts';
 
@@ -9,7 +9,7 @@ export async function addSavedClass(
   dependencies: Dependencies,
   { actorId, classId }: SavedClassInput,
 ): Promise<void> {
-  const [listing] = await listListingsById(dependencies, [classId]);
+  const [listing] = await listClassListingsById(dependencies, [classId]);
   if (!listing) throwNotFound('Class', classId);
   const { items: savedIds } = await listSavedClassIds(dependencies, { actorId });
   if (savedIds.length >= MAX_SAVED_CLASS_COUNT && !savedIds.includes(classId)) {

@@ -69,7 +69,7 @@ const queryListings = precompileQuery((database, filter: Placeholders<ListingFil
 });
 
 /** Returns the listed classes that match `filter`, oldest first. */
-export async function listListings(
+export async function listClassListings(
   { database, clock }: Dependencies,
   filter: ListingFilter,
 ): Promise<ClassListing[]> {
@@ -88,12 +88,12 @@ export async function listListings(
 }
 
 /** Returns the listed classes among `classIds`, in that order. */
-export async function listListingsById(
+export async function listClassListingsById(
   dependencies: Dependencies,
   classIds: string[],
 ): Promise<ClassListing[]> {
   if (classIds.length === 0) return [];
-  const listings = await listListings(dependencies, { classIds });
+  const listings = await listClassListings(dependencies, { classIds });
   const listingsById = new Map(listings.map((listing) => [listing.id, listing]));
   return classIds.map((id) => listingsById.get(id)).filter((listing) => listing !== undefined);
 }

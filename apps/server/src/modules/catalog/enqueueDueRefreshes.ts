@@ -14,7 +14,7 @@ export function enqueueDueRefreshes({ database, clock, jobQueue }: Dependencies)
       .limit(MAX_REFRESH_COUNT_PER_CHECK)
       .forUpdate()
       .skipLocked();
-    // The new due time applies only if the job fails for good.
+    // The new due time applies only if every retry of the job fails.
     const payloads = await transaction
       .updateTable('catalogRefreshes')
       .set({ dueAt: addMs(clock.now(), MAX_ENTRY_AGE_MS) })

@@ -33,7 +33,7 @@ export async function toEntryFilter(
 ): Promise<EntryFilter> {
   return {
     styleId: filter.styleId || null,
-    // A class for all levels suits each level.
+    // A class for all levels matches each level.
     levels: filter.levels ? [...filter.levels, 'all'] : null,
     durationsMin: filter.durationsMin ?? null,
     currency: filter.currency ?? null,

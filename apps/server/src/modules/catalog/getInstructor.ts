@@ -2,7 +2,7 @@ import type { InstructorPage } from '@eightcount/contracts/catalog';
 import { throwNotFound } from '../../ApiError.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { listStylesById } from '../classes/styleQueries.ts';
-import { listListings, toInstructorSummary } from './classListings.ts';
+import { listClassListings, toInstructorSummary } from './classListings.ts';
 
 export async function findInstructor(
   dependencies: Dependencies,
@@ -21,7 +21,7 @@ export async function findInstructor(
 
   const [styles, classes] = await Promise.all([
     listStylesById(database, row.styleIds),
-    listListings(dependencies, { instructorId }),
+    listClassListings(dependencies, { instructorId }),
   ]);
   return { ...toInstructorSummary(row), bio: row.bio, languages: row.languages, styles, classes };
 }

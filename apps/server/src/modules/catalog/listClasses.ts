@@ -3,7 +3,7 @@ import type { Page } from '@eightcount/contracts/primitives';
 import { z } from 'zod';
 import { createPage, parseCursor } from '../../db/pagination.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { listListingsById } from './classListings.ts';
+import { listClassListingsById } from './classListings.ts';
 import { toEntryFilter } from './entryFilter.ts';
 import { listRankedEntries } from './rankedEntries.ts';
 
@@ -26,5 +26,5 @@ export async function listClasses(
     entry.classNumber,
   ]);
   const classIds = items.map((entry) => entry.classId);
-  return { items: await listListingsById(dependencies, classIds), nextCursor };
+  return { items: await listClassListingsById(dependencies, classIds), nextCursor };
 }

@@ -3,7 +3,7 @@ import type { Page } from '@eightcount/contracts/primitives';
 import { pageByInstant, parsePagePosition } from '../../db/pageByInstant.ts';
 import { createPage } from '../../db/pagination.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { listListingsById } from './classListings.ts';
+import { listClassListingsById } from './classListings.ts';
 import { selectSavedClasses } from './savedClasses.ts';
 
 export async function listSavedClasses(
@@ -21,5 +21,5 @@ export async function listSavedClasses(
     row.classId,
   ]);
   const classIds = items.map((row) => row.classId);
-  return { items: await listListingsById(dependencies, classIds), nextCursor };
+  return { items: await listClassListingsById(dependencies, classIds), nextCursor };
 }

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import { listClassSchedules, type ClassSchedule } from '../bookings/classSchedule.ts';
 
-/** How long "no open slot" stays valid, while the booking horizon moves on. */
+/** How long "no open slot" stays valid, although the booking horizon advances. */
 const NO_SLOT_VALIDITY_MS = HOUR_MS;
 
 /** The schedule version of a class's instructor. The query must select from `classes`. */

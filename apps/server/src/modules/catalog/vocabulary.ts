@@ -12,7 +12,7 @@ export async function addTerms(database: Database, terms: string[]): Promise<voi
   `.execute(database);
 }
 
-/** Makes `terms` an instructor's share of the vocabulary. A term that no other instructor uses is deleted with it. */
+/** Replaces an instructor's terms with `terms`. A removed term that no other instructor uses leaves the vocabulary. */
 export async function replaceInstructorTerms(
   transaction: Transaction,
   instructorId: string,

@@ -71,7 +71,7 @@ export async function deleteAccount(
   if (!endedSessionIds) return deleteAccount(dependencies, { actorId });
 
   await publishSessionsEnded(pubSub, endedSessionIds);
-  // Remove the name from the search index now. The queued job does it if the process dies here.
+  // Remove the name from the search index now. The queued job does it if the process crashes here.
   await refreshCatalog(dependencies, { instructorId: actorId });
   return getUser(database, actorId);
 }

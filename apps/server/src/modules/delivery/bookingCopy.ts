@@ -70,7 +70,7 @@ export function getBookingCopy(context: BookingContext): BookingCopy {
   const { name, price, earnings } = labels;
   const expiry = formatDeadline(new Date(booking.expiresAt), timeFormat);
   const bookedStart = new Date(booking.startUtc);
-  const holdReleased = `Your ${price} hold is released, and you paid nothing.`;
+  const voidDetail = `Your ${price} hold is released, and you paid nothing.`;
   const joinHint = `Join in the app from ${JOIN_LEAD_TIME_MS / MINUTE_MS} minutes before the start.`;
 
   switch (type) {
@@ -93,12 +93,12 @@ export function getBookingCopy(context: BookingContext): BookingCopy {
     case 'booking_declined':
       return {
         title: `${name} declined your request`,
-        detail: holdReleased,
+        detail: voidDetail,
         buttonLabel: 'Pick another time',
       };
     case 'booking_expired':
       return role === 'dancer'
-        ? { title: `Your request to ${name} expired`, detail: holdReleased, buttonLabel: 'Request again' }
+        ? { title: `Your request to ${name} expired`, detail: voidDetail, buttonLabel: 'Request again' }
         : { title: `${name}’s request expired`, detail: `It wasn’t confirmed by ${expiry}.` };
     case 'booking_cancelled':
       return { title: getCancellationTitle(context, labels), detail: getCancellationDetail(context, labels) };

@@ -36,7 +36,8 @@ export function createDeliveries(
     channel: 'push',
     push: { token, data, ...allowedAlert },
   }));
-  if (mail && channels.email)
+  if (mail && channels.email) {
     deliveries.push(createMailDelivery(recipient, { ...mail, footer: SETTINGS_FOOTER }));
+  }
   return deliveries;
 }

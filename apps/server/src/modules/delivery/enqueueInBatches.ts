@@ -19,8 +19,9 @@ export async function enqueueInBatches(
     claimedCount = await database.transaction().execute(async (transaction) => {
       await sql`select pg_advisory_xact_lock(hashtext('enqueueInBatches'))`.execute(transaction);
       const notifications = await claimBatch(transaction);
-      for (const notification of notifications)
+      for (const notification of notifications) {
         await enqueueNotification(jobQueue, transaction, notification);
+      }
       return notifications.length;
     });
   } while (claimedCount === BATCH_SIZE);

@@ -31,11 +31,11 @@ export async function sendDeliveries(
     .select('destinationId')
     .where('notificationId', '=', notificationId)
     .execute();
-  const reachedDestinationIds = new Set(records.map((record) => record.destinationId));
+  const deliveredDestinationIds = new Set(records.map((record) => record.destinationId));
 
   const results = await Promise.allSettled(
     deliveries
-      .filter((delivery) => !reachedDestinationIds.has(delivery.destinationId))
+      .filter((delivery) => !deliveredDestinationIds.has(delivery.destinationId))
       .map((delivery) => sendDelivery(dependencies, notificationId, delivery)),
   );
   const failure = results.find((result) => result.status === 'rejected');

@@ -25,7 +25,7 @@ export function registerExportRoutes(router: Router, dependencies: Dependencies)
     EXPENSIVE_ROUTE_LIMITS,
   );
 
-  // A browser's HEAD request must not use up the link.
+  // A browser's HEAD request must not consume the link.
   const options = { exposeHeadRoute: false, schema: { hide: true } };
   router.app.get<{ Params: { token: string } }>(
     `${EXPORT_PATH}/:token`,

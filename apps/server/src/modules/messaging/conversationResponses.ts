@@ -50,7 +50,7 @@ export function precompileConversationQuery<Input extends { now: Date }>(
         'otherUser.photoId',
         'otherUser.timeZone',
         'otherUser.deletedAt',
-        'instructors.timeZone as teachingTimeZone',
+        'instructors.timeZone as instructorTimeZone',
         'booking.status',
         'booking.startUtc',
         eb
@@ -100,7 +100,7 @@ export function precompileConversationQuery<Input extends { now: Date }>(
         displayName: row.displayName,
         photoUrl: getPhotoUrl(row.photoId),
         timeZone:
-          row.otherUserId === row.instructorId ? (row.teachingTimeZone ?? row.timeZone) : row.timeZone,
+          row.otherUserId === row.instructorId ? (row.instructorTimeZone ?? row.timeZone) : row.timeZone,
         lastReadSequence: row.otherLastReadSequence ?? 0,
         isBlocked: row.isBlocked,
         isDeleted: row.deletedAt !== null,

@@ -94,7 +94,7 @@ export async function sendMessage(
     return { message: toMessage(row), recipientId: conversation.otherUserId };
   });
 
-  // Publish a repeated message too: the first attempt may have died between its commit and its NOTIFY.
+  // Publish a repeated message too: the first attempt may have crashed between its commit and its NOTIFY.
   await publishUserEvent(pubSub, [actorId, recipientId], {
     type: 'message_created',
     conversationId,

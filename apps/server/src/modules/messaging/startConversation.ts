@@ -23,11 +23,12 @@ async function assertCanStart(
       .where((eb) => eb.and({ dancerId, instructorId }))
       .limit(1)
       .executeTakeFirst();
-    if (!booking)
+    if (!booking) {
       throw new ApiError(
         'forbidden',
         `User ${dancerId} has not requested a class of instructor ${instructorId}`,
       );
+    }
   }
   await assertNotBlocked(database, dancerId, instructorId);
 }
@@ -56,8 +57,9 @@ export async function startConversation(
   input: StartConversationInput,
 ): Promise<Conversation> {
   const { actorId, dancerId, instructorId } = input;
-  if (actorId !== dancerId && actorId !== instructorId)
+  if (actorId !== dancerId && actorId !== instructorId) {
     throw new ApiError('not_found', `User ${actorId} is neither dancerId nor instructorId`);
+  }
   if (dancerId === instructorId) throw new ApiError('forbidden', `User ${actorId} cannot message themselves`);
 
   const conversationId = await dependencies.database.transaction().execute(async (transaction) => {

@@ -11,7 +11,7 @@ export interface Authorization {
   bookingId: string;
 }
 
-/** After this time, the request that made an unattached authorization is assumed to have died. */
+/** After this time, the request that made an unattached authorization is assumed to have failed. */
 export const ATTACHMENT_TIMEOUT_MS = MINUTE_MS;
 
 /** Records `authorization` as unattached. Unless `attachAuthorization` commits in time, reconciliation voids it. */

@@ -79,8 +79,9 @@ export async function recordPayout(
     .onConflict((conflict) => conflict.columns(['instructorId', 'reference']).doNothing())
     .returningAll()
     .executeTakeFirst();
-  if (!payout)
+  if (!payout) {
     throw new ApiError('validation_failed', `A payout with reference ${reference} is already recorded`);
+  }
 
   await insertLedgerEntries(transaction, payout);
   return payout;

@@ -48,7 +48,7 @@ const orphanedPayments = sql`
     and not exists (select from unattached_authorizations where payment_id = payments.id)
 `;
 
-/** Describes each discrepancy between the ledger, the payments and the bookings. Work that awaits reconciliation is none. */
+/** Describes each discrepancy between the ledger, the payments and the bookings. Calls that await reconciliation are skipped. */
 export async function verifyLedger(database: Database): Promise<string[]> {
   // One statement reads one snapshot, so concurrent bookings cause no false report.
   const checks = [unbalancedTransactions, wrongUserBalances, mismatchedPayments, orphanedPayments];

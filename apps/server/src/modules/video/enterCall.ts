@@ -3,7 +3,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import { startAttendance } from '../bookings/attendances.ts';
 import { lockBooking } from '../bookings/queries.ts';
 import type { Participant } from './joinTokens.ts';
-import { findMember, saveMember } from './queries.ts';
+import { findCallMember, saveCallMember } from './queries.ts';
 import { assertCanJoin } from './roomRules.ts';
 
 /**
@@ -18,12 +18,12 @@ export function enterCall(
   const { bookingId, role, sessionId } = participant;
   return database.transaction().execute(async (transaction) => {
     const booking = await lockBooking(transaction, bookingId);
-    const member = await findMember(transaction, bookingId, role);
+    const member = await findCallMember(transaction, bookingId, role);
     if (isReconnect && member?.clientId !== clientId) return undefined;
     await assertCanJoin(transaction, booking, participant, clock.now());
 
     const attendanceId = await startAttendance(transaction, participant, clock.now());
-    await saveMember(transaction, { bookingId, role, sessionId, clientId, attendanceId });
+    await saveCallMember(transaction, { bookingId, role, sessionId, clientId, attendanceId });
     return attendanceId;
   });
 }

@@ -4,7 +4,7 @@ import type { Insertable } from 'kysely';
 import type { Database, Transaction } from '../../db/database.ts';
 import type { CallMembers } from '../../db/schema.ts';
 
-export function findMember(
+export function findCallMember(
   database: Database,
   bookingId: string,
   role: Role,
@@ -19,7 +19,10 @@ export function findMember(
     .executeTakeFirst();
 }
 
-export async function saveMember(transaction: Transaction, member: Insertable<CallMembers>): Promise<void> {
+export async function saveCallMember(
+  transaction: Transaction,
+  member: Insertable<CallMembers>,
+): Promise<void> {
   await transaction
     .insertInto('callMembers')
     .values(member)
@@ -28,7 +31,7 @@ export async function saveMember(transaction: Transaction, member: Insertable<Ca
 }
 
 /** Does nothing if another socket has replaced `attendanceId`. */
-export async function deleteMember(
+export async function deleteCallMember(
   database: Database,
   bookingId: string,
   attendanceId: string,

@@ -17,7 +17,7 @@ import { updateOpenAttendance } from '../bookings/attendances.ts';
 import { getBookingRow } from '../bookings/queries.ts';
 import { enterCall } from './enterCall.ts';
 import type { Participant } from './joinTokens.ts';
-import { deleteMember, dequeueSignals, findMember, insertSignal } from './queries.ts';
+import { deleteCallMember, dequeueSignals, findCallMember, insertSignal } from './queries.ts';
 import { findCloseReason } from './roomRules.ts';
 import { publishRoomChanged } from './roomTopic.ts';
 
@@ -25,7 +25,7 @@ import { publishRoomChanged } from './roomTopic.ts';
 interface RoomConnection {
   handleRequest: (request: RoomRequest) => Promise<void>;
   /** Reads the room from the database and sends what the client has not seen. Closes the socket if it may not stay. */
-  synchronize: () => Promise<void>;
+  synchronizeRoom: () => Promise<void>;
   renewAttendance: () => Promise<void>;
   endAttendance: () => Promise<void>;
 }
@@ -49,14 +49,14 @@ export function createRoomConnection(
   }
 
   async function findPeer(): Promise<Peer | null> {
-    const member = await findMember(database, bookingId, getOtherRole(role));
+    const member = await findCallMember(database, bookingId, getOtherRole(role));
     if (!member) return null;
     return { clientId: member.clientId, attendanceId: member.attendanceId, isPresent: member.isPresent };
   }
 
   async function isReplaced(): Promise<boolean> {
     if (!attendanceId) return false;
-    const member = await findMember(database, bookingId, role);
+    const member = await findCallMember(database, bookingId, role);
     if (!member || member.clientId !== clientId) return true;
     if (member.attendanceId === attendanceId && member.isPresent) return false;
     // The client then reconnects, which starts a new attendance.
@@ -74,7 +74,7 @@ export function createRoomConnection(
     }
   }
 
-  async function synchronize(): Promise<void> {
+  async function synchronizeRoom(): Promise<void> {
     if (socket.readyState !== socket.OPEN) return;
     if (!(await isSessionActive(database, sessionId))) {
       throw new ApiError('unauthenticated', 'The session of this join token has ended');
@@ -87,7 +87,7 @@ export function createRoomConnection(
 
   function subscribeClient(): Promise<void> {
     isSubscribed = true;
-    return synchronize();
+    return synchronizeRoom();
   }
 
   async function handleEnter(frame: EnterFrame): Promise<void> {
@@ -112,12 +112,12 @@ export function createRoomConnection(
   }
 
   async function handleLeave(): Promise<void> {
-    await deleteMember(database, bookingId, getAttendanceId());
+    await deleteCallMember(database, bookingId, getAttendanceId());
     socket.close();
   }
 
   return {
-    synchronize,
+    synchronizeRoom,
     handleRequest(request) {
       switch (request.type) {
         case 'observe':

@@ -4,7 +4,7 @@ import type { Database } from '../../db/database.ts';
 import { assertActionAllowed } from '../bookings/access.ts';
 import type { BookingRow } from '../bookings/queries.ts';
 import type { Participant } from './joinTokens.ts';
-import { findMember } from './queries.ts';
+import { findCallMember } from './queries.ts';
 
 export function findCloseReason(booking: BookingRow, now: Date): RoomCloseReason | undefined {
   if (booking.status === 'cancelled') return 'cancelled';
@@ -18,7 +18,7 @@ export async function assertCanJoin(
   { role, sessionId }: Participant,
   now: Date,
 ): Promise<void> {
-  const member = await findMember(database, booking.id, role);
+  const member = await findCallMember(database, booking.id, role);
   if (member?.sessionId === sessionId && !findCloseReason(booking, now)) return;
   assertActionAllowed(booking, 'join', role, now);
 }

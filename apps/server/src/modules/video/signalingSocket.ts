@@ -64,17 +64,17 @@ async function serveSocket(
   for (const topic of topics) {
     addCloseListener(
       socket,
-      dependencies.pubSub.subscribe(topic, () => enqueueTask(connection.synchronize)),
+      dependencies.pubSub.subscribe(topic, () => enqueueTask(connection.synchronizeRoom)),
     );
   }
   const pollTimer = setInterval(() => {
     frameCount = 0;
     enqueueTask(connection.renewAttendance);
-    enqueueTask(connection.synchronize);
+    enqueueTask(connection.synchronizeRoom);
   }, POLL_INTERVAL_MS);
   addCloseListener(socket, () => clearInterval(pollTimer));
 
-  await connection.synchronize();
+  await connection.synchronizeRoom();
   socket.on('message', (data) => handleFrame(String(data)));
   sendFrame<ControlFrame>(socket, { type: 'ready' });
 

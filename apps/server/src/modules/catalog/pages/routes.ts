@@ -1,7 +1,7 @@
 import { idParamsSchema } from '@eightcount/contracts/primitives';
 import type { FastifyInstance } from 'fastify';
 import type { Dependencies } from '../../../dependencies.ts';
-import { listListingsById } from '../classListings.ts';
+import { listClassListingsById } from '../classListings.ts';
 import { findInstructor } from '../getInstructor.ts';
 import { registerAppLinkFiles } from './appLinks.ts';
 import { renderClassPage } from './classPage.ts';
@@ -23,7 +23,7 @@ export function registerPageRoutes(app: FastifyInstance, dependencies: Dependenc
   }
 
   addPage('/classes/:id', async (id) => {
-    const [listing] = await listListingsById(dependencies, [id]);
+    const [listing] = await listClassListingsById(dependencies, [id]);
     return listing && renderClassPage(listing, publicUrl);
   });
   addPage('/instructors/:id', async (id) => {
