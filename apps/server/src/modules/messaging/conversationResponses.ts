@@ -1,14 +1,71 @@
 import type { Conversation } from '@eightcount/contracts/messaging';
-import { sql, type Expression, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import { sql, type Expression, type RawBuilder, type Selectable, type SelectQueryBuilder } from 'kysely';
 import { jsonBuildObject } from 'kysely/helpers/postgres';
 import type { Database } from '../../db/database.ts';
 import { precompileQuery, type Placeholders, type PrecompiledQuery } from '../../db/precompileQuery.ts';
-import type { BookingStatus, DB } from '../../db/schema.ts';
+import type { BookingStatus, DB, Messages } from '../../db/schema.ts';
 import { formatInstant } from '../../formatInstant.ts';
 import { getPhotoUrl } from '../users/photos.ts';
 import { toMessage } from './messageResponses.ts';
 
 type MemberQuery = SelectQueryBuilder<DB, 'conversationMembers', object>;
+
+interface ConversationDetails {
+  id: string;
+  dancerId: string;
+  instructorId: string;
+  instructorTimeZone: string | null;
+  lastMessage: Omit<Selectable<Messages>, 'conversationId' | 'sentAt'> | null;
+  lastMessageAt: Date | null;
+  lastReadSequence: number;
+  unreadCount: number;
+  styleName: string | null;
+  // The other member.
+  otherUserId: string;
+  displayName: string;
+  photoId: string | null;
+  timeZone: string;
+  deletedAt: Date | null;
+  otherLastReadSequence: number | null;
+  isBlocked: boolean;
+  // The nearest booking.
+  status: BookingStatus | null;
+  startUtc: Date | null;
+  hasPendingReschedule: boolean;
+}
+
+function toConversation(row: ConversationDetails): Conversation {
+  return {
+    id: row.id,
+    dancerId: row.dancerId,
+    instructorId: row.instructorId,
+    memberIds: [row.dancerId, row.instructorId],
+    otherMember: {
+      id: row.otherUserId,
+      displayName: row.displayName,
+      photoUrl: getPhotoUrl(row.photoId),
+      timeZone:
+        row.otherUserId === row.instructorId ? (row.instructorTimeZone ?? row.timeZone) : row.timeZone,
+      lastReadSequence: row.otherLastReadSequence ?? 0,
+      isBlocked: row.isBlocked,
+      isDeleted: row.deletedAt !== null,
+    },
+    lastMessage:
+      row.lastMessage &&
+      row.lastMessageAt &&
+      toMessage({ conversationId: row.id, sentAt: row.lastMessageAt, ...row.lastMessage }),
+    lastMessageAt: row.lastMessageAt && formatInstant(row.lastMessageAt),
+    lastReadSequence: row.lastReadSequence,
+    unreadCount: row.unreadCount,
+    styleName: row.styleName,
+    nearestBooking: row.status &&
+      row.startUtc && {
+        status: row.status,
+        startUtc: formatInstant(row.startUtc),
+        hasPendingReschedule: row.hasPendingReschedule,
+      },
+  };
+}
 
 /** Selects the members' next open booking, or else the one that starts nearest to `now`. */
 function selectNearestBooking(now: Expression<Date>): RawBuilder<{ status: BookingStatus; startUtc: Date }> {
@@ -89,35 +146,5 @@ export function precompileConversationQuery<Input extends { now: Date }>(
       ]),
   );
 
-  return async (database, input) =>
-    (await queryRows(database, input)).map((row) => ({
-      id: row.id,
-      dancerId: row.dancerId,
-      instructorId: row.instructorId,
-      memberIds: [row.dancerId, row.instructorId],
-      otherMember: {
-        id: row.otherUserId,
-        displayName: row.displayName,
-        photoUrl: getPhotoUrl(row.photoId),
-        timeZone:
-          row.otherUserId === row.instructorId ? (row.instructorTimeZone ?? row.timeZone) : row.timeZone,
-        lastReadSequence: row.otherLastReadSequence ?? 0,
-        isBlocked: row.isBlocked,
-        isDeleted: row.deletedAt !== null,
-      },
-      lastMessage:
-        row.lastMessage &&
-        row.lastMessageAt &&
-        toMessage({ conversationId: row.id, sentAt: row.lastMessageAt, ...row.lastMessage }),
-      lastMessageAt: row.lastMessageAt && formatInstant(row.lastMessageAt),
-      lastReadSequence: row.lastReadSequence,
-      unreadCount: row.unreadCount,
-      styleName: row.styleName,
-      nearestBooking: row.status &&
-        row.startUtc && {
-          status: row.status,
-          startUtc: formatInstant(row.startUtc),
-          hasPendingReschedule: row.hasPendingReschedule,
-        },
-    }));
+  return async (database, input) => (await queryRows(database, input)).map(toConversation);
 }
