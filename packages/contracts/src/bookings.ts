@@ -33,7 +33,7 @@ export const bookingSchema = z.object({
   styleId: idSchema,
   coverUrl: z.string().nullable(),
   /** Whether the class is still listed, so that it can be opened and requested. */
-  isClassAvailable: z.boolean(),
+  isClassListed: z.boolean(),
   hasDeletedParty: z.boolean(),
   dancerId: idSchema,
   instructorId: idSchema,

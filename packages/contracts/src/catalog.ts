@@ -1,7 +1,8 @@
 import { MAX_MATCH_COUNT, MAX_QUERY_LENGTH } from '@eightcount/domain/catalogLimits';
+import { CLASS_DURATIONS_MIN } from '@eightcount/domain/classLimits';
 import { TIMES_OF_DAY } from '@eightcount/domain/timesOfDay';
 import { z } from 'zod';
-import { CLASS_DURATIONS_MIN, CLASS_LEVELS, classSchema, styleSchema } from './classes.ts';
+import { CLASS_LEVELS, classSchema, styleSchema } from './classes.ts';
 import {
   createLineSchema,
   createPageSchema,

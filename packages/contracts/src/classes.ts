@@ -1,4 +1,5 @@
 import {
+  CLASS_DURATIONS_MIN,
   MAX_DESCRIPTION_LENGTH,
   MAX_PRICE_MINOR,
   MAX_STYLE_NAME_LENGTH,
@@ -27,8 +28,6 @@ export const CLASS_LEVEL_LABELS: Record<ClassLevel, string> = {
   advanced: 'Advanced',
   all: 'All levels',
 };
-
-export const CLASS_DURATIONS_MIN: readonly number[] = [30, 45, 60, 90];
 
 export const classInputSchema = z.object({
   title: createLineSchema(MAX_TITLE_LENGTH).min(

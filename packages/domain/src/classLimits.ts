@@ -4,6 +4,7 @@ export const MAX_TITLE_LENGTH = 80;
 export const MAX_DESCRIPTION_LENGTH = 2000;
 export const MAX_STYLE_NAME_LENGTH = 40;
 export const MAX_PRICE_MINOR = 1_000_000_000;
+export const CLASS_DURATIONS_MIN: readonly number[] = [30, 45, 60, 90];
 
 export const MAX_RULE_COUNT = 70;
 export const MAX_BUFFER_MIN = 60;

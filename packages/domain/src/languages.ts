@@ -53,3 +53,8 @@ export const LANGUAGES: Readonly<Record<string, string>> = {
   yo: 'Yoruba',
   zu: 'Zulu',
 };
+
+/** `English, Spanish` */
+export function formatLanguages(languageCodes: string[]): string {
+  return languageCodes.map((code) => LANGUAGES[code] ?? code.toUpperCase()).join(', ');
+}

@@ -1,3 +1,4 @@
+import { MAX_QUERY_LENGTH } from '@eightcount/domain/catalogLimits';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
@@ -14,8 +15,6 @@ interface SearchFieldProps {
   value: string;
   onChangeText: (text: string) => void;
 }
-
-const MAX_QUERY_LENGTH = 100;
 
 export function SearchField({ placeholder, value, onChangeText }: SearchFieldProps): ReactNode {
   const colors = useColors();

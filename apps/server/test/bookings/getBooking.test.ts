@@ -9,7 +9,7 @@ test('reports a listed class between two existing accounts', async () => {
 
   const response = await dancer.get(`/v1/bookings/${booking.id}`);
 
-  expect(response.body).toMatchObject({ isClassAvailable: true, hasDeletedParty: false });
+  expect(response.body).toMatchObject({ isClassListed: true, hasDeletedParty: false });
 });
 
 test('reports a deactivated class as unavailable', async () => {
@@ -18,7 +18,7 @@ test('reports a deactivated class as unavailable', async () => {
 
   const response = await dancer.get(`/v1/bookings/${booking.id}`);
 
-  expect(response.body.isClassAvailable).toBe(false);
+  expect(response.body.isClassListed).toBe(false);
 });
 
 test('reports a deleted instructor', async () => {
@@ -27,7 +27,7 @@ test('reports a deleted instructor', async () => {
 
   const response = await dancer.get(`/v1/bookings/${booking.id}`);
 
-  expect(response.body).toMatchObject({ isClassAvailable: false, hasDeletedParty: true });
+  expect(response.body).toMatchObject({ isClassListed: false, hasDeletedParty: true });
 });
 
 test('reports a deleted dancer', async () => {

@@ -112,7 +112,7 @@ function useFollowUpAction(booking: Booking): Action | undefined {
       onPress: () => navigation.navigate('WriteReview', { bookingId: booking.id }),
     };
   }
-  if (!booking.isClassAvailable) return messageAction;
+  if (!booking.isClassListed) return messageAction;
   return {
     label: REBOOK_LABELS[booking.status] ?? 'Book again',
     onPress: () => navigation.navigate('ClassCalendar', { classId: booking.classId }),

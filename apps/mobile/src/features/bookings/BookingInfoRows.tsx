@@ -32,7 +32,7 @@ export function BookingInfoRows({ booking }: { booking: Booking }): ReactNode {
         {role === 'instructor' && hasEarnings && (
           <ListRow icon={Wallet} label="You earn" value={formatEarnings(booking)} />
         )}
-        {role === 'dancer' && booking.isClassAvailable && (
+        {role === 'dancer' && booking.isClassListed && (
           <ListRow
             icon={Layers}
             label="View class"

@@ -1,5 +1,6 @@
 import type { ClassCount, ClassFilter } from '@eightcount/contracts/catalog';
-import { CLASS_DURATIONS_MIN, CLASS_LEVEL_LABELS, CLASS_LEVELS } from '@eightcount/contracts/classes';
+import { CLASS_LEVEL_LABELS, CLASS_LEVELS } from '@eightcount/contracts/classes';
+import { CLASS_DURATIONS_MIN } from '@eightcount/domain/classLimits';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDebounce } from 'use-debounce';

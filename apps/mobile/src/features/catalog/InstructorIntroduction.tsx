@@ -1,5 +1,5 @@
 import type { InstructorPage } from '@eightcount/contracts/catalog';
-import { formatLanguages } from '@eightcount/domain/languageLabels';
+import { formatLanguages } from '@eightcount/domain/languages';
 import { formatCity, formatTime } from '@eightcount/domain/timeLabels';
 import Building2 from 'lucide-react-native/icons/building-2';
 import Globe from 'lucide-react-native/icons/globe';

@@ -1,10 +1,6 @@
-import {
-  CLASS_DURATIONS_MIN,
-  CLASS_LEVEL_LABELS,
-  CLASS_LEVELS,
-  type DanceStyle,
-} from '@eightcount/contracts/classes';
+import { CLASS_LEVEL_LABELS, CLASS_LEVELS, type DanceStyle } from '@eightcount/contracts/classes';
 import type { InstructorProfile } from '@eightcount/contracts/instructors';
+import { CLASS_DURATIONS_MIN } from '@eightcount/domain/classLimits';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useStackNavigation } from '../../navigation/useStackNavigation';

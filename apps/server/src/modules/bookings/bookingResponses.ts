@@ -9,7 +9,7 @@ import { getDurationMin, type BookingQuery } from './queries.ts';
 export interface BookingDetails extends Selectable<Bookings> {
   styleId: string;
   coverPhotoId: string | null;
-  isClassAvailable: boolean;
+  isClassListed: boolean;
   hasDeletedParty: boolean;
   dancerName: string;
   dancerPhotoId: string | null;
@@ -40,7 +40,7 @@ export function selectBookingDetails(
     .select([
       'classes.styleId',
       'classes.coverPhotoId',
-      sql<boolean>`${isClassListed} is true`.as('isClassAvailable'),
+      sql<boolean>`${isClassListed} is true`.as('isClassListed'),
       sql<boolean>`coalesce(dancer.deleted_at, instructor.deleted_at) is not null`.as('hasDeletedParty'),
       'dancer.displayName as dancerName',
       'dancer.photoId as dancerPhotoId',
@@ -60,7 +60,7 @@ export function toBooking(row: BookingDetails): Booking {
     classTitle: row.classTitle,
     styleId: row.styleId,
     coverUrl: getPhotoUrl(row.coverPhotoId),
-    isClassAvailable: row.isClassAvailable,
+    isClassListed: row.isClassListed,
     hasDeletedParty: row.hasDeletedParty,
     dancerId: row.dancerId,
     instructorId: row.instructorId,

@@ -1,6 +1,6 @@
 import type { ClassListing, InstructorPage } from '@eightcount/contracts/catalog';
 import { CLASS_LEVEL_LABELS } from '@eightcount/contracts/classes';
-import { formatLanguages } from '@eightcount/domain/languageLabels';
+import { formatLanguages } from '@eightcount/domain/languages';
 import { formatPrice } from '@eightcount/domain/money';
 import { formatCity } from '@eightcount/domain/timeLabels';
 import { html } from 'hono/html';
