@@ -18,9 +18,6 @@ export function createClass(
     const { currency } = await getInstructorProfile(transaction, actorId);
     await assertStylesExist(transaction, [fields.styleId]);
     if (fields.coverPhotoId) await assertPhotoOwner(transaction, fields.coverPhotoId, actorId);
-    if ((await listOwnedClasses(transaction, actorId)).length >= MAX_CLASS_COUNT) {
-      throw new ApiError('limit_reached', `An instructor has at most ${MAX_CLASS_COUNT} classes`);
-    }
 
     const row = await transaction
       .insertInto('classes')
@@ -33,6 +30,11 @@ export function createClass(
       )
       .returningAll()
       .executeTakeFirstOrThrow();
+    // Counted after the insert, which adds no row for a repeated idempotencyKey.
+    if ((await listOwnedClasses(transaction, actorId)).length > MAX_CLASS_COUNT) {
+      throw new ApiError('limit_reached', `An instructor has at most ${MAX_CLASS_COUNT} classes`);
+    }
+
     await setCurrencyLocked(transaction, actorId);
     await jobQueue.enqueue(transaction, 'refreshCatalog', { instructorId: actorId });
     return toDanceClass(row);
