@@ -2,11 +2,11 @@ import type { BookingState } from './bookingTransitions.ts';
 import { addMs, HOUR_MS, MINUTE_MS } from './durations.ts';
 import { MIN_BOOKING_NOTICE_MS } from './slots.ts';
 
-export const REQUEST_LIFETIME_MS = 72 * HOUR_MS;
+const REQUEST_LIFETIME_MS = 72 * HOUR_MS;
 export const EXPIRY_INTERVAL_MS = 15 * MINUTE_MS;
-export const MIN_CONFIRMATION_NOTICE_MS = 2 * HOUR_MS;
+const MIN_CONFIRMATION_NOTICE_MS = 2 * HOUR_MS;
 export const FREE_CANCELLATION_NOTICE_MS = 24 * HOUR_MS;
-export const RESCHEDULE_NOTICE_MS = 24 * HOUR_MS;
+const RESCHEDULE_NOTICE_MS = 24 * HOUR_MS;
 export const JOIN_LEAD_TIME_MS = 10 * MINUTE_MS;
 export const COMPLETION_DELAY_MS = HOUR_MS;
 
