@@ -33,7 +33,9 @@ const NOTIFICATION_TYPE_BY_EVENT_TYPE: Record<BookingEventType, BookingNotificat
   expireReschedule: 'reschedule_rejected',
 };
 
-const insertEvent = precompileQuery((database, row: Placeholders<Insertable<BookingEvents>>) => database.insertInto('bookingEvents').values(row));
+const insertEvent = precompileQuery((database, row: Placeholders<Insertable<BookingEvents>>) =>
+  database.insertInto('bookingEvents').values(row),
+);
 
 /** Adds `event` to the booking's timeline, and notifies each party other than the actor. */
 export async function recordBookingEvent(

@@ -19,7 +19,10 @@ export interface LockedConversation {
 }
 
 /** Selects one row if `actorId` is a member, and otherwise none. */
-export function selectMembership(database: Database, { actorId, conversationId }: Placeholders<ConversationInput>): SelectQueryBuilder<DB, 'conversationMembers', { otherUserId: string }> {
+export function selectMembership(
+  database: Database,
+  { actorId, conversationId }: Placeholders<ConversationInput>,
+): SelectQueryBuilder<DB, 'conversationMembers', { otherUserId: string }> {
   return database
     .selectFrom('conversationMembers')
     .select('otherUserId')

@@ -9,16 +9,18 @@ import { toMessage } from './messageResponses.ts';
 
 const sortKeySchema = z.tuple([sequenceSchema]);
 
-const queryMessages = precompileQuery((database, input: Placeholders<ConversationInput & { beforeSequence?: number }>) => {
-  const firstPage = database
-    .selectFrom('messages')
-    .selectAll()
-    .where('conversationId', '=', input.conversationId)
-    .where((eb) => eb.exists(selectMembership(database, input)))
-    .orderBy('sequence', 'desc')
-    .limit(PAGE_LIMIT);
-  return input.beforeSequence ? firstPage.where('sequence', '<', input.beforeSequence) : firstPage;
-});
+const queryMessages = precompileQuery(
+  (database, input: Placeholders<ConversationInput & { beforeSequence?: number }>) => {
+    const firstPage = database
+      .selectFrom('messages')
+      .selectAll()
+      .where('conversationId', '=', input.conversationId)
+      .where((eb) => eb.exists(selectMembership(database, input)))
+      .orderBy('sequence', 'desc')
+      .limit(PAGE_LIMIT);
+    return input.beforeSequence ? firstPage.where('sequence', '<', input.beforeSequence) : firstPage;
+  },
+);
 
 export async function listMessages(
   { database }: Dependencies,
