@@ -2,7 +2,7 @@ import { DEMO_DANCER_EMAIL } from '../../apps/server/dev/demo/credentials.ts';
 import { createBookableClass } from '../../apps/server/test/support/bookingFactories.ts';
 import { createIndexedClass } from '../../apps/server/test/support/catalogFactories.ts';
 import { createDancer } from '../../apps/server/test/support/userFactories.ts';
-import { fillField, findText, pressButton, checkOption } from '../support/actions.ts';
+import { fillField, findText, pressButton, checkOption, selectOption } from '../support/actions.ts';
 import { captureLoadingAndError } from '../support/captureQueryStates.ts';
 import { captureScreen } from '../support/captureScreen.ts';
 import { dragPriceThumb } from '../support/catalogActions.ts';
@@ -146,4 +146,16 @@ test.describe('without demo data', () => {
     await findText(page, 'Classes').waitFor();
     await captureScreen(page, 'catalog/instructor-longest');
   });
+});
+
+test('reporting a class', async ({ openApp }) => {
+  const page = await openApp({ email: DEMO_DANCER_EMAIL });
+  await pressButton(page, /Salsa On2 from step one/);
+  await pressButton(page, 'Report this class');
+  await selectOption(page, 'False or misleading');
+  await captureScreen(page, 'catalog/report');
+
+  await pressButton(page, 'Send report');
+  await findText(page, 'Thanks for telling us').waitFor();
+  await captureScreen(page, 'catalog/report-sent');
 });

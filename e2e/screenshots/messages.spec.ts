@@ -6,7 +6,7 @@ import {
   sendMessage,
 } from '../../apps/server/test/support/messagingFactories.ts';
 import { createInstructor } from '../../apps/server/test/support/userFactories.ts';
-import { fillField, findText, openTab, pressButton } from '../support/actions.ts';
+import { fillField, findText, openTab, pressButton, restartWithoutCache } from '../support/actions.ts';
 import { captureLoadingAndError, captureOffline } from '../support/captureQueryStates.ts';
 import { captureScreen } from '../support/captureScreen.ts';
 import { test } from '../support/fixtures.ts';
@@ -62,10 +62,11 @@ test.describe('without demo data', () => {
     await findText(page, 'No messages yet').waitFor();
     await captureScreen(page, 'messages/list-empty');
 
-    await captureLoadingAndError(page, 'messages/list', '**/v1/conversations?*', () =>
-      fillField(page, 'Search by name', 'Lucy'),
-    );
-    await pressButton(page, 'Retry');
+    await captureLoadingAndError(page, 'messages/list', '**/v1/conversations*', async () => {
+      await restartWithoutCache(page);
+      await openTab(page, 'Messages');
+    });
+    await fillField(page, 'Search by name', 'Lucy');
     await findText(page, 'Nobody by that name').waitFor();
     await captureScreen(page, 'messages/list-no-match');
   });

@@ -1,6 +1,6 @@
 import { createBookableClass } from '../../apps/server/test/support/bookingFactories.ts';
 import { createDancer, createInstructor } from '../../apps/server/test/support/userFactories.ts';
-import { findText, openTab, pressButton } from '../support/actions.ts';
+import { findText, openTab, pressButton, restartWithoutCache } from '../support/actions.ts';
 import { captureScreen } from '../support/captureScreen.ts';
 import { test } from '../support/fixtures.ts';
 
@@ -20,11 +20,8 @@ async function openProfileRow(page, rowLabel) {
 async function restartApp(page, permission = 'granted') {
   await page.addInitScript((value) => {
     Object.defineProperty(Notification, 'permission', { value });
-    const session = sessionStorage.getItem('session');
-    sessionStorage.clear();
-    sessionStorage.setItem('session', session);
   }, permission);
-  await page.reload();
+  await restartWithoutCache(page);
 }
 
 for (const { name, rowLabel, url } of SCREENS) {

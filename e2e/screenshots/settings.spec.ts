@@ -1,6 +1,7 @@
 import { DEMO_DANCER_EMAIL, DEMO_PASSWORD } from '../../apps/server/dev/demo/credentials.ts';
 import { createRequestedBooking } from '../../apps/server/test/support/bookingFactories.ts';
 import { fillField, findText, openTab, pressButton } from '../support/actions.ts';
+import { captureLoadingAndError } from '../support/captureQueryStates.ts';
 import { captureScreen } from '../support/captureScreen.ts';
 import { test } from '../support/fixtures.ts';
 
@@ -48,7 +49,10 @@ test('an instructor with a block and the longest name', async ({ server, openApp
   await openTab(page, 'Profile');
   await captureScreen(page, 'settings/profile-longest-text');
 
-  await pressButton(page, 'Privacy and blocked people');
+  await captureLoadingAndError(page, 'settings/privacy', '**/v1/me/blocks', () =>
+    pressButton(page, 'Privacy and blocked people'),
+  );
+  await pressButton(page, 'Retry');
   await findText(page, 'Unblock').waitFor();
   await captureScreen(page, 'settings/privacy');
   await pressButton(page, 'Unblock');
@@ -56,7 +60,10 @@ test('an instructor with a block and the longest name', async ({ server, openApp
   await captureScreen(page, 'settings/privacy-empty');
   await pressButton(page, 'Back');
 
-  await pressButton(page, 'Delete account');
+  await captureLoadingAndError(page, 'settings/delete-account', '**/deletion-preview', () =>
+    pressButton(page, 'Delete account'),
+  );
+  await pressButton(page, 'Retry');
   await findText(page, 'Delete your account').waitFor();
   await captureScreen(page, 'settings/delete-account');
   await page.context().setOffline(true);

@@ -10,7 +10,14 @@ import {
   MONDAY_RULE,
 } from '../../apps/server/test/support/teachingFactories.ts';
 import { createInstructor } from '../../apps/server/test/support/userFactories.ts';
-import { fillField, findText, openTab, pressButton, selectOption } from '../support/actions.ts';
+import {
+  fillField,
+  findText,
+  openTab,
+  pressButton,
+  selectOption,
+  restartWithoutCache,
+} from '../support/actions.ts';
 import { captureLoadingAndError, captureOffline } from '../support/captureQueryStates.ts';
 import { captureScreen } from '../support/captureScreen.ts';
 import { test } from '../support/fixtures.ts';
@@ -185,16 +192,9 @@ test('longest text, on a 12-hour clock', async ({ server, openApp }) => {
   await captureScreen(page, 'teaching/instructor-profile-longest-text');
 });
 
-function clearStorageExceptSession() {
-  const session = sessionStorage.getItem('session');
-  sessionStorage.clear();
-  sessionStorage.setItem('session', session);
-}
-
 /** The Dashboard loads the account and the classes, so their screens wait for them only after a start without a cache. */
 async function openAfterRestart(page, tabName, buttonName) {
-  await page.addInitScript(clearStorageExceptSession);
-  await page.reload();
+  await restartWithoutCache(page);
   await openTab(page, tabName);
   await pressButton(page, buttonName);
 }

@@ -22,3 +22,13 @@ export function selectOption(page, name) {
 export function checkOption(page, name) {
   return page.getByRole('checkbox', { name }).first().click();
 }
+
+/** Restarts the app with the session as its only stored data. */
+export async function restartWithoutCache(page) {
+  await page.addInitScript(() => {
+    const session = sessionStorage.getItem('session');
+    sessionStorage.clear();
+    sessionStorage.setItem('session', session);
+  });
+  await page.reload();
+}
