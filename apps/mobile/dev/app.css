@@ -36,4 +36,6 @@ textarea {
 }
 
 /* On a phone, a multiline TextInput grows with its text. */
-textarea { field-sizing: content; }
+textarea {
+  field-sizing: content;
+}

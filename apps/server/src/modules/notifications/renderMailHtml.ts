@@ -45,7 +45,7 @@ function renderTable(row: Html): Html {
 
 function renderTime({ zoneLabel, time, date }: MailTime, isCancelled: boolean): Html {
   const decoration = isCancelled ? 'line-through' : 'none';
-  return html`<td valign="bottom">
+  return html`<td valign="bottom" style="padding-right:8px">
     <div class="secondary" style="${STYLES.caption}">${zoneLabel}</div>
     <div class="primary" style="${STYLES.time};text-decoration:${decoration}">${time}</div>
     <div class="primary" style="${STYLES.label}">${date}</div>
