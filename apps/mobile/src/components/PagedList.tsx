@@ -3,7 +3,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { PagedQuery } from '../data/paging';
+import { loadNextPage, type PagedQuery } from '../data/paging';
 import { SCREEN_PADDING } from '../ui/theme/metrics';
 import { useColors } from '../ui/theme/useColors';
 import { ErrorNotice } from './ErrorNotice';
@@ -41,7 +41,7 @@ export function PagedList<Item extends { id: string }>({
   useScrollToTop(listRef);
 
   function fetchNextPage(): void {
-    if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
+    void loadNextPage(query);
   }
 
   return (

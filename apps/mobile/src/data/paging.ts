@@ -30,6 +30,15 @@ export function usePagedQuery<Item>(
   });
 }
 
+/** Appends the next page, if there is one. During a refetch, it does so once the refetch has ended. */
+export async function loadNextPage<Item>(query: PagedQuery<Item>): Promise<void> {
+  if (!query.hasNextPage) return;
+  // During a refetch, this call only waits for it.
+  const result = await query.fetchNextPage({ cancelRefetch: false });
+  const hasGrown = (result.data?.length ?? 0) > (query.data?.length ?? 0);
+  if (!hasGrown && !result.isFetchNextPageError) await loadNextPage(result);
+}
+
 /** Returns the item with `id` from the cached lists under `queryKey`, so that its screen opens without a request. */
 export function findCachedItem<Item extends { id: string }>(
   queryClient: QueryClient,

@@ -37,6 +37,18 @@ describe('paging', () => {
     expect(await screen.findByText('Sun 21 Feb, 01:00 your time')).toBeOnTheScreen();
   });
 
+  test('shows the second page when the end of the first is reached during a refetch', async () => {
+    const device = await renderLongList();
+    await screen.findByText('Mon 1 Feb, 01:00 your time');
+    device.network.injectFault(/view=upcoming/, 'stall');
+    await act(() => RefreshControl.latestRef.props.onRefresh());
+
+    await scrollToEndOfFirstPage();
+    device.network.clearFaults();
+
+    expect(await screen.findByText('Sun 21 Feb, 01:00 your time')).toBeOnTheScreen();
+  });
+
   test('shows a spinner while the second page loads', async () => {
     const device = await renderLongList();
     device.network.injectFault(/cursor=/, 'stall');
