@@ -26,7 +26,7 @@ const instructorSummarySchema = publicUserSchema.extend({
 });
 export type InstructorSummary = z.infer<typeof instructorSummarySchema>;
 
-const classListingSchema = classSchema.extend({
+export const classListingSchema = classSchema.extend({
   styleName: z.string(),
   instructor: instructorSummarySchema,
   /** The start of the earliest open slot. */

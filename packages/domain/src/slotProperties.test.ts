@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { countWeeklySlots } from './availabilityRules.ts';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from './durations.ts';
 import { addDays, fromMinuteOfDay } from './localDates.ts';
-import { findNextOpenSlot, getSlotStatus, listOpenSlots } from './slots.ts';
+import { getSlotStatus, listNextOpenSlots, listOpenSlots } from './slots.ts';
 import { toLocalDateTime } from './timeZones.ts';
 
 const QUARTER_HOUR_MIN = 15;
@@ -141,10 +141,10 @@ test('each listed slot has the status open', () =>
     expect(listWeekSlots(scenario).filter((slot) => getStatus(slot) !== 'open')).toEqual([]);
   }));
 
-test('the next open slot is the first listed one', () =>
+test('the next open slots are the first listed ones', () =>
   assertForAllScenarios(({ schedule, now }) => {
-    expect(findNextOpenSlot(schedule, now)).toEqual(
-      listOpenSlots(schedule, '2026-01-01', '2030-01-01', now)[0],
+    expect(listNextOpenSlots(schedule, 3, now)).toEqual(
+      listOpenSlots(schedule, '2026-01-01', '2030-01-01', now).slice(0, 3),
     );
   }));
 

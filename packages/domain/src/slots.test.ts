@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { findNextOpenSlot, getSlotStatus, listOpenSlots } from './slots.ts';
+import { getSlotStatus, listNextOpenSlots, listOpenSlots } from './slots.ts';
 
 const [SUNDAY, MONDAY, TUESDAY, WEDNESDAY, FRIDAY, SATURDAY] = [0, 1, 2, 3, 5, 6];
 const NOW = new Date('2027-01-12T14:00Z');
@@ -197,14 +197,16 @@ describe('bookings', () => {
   });
 });
 
-describe('findNextOpenSlot', () => {
+describe('listNextOpenSlots', () => {
   test('returns the first slot after a blackout', () => {
     const schedule = createSchedule({ blackouts: [createBlackout('2027-01-18')] });
 
-    expect(findNextOpenSlot(schedule, NOW)).toEqual(createRange('2027-01-25T18:00Z', '2027-01-25T19:00Z'));
+    expect(listNextOpenSlots(schedule, 1, NOW)).toEqual([
+      createRange('2027-01-25T18:00Z', '2027-01-25T19:00Z'),
+    ]);
   });
 
   test('returns nothing for a class without rules', () => {
-    expect(findNextOpenSlot(createSchedule({ rules: [] }), NOW)).toBeUndefined();
+    expect(listNextOpenSlots(createSchedule({ rules: [] }), 1, NOW)).toEqual([]);
   });
 });

@@ -104,9 +104,14 @@ export function listOpenSlots(schedule: Schedule, from: LocalDate, to: LocalDate
   return [...generateOpenSlots(schedule, toEpochDay(from), toEpochDay(to), now)];
 }
 
-export function findNextOpenSlot(schedule: Schedule, now: Date): TimeRange | undefined {
-  const [nextSlot] = generateOpenSlots(schedule, -Infinity, Infinity, now);
-  return nextSlot;
+/** Returns the earliest open slots, at most `maxSlotCount`. */
+export function listNextOpenSlots(schedule: Schedule, maxSlotCount: number, now: Date): TimeRange[] {
+  const slots: TimeRange[] = [];
+  for (const slot of generateOpenSlots(schedule, -Infinity, Infinity, now)) {
+    if (slots.length === maxSlotCount) break;
+    slots.push(slot);
+  }
+  return slots;
 }
 
 /** Returns `taken` if only a booking keeps `startUtc` from being open, `unavailable` for any other cause. */

@@ -6,7 +6,7 @@ import { sql, type Expression, type RawBuilder } from 'kysely';
  */
 export function hideValue<Value>(
   value: Expression<Value> | Value,
-  type: 'text' | 'text[]' | 'timestamptz',
+  type: 'integer' | 'text' | 'text[]' | 'timestamptz',
 ): RawBuilder<Value> {
   return sql`(select ${value}::${sql.raw(type)})`;
 }

@@ -144,12 +144,12 @@ test('the user’s id remains only in shared records, the ledger and the jobs’
     'job_common',
     'ledger_entries',
     'ledger_payments',
+    'listing_versions',
     'messages',
     'notification_deliveries',
     'payouts',
     'reports',
     'reviews',
-    'schedule_versions',
     'users',
   ]);
 });

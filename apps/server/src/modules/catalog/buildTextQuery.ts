@@ -7,6 +7,7 @@ import { listClosestTerms, listVariants } from './spelling.ts';
 /** A prefix with more completions than this is searched as a prefix, which is slower than a list of terms. */
 const MAX_COMPLETION_COUNT = 8;
 const LAST_CODE_POINT = 0x10ffff;
+const AND_OPERATOR = ' & ';
 
 interface WordCandidates {
   word: string;
@@ -43,5 +44,9 @@ export async function buildTextQuery(database: Database, text: string): Promise<
   const candidates = await queryWordCandidates(database, {
     words: JSON.stringify(words.map((word) => ({ word, variants: listVariants(word) }))),
   });
-  return candidates.map(toWordQuery).join(' & ');
+  return candidates.map(toWordQuery).join(AND_OPERATOR);
+}
+
+export function hasSeveralWords(textQuery: string): boolean {
+  return textQuery.includes(AND_OPERATOR);
 }

@@ -1,20 +1,17 @@
-import type { ClassListing, InstructorSummary } from '@eightcount/contracts/catalog';
-import { sql, type Selectable } from 'kysely';
+import type { ClassListing } from '@eightcount/contracts/catalog';
+import { sql } from 'kysely';
+import type { Database } from '../../db/database.ts';
 import { precompileQuery, type Placeholders } from '../../db/precompileQuery.ts';
-import type { Instructors, Users } from '../../db/schema.ts';
 import { isAnyOf } from '../../db/stablePlans.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { formatInstant } from '../../formatInstant.ts';
-import { isClassListed, toDanceClass } from '../classes/queries.ts';
-import { getRatingAvg } from '../instructors/queries.ts';
-import { getPhotoUrl } from '../users/photos.ts';
-import { currentScheduleVersion, updateNextStarts } from './nextStarts.ts';
+import { isClassListed } from '../classes/queries.ts';
+import { addNextStart, selectCachedListing, type CachedListing } from './cachedListings.ts';
+import { rebuildListings } from './rebuildListings.ts';
 
-type InstructorSummaryRow = Pick<
-  Selectable<Instructors>,
-  'userId' | 'studioName' | 'timeZone' | 'ratingSum' | 'ratingCount'
-> &
-  Pick<Selectable<Users>, 'displayName' | 'photoId'>;
+export interface ListingRow {
+  classId: string;
+  cachedListing: CachedListing | null;
+}
 
 interface ListingFilter {
   classIds?: string[];
@@ -23,16 +20,18 @@ interface ListingFilter {
   ownerId?: string;
 }
 
-export function toInstructorSummary(row: InstructorSummaryRow): InstructorSummary {
-  return {
-    id: row.userId,
-    displayName: row.displayName,
-    photoUrl: getPhotoUrl(row.photoId),
-    studioName: row.studioName,
-    timeZone: row.timeZone,
-    ratingAvg: getRatingAvg(row),
-    ratingCount: row.ratingCount,
-  };
+/** Returns the listings of `rows`, in that order. Rebuilds those that were not cached. */
+export async function completeListings(
+  database: Database,
+  rows: ListingRow[],
+  now: Date,
+): Promise<ClassListing[]> {
+  const uncachedClassIds = rows.filter((row) => !row.cachedListing).map((row) => row.classId);
+  const builtListings = await rebuildListings(database, uncachedClassIds, now);
+  return rows
+    .map((row) => row.cachedListing ?? builtListings.get(row.classId)?.listing)
+    .filter((listing) => listing !== undefined)
+    .map((listing) => addNextStart(listing, now));
 }
 
 const queryListings = precompileQuery((database, filter: Placeholders<ListingFilter & { now: Date }>) => {
@@ -41,27 +40,7 @@ const queryListings = precompileQuery((database, filter: Placeholders<ListingFil
   return database
     .selectFrom('classes')
     .innerJoin('instructors', 'instructors.userId', 'classes.instructorId')
-    .innerJoin('users', 'users.id', 'classes.instructorId')
-    .innerJoin('styles', 'styles.id', 'classes.styleId')
-    .leftJoin('nextStarts', (join) =>
-      join
-        .onRef('nextStarts.classId', '=', 'classes.id')
-        .on(sql<boolean>`${now} between computed_at and valid_until`),
-    )
-    .selectAll('classes')
-    .select([
-      'styles.name as styleName',
-      'users.displayName',
-      'users.photoId',
-      'instructors.userId',
-      'instructors.studioName',
-      'instructors.timeZone',
-      'instructors.ratingSum',
-      'instructors.ratingCount',
-      'nextStarts.startUtc',
-      'nextStarts.scheduleVersion as nextStartVersion',
-      currentScheduleVersion.as('scheduleVersion'),
-    ])
+    .select(['classes.id as classId', selectCachedListing('classes.id', now).as('cachedListing')])
     .where((eb) => (classIds ? isAnyOf('classes.id', classIds) : eb.and({ instructorId })))
     .where(ownerId ? sql<boolean>`(${isClassListed} or ${isOwned})` : isClassListed)
     .orderBy('classes.createdAt')
@@ -74,17 +53,7 @@ export async function listClassListings(
   filter: ListingFilter,
 ): Promise<ClassListing[]> {
   const now = clock.now();
-  const rows = await queryListings(database, { ...filter, now });
-  const outdatedRows = rows.filter((row) => row.nextStartVersion !== row.scheduleVersion);
-  const updatedStarts = await updateNextStarts(database, outdatedRows, now);
-  return rows.map((row) => {
-    const { startUtc } = updatedStarts.get(row.id) ?? row;
-    return Object.assign(toDanceClass(row), {
-      styleName: row.styleName,
-      instructor: toInstructorSummary(row),
-      nextStartUtc: startUtc && formatInstant(startUtc),
-    });
-  });
+  return completeListings(database, await queryListings(database, { ...filter, now }), now);
 }
 
 /** Returns the listed classes among `classIds`, in that order. */

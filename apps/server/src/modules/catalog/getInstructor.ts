@@ -2,7 +2,8 @@ import type { InstructorPage } from '@eightcount/contracts/catalog';
 import { throwNotFound } from '../../ApiError.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { listStylesById } from '../classes/styleQueries.ts';
-import { listClassListings, toInstructorSummary } from './classListings.ts';
+import { listClassListings } from './classListings.ts';
+import { toInstructorSummary } from './instructorSummary.ts';
 
 export async function findInstructor(
   dependencies: Dependencies,

@@ -3,7 +3,7 @@ import type { Page } from '@eightcount/contracts/primitives';
 import { z } from 'zod';
 import { createPage, parseCursor } from '../../db/pagination.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { listClassListingsById } from './classListings.ts';
+import { completeListings } from './classListings.ts';
 import { toEntryFilter } from './entryFilter.ts';
 import { listRankedEntries } from './rankedEntries.ts';
 
@@ -13,9 +13,11 @@ export async function listClasses(
   dependencies: Dependencies,
   { cursor, ...filter }: ClassListQuery,
 ): Promise<Page<ClassListing>> {
+  const { database, clock } = dependencies;
   const [catalogVersion, afterRank, afterClassNumber] = cursor ? parseCursor(cursor, sortKeySchema) : [];
-  const entries = await listRankedEntries(dependencies.database, {
-    ...(await toEntryFilter(dependencies, filter)),
+  const now = clock.now();
+  const entries = await listRankedEntries(database, await toEntryFilter(dependencies, filter), {
+    now,
     catalogVersion,
     afterRank,
     afterClassNumber,
@@ -25,6 +27,5 @@ export async function listClasses(
     entry.rank,
     entry.classNumber,
   ]);
-  const classIds = items.map((entry) => entry.classId);
-  return { items: await listClassListingsById(dependencies, classIds), nextCursor };
+  return { items: await completeListings(database, items, now), nextCursor };
 }

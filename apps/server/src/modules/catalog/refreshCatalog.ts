@@ -6,13 +6,13 @@ import type { Dependencies } from '../../dependencies.ts';
 import { isClassListed } from '../classes/queries.ts';
 import { lockUsers } from '../users/queries.ts';
 import { incrementCatalogVersion, updateEntries, type EntryUpdate } from './catalogEntries.ts';
-import { currentScheduleVersion, updateNextStarts } from './nextStarts.ts';
 import { toQuarterHourMask } from './quarterHourMask.ts';
+import { rebuildListings } from './rebuildListings.ts';
 import { scheduleRefresh } from './refreshSchedule.ts';
 import { foldText, listSearchTerms } from './searchTerms.ts';
 import { replaceInstructorTerms } from './vocabulary.ts';
 
-/** Computes the entries of the instructors' listed classes. */
+/** Computes the entries of the instructors' listed classes, and caches their listings. */
 export async function computeEntryUpdates(
   database: Database,
   instructorIds: string[],
@@ -25,20 +25,20 @@ export async function computeEntryUpdates(
     .innerJoin('styles', 'styles.id', 'classes.styleId')
     .select(['classes.id', 'title', 'styles.name as styleName', 'displayName', 'studioName', 'languages'])
     .select(['instructorId', 'ratingSum', 'ratingCount', 'instructors.createdAt as instructorCreatedAt'])
-    .select(currentScheduleVersion.as('scheduleVersion'))
     .where('classes.instructorId', 'in', instructorIds)
     .where(isClassListed)
     .orderBy('classes.createdAt')
     .orderBy('classes.id')
     .execute();
-  const nextStarts = await updateNextStarts(database, classes, now);
+  const classIds = classes.map((row) => row.id);
+  const builtListings = await rebuildListings(database, classIds, now);
 
   const updates: EntryUpdate[] = [];
   const bookableCountByInstructor = new Map<string, number>();
   for (const row of classes) {
     const earlierClassCount = bookableCountByInstructor.get(row.instructorId) ?? 0;
-    const nextStart = nextStarts.get(row.id);
-    const hasOpenSlot = Boolean(nextStart?.startUtc);
+    const { listing, schedule } = builtListings.get(row.id) ?? {};
+    const hasOpenSlot = Boolean(listing?.openStartsMs.length);
     // "hiphop" finds "Hip hop".
     const texts = [
       row.title,
@@ -51,7 +51,7 @@ export async function computeEntryUpdates(
       classId: row.id,
       rank: getClassRank({ ...row, hasOpenSlot, earlierClassCount }, now),
       languages: row.languages,
-      startQuarterHours: toQuarterHourMask(nextStart ? listStartQuarterHours(nextStart.schedule, now) : []),
+      startQuarterHours: toQuarterHourMask(schedule ? listStartQuarterHours(schedule, now) : []),
       searchTerms: listSearchTerms(await foldText(database, texts.join(' '))),
     });
     if (hasOpenSlot) bookableCountByInstructor.set(row.instructorId, earlierClassCount + 1);

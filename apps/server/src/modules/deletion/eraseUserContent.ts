@@ -1,4 +1,5 @@
 import type { Database } from '../../db/database.ts';
+import { deleteCachedListings } from '../catalog/cachedListings.ts';
 
 export const DELETED_CLASS_TITLE = 'Deleted class';
 
@@ -15,7 +16,7 @@ async function eraseText(database: Database, userId: string): Promise<void> {
   await database.updateTable('reports').set({ details: null }).where('reporterId', '=', userId).execute();
 }
 
-/** Removes the user's photos and settings, and the text that they wrote to others. */
+/** Removes the user's photos, settings and cached listings, and the text that they wrote to others. */
 export async function eraseUserContent(database: Database, userId: string): Promise<void> {
   await eraseText(database, userId);
   await database.deleteFrom('photos').where('ownerId', '=', userId).execute();
@@ -26,4 +27,5 @@ export async function eraseUserContent(database: Database, userId: string): Prom
     .where((eb) => eb.or({ blockerId: userId, blockedId: userId }))
     .execute();
   await database.deleteFrom('calendarFeeds').where('userId', '=', userId).execute();
+  await deleteCachedListings(database, userId);
 }
