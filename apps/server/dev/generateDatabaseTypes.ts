@@ -1,6 +1,8 @@
 // Writes src/db/schema.ts from the migrations.
-import { generate, PostgresDialect } from 'kysely-codegen';
+import { Kysely, PostgresDialect } from 'kysely';
+import { generate, PostgresDialect as GeneratorDialect } from 'kysely-codegen';
 import { join } from 'node:path';
+import pg from 'pg';
 import { pino } from 'pino';
 import { createDatabase } from '../src/db/database.ts';
 import { migrateDatabase } from '../src/db/migrate.ts';
@@ -10,12 +12,16 @@ import { createTemporaryDatabase, dropDatabase } from './databases.ts';
 await runEntryPoint(async () => {
   const databaseUrl = await createTemporaryDatabase();
   const database = createDatabase(databaseUrl, 1, pino());
+  // Introspection expects the column names of its own queries in snake case.
+  const plainDatabase = new Kysely({
+    dialect: new PostgresDialect({ pool: new pg.Pool({ connectionString: databaseUrl }) }),
+  });
   try {
     await migrateDatabase(database);
-    const tables = await database.withoutPlugins().introspection.getTables();
+    const tables = await plainDatabase.introspection.getTables();
     await generate({
-      db: database.withoutPlugins(),
-      dialect: new PostgresDialect({ dateParser: 'string' }),
+      db: plainDatabase,
+      dialect: new GeneratorDialect({ dateParser: 'string' }),
       camelCase: true,
       outFile: join(import.meta.dirname, '../src/db/schema.ts'),
       typeMapping: { int8: 'number' },
@@ -28,7 +34,7 @@ await runEntryPoint(async () => {
       },
     });
   } finally {
-    await database.destroy();
+    await Promise.all([database.destroy(), plainDatabase.destroy()]);
     await dropDatabase(databaseUrl);
   }
 });

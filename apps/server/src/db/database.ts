@@ -1,8 +1,8 @@
 import { Kysely, PostgresDialect, type Transaction as KyselyTransaction } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
-import { ColumnCasePlugin } from './ColumnCasePlugin.ts';
-import { addPreparedStatements } from './preparedStatements.ts';
+import { columnCasePlugin } from './columnCase.ts';
+import { toKyselyPool } from './kyselyPool.ts';
 import type { DB } from './schema.ts';
 
 /** A connection pool or a transaction. */
@@ -37,7 +37,7 @@ export function createDatabase(databaseUrl: string, poolSize: number, logger: Lo
   pool.on('connect', (client) => client.on('error', logConnectionError));
 
   return new Kysely<DB>({
-    dialect: new PostgresDialect({ pool: addPreparedStatements(pool) }),
-    plugins: [new ColumnCasePlugin()],
+    dialect: new PostgresDialect({ pool: toKyselyPool(pool) }),
+    plugins: [columnCasePlugin],
   });
 }

@@ -1,4 +1,3 @@
-import type { PostgresPool, PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 
 /** Bounds the memory that each connection holds in PostgreSQL. Further statements are parsed on each call. */
@@ -6,13 +5,19 @@ const MAX_STATEMENT_COUNT = 500;
 /** A statement with more parameters has a list of variable length, so its text seldom repeats. */
 const MAX_PARAMETER_COUNT = 32;
 
+type StatementRunner = (
+  client: pg.PoolClient,
+  text: string,
+  values: unknown[],
+) => Promise<pg.QueryArrayResult>;
+
 /** Returns whether a migration has changed the result columns of a prepared statement, such as a `select *`. */
 function isOutdatedStatementError(error: unknown): boolean {
   return error instanceof pg.DatabaseError && error.routine === 'RevalidateCachedQuery';
 }
 
-/** Returns a pool whose connections parse each parameterized statement once, and can then reuse its plan. */
-export function addPreparedStatements(pool: pg.Pool): PostgresPool {
+/** Returns a function that makes each connection parse a parameterized statement once, and then reuse its plan. */
+export function createStatementRunner(): StatementRunner {
   const namesByText = new Map<string, string>();
   let nameCount = 0;
 
@@ -24,28 +29,16 @@ export function addPreparedStatements(pool: pg.Pool): PostgresPool {
     return namesByText.get(text);
   }
 
-  async function runQuery(client: pg.PoolClient, text: string, values: unknown[]): Promise<pg.QueryResult> {
+  return async (client, text, values) => {
+    const name = findStatementName(text, values.length);
     try {
-      return await client.query({ name: findStatementName(text, values.length), text, values });
+      return await client.query({ name, text, rowMode: 'array' }, values);
     } catch (error) {
       if (!isOutdatedStatementError(error)) throw error;
       // Under new names, every connection prepares its statements again.
       namesByText.clear();
       // The retry fails only inside a transaction, which the first error has aborted.
-      return client.query(text, values).catch(() => Promise.reject(error));
+      return client.query({ text, rowMode: 'array' }, values).catch(() => Promise.reject(error));
     }
-  }
-
-  async function connect(): Promise<PostgresPoolClient> {
-    const client = await pool.connect();
-    const query: unknown = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
-      runQuery(client, text, values);
-    // Kysely's other overload of `query` takes a cursor, and the dialect is configured without cursors.
-    return {
-      query: query as PostgresPoolClient['query'],
-      release: (shouldDestroy) => client.release(shouldDestroy),
-    };
-  }
-
-  return { connect, end: () => pool.end(), options: pool.options };
+  };
 }
