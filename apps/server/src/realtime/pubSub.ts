@@ -1,8 +1,9 @@
-import DataLoader from 'dataloader';
 import { sql } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { batchCalls } from '../db/batchCalls.ts';
 import type { Database } from '../db/database.ts';
+import { precompileQuery, type Placeholders } from '../db/precompileQuery.ts';
 
 /** Carries small messages between server instances through LISTEN/NOTIFY. Delivery is best effort. */
 export interface PubSub {
@@ -34,30 +35,27 @@ const CLIENT_OPTIONS: pg.ClientConfig = {
   keepAliveInitialDelayMillis: 10_000,
 };
 
-/** Returns a function that sends a NOTIFY. Those of one event loop turn share a commit, which takes a server-wide lock. */
-function createNotifier(database: Database): (payload: string) => Promise<void> {
-  const notifyLoader = new DataLoader(
-    async (payloads: readonly string[]) => {
-      await sql`select pg_notify(${CHANNEL}, payload) from unnest(${payloads}::text[]) as payload`.execute(
-        database,
-      );
-      return payloads;
-    },
-    { cache: false, batchScheduleFn: setImmediate },
-  );
-  return async (payload) => {
-    const byteCount = Buffer.byteLength(payload);
-    // PostgreSQL would refuse the whole batch.
-    if (byteCount > MAX_PAYLOAD_BYTES) {
-      throw new RangeError(`payload has ${byteCount} bytes, expected at most ${MAX_PAYLOAD_BYTES}`);
-    }
-    await notifyLoader.load(payload);
-  };
+const notifyChannel = precompileQuery(
+  (_database, { payloads }: Placeholders<{ payloads: readonly string[] }>) =>
+    sql`select pg_notify(${CHANNEL}, payload) from unnest(${payloads}::text[]) as payload`,
+);
+
+/** Concurrent calls share a commit, which takes a server-wide lock. */
+const notifyInBatch = batchCalls((database, payloads: readonly string[]) =>
+  notifyChannel(database, { payloads }),
+);
+
+async function sendNotify(database: Database, payload: string): Promise<void> {
+  const byteCount = Buffer.byteLength(payload);
+  // PostgreSQL would refuse the whole batch.
+  if (byteCount > MAX_PAYLOAD_BYTES) {
+    throw new RangeError(`payload has ${byteCount} bytes, expected at most ${MAX_PAYLOAD_BYTES}`);
+  }
+  await notifyInBatch(database, payload);
 }
 
 export async function startPubSub(databaseUrl: string, database: Database, logger: Logger): Promise<PubSub> {
   const listenersByTopic = new Map<string, Set<Listener>>();
-  const sendNotify = createNotifier(database);
   let client: pg.Client;
   let reconnectTimer: NodeJS.Timeout | undefined;
 
@@ -115,7 +113,7 @@ export async function startPubSub(databaseUrl: string, database: Database, logge
   return {
     async publish(topics, message) {
       try {
-        await sendNotify(JSON.stringify({ topics, message }));
+        await sendNotify(database, JSON.stringify({ topics, message }));
       } catch (error) {
         logger.warn({ err: error }, 'NOTIFY failed');
       }

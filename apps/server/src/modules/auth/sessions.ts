@@ -2,8 +2,8 @@ import type { Session } from '@eightcount/contracts/auth';
 import { ACCESS_TOKEN_LIFETIME_MS } from '@eightcount/domain/accountLimits';
 import { hash, randomBytes } from 'node:crypto';
 import { ApiError } from '../../ApiError.ts';
+import { batchLookups } from '../../db/batchCalls.ts';
 import type { Database, Transaction } from '../../db/database.ts';
-import { precompileQuery, type Placeholders } from '../../db/precompileQuery.ts';
 import { isAnyOf } from '../../db/stablePlans.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { PubSub } from '../../realtime/pubSub.ts';
@@ -51,24 +51,13 @@ export async function createSession(
   return issueTokens(dependencies, transaction, session, null);
 }
 
-const querySessions = precompileQuery(
-  (database, { sessionIds }: Placeholders<{ sessionIds: readonly string[] }>) =>
-    database.selectFrom('sessions').select(['id', 'userId']).where(isAnyOf('id', sessionIds)),
+/** Returns undefined for a session that has ended. */
+export const findSession = batchLookups((database, ids) =>
+  database.selectFrom('sessions').select(['id', 'userId']).where(isAnyOf('id', ids)),
 );
 
-/** Returns the user id of each session, or undefined for one that has ended. */
-export async function findSessionUserIds(
-  database: Database,
-  sessionIds: readonly string[],
-): Promise<(string | undefined)[]> {
-  const sessions = await querySessions(database, { sessionIds });
-  const userIdBySessionId = new Map(sessions.map(({ id, userId }) => [id, userId]));
-  return sessionIds.map((sessionId) => userIdBySessionId.get(sessionId));
-}
-
 export async function isSessionActive(database: Database, sessionId: string): Promise<boolean> {
-  const [userId] = await findSessionUserIds(database, [sessionId]);
-  return userId !== undefined;
+  return (await findSession(database, sessionId)) !== undefined;
 }
 
 export function throwSessionEnded(): never {

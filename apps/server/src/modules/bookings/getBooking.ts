@@ -1,22 +1,23 @@
 import type { Booking } from '@eightcount/contracts/bookings';
 import { throwNotFound } from '../../ApiError.ts';
-import { precompileQuery, type Placeholders } from '../../db/precompileQuery.ts';
+import { batchLookups } from '../../db/batchCalls.ts';
+import { isAnyOf } from '../../db/stablePlans.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { BookingInput } from './access.ts';
 import { selectBookingDetails, toBooking } from './bookingResponses.ts';
 import { publishBookingChanged } from './publishBookingChanged.ts';
-import { selectUserBookings } from './queries.ts';
 
-const queryBooking = precompileQuery((database, { actorId, bookingId }: Placeholders<BookingInput>) =>
-  selectBookingDetails(selectUserBookings(database, actorId).where('bookings.id', '=', bookingId)),
+const findBookingDetails = batchLookups((database, ids) =>
+  selectBookingDetails(database.selectFrom('bookings').where(isAnyOf('bookings.id', ids))),
 );
 
 export async function getBooking(
   { database }: Dependencies,
   { actorId, bookingId }: BookingInput,
 ): Promise<Booking> {
-  const [row] = await queryBooking(database, { actorId, bookingId });
-  return toBooking(row ?? throwNotFound('Booking', bookingId));
+  const row = await findBookingDetails(database, bookingId);
+  if (row?.dancerId !== actorId && row?.instructorId !== actorId) throwNotFound('Booking', bookingId);
+  return toBooking(row);
 }
 
 /** Ends a use case that has committed a change: tells both parties' open screens, and returns the booking. */

@@ -2,7 +2,8 @@ import type { PushPayload } from '@eightcount/contracts/pushPayloads';
 import { getFirstName } from '@eightcount/domain/names';
 import { formatDateTime } from '@eightcount/domain/timeLabels';
 import { throwNotFound } from '../../ApiError.ts';
-import { precompileQuery, type Placeholders } from '../../db/precompileQuery.ts';
+import { batchLookups } from '../../db/batchCalls.ts';
+import { isAnyOf } from '../../db/stablePlans.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { MessageNotification } from '../../jobs/notification.ts';
 import { truncateText } from '../../truncateText.ts';
@@ -12,13 +13,13 @@ import type { Recipient } from './recipient.ts';
 /** More than an expanded notification shows. */
 const MAX_EXCERPT_BYTES = 1000;
 
-const queryMessage = precompileQuery((database, { messageId }: Placeholders<{ messageId: string }>) =>
+const findMessage = batchLookups((database, ids) =>
   database
     .selectFrom('messages')
     .innerJoin('conversations', 'conversations.id', 'messages.conversationId')
     .innerJoin('users as sender', 'sender.id', 'messages.senderId')
-    .select(['text', 'sentAt', 'senderId', 'sender.displayName', 'dancerId'])
-    .where('messages.id', '=', messageId),
+    .select(['messages.id', 'text', 'sentAt', 'senderId', 'sender.displayName', 'dancerId'])
+    .where(isAnyOf('messages.id', ids)),
 );
 
 export async function createMessageDeliveries(
@@ -26,7 +27,7 @@ export async function createMessageDeliveries(
   recipient: Recipient,
   { type, conversationId, messageId }: MessageNotification,
 ): Promise<Delivery[]> {
-  const [message] = await queryMessage(database, { messageId });
+  const message = await findMessage(database, messageId);
   const { text, sentAt, senderId, displayName, dancerId } = message ?? throwNotFound('Message', messageId);
   // The text is empty once the sender's account is deleted.
   if (text === '') return [];

@@ -2,9 +2,10 @@ import type { NotificationSettings } from '@eightcount/contracts/notifications';
 import type { TimeFormat } from '@eightcount/domain/timeLabels';
 import { sql, type Selectable } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { batchLookups } from '../../db/batchCalls.ts';
 import type { Database } from '../../db/database.ts';
-import { precompileQuery, type Placeholders } from '../../db/precompileQuery.ts';
 import type { DeviceTokens } from '../../db/schema.ts';
+import { isAnyOf } from '../../db/stablePlans.ts';
 import { selectOptOuts, toNotificationSettings } from '../notifications/queries.ts';
 
 type Device = Pick<Selectable<DeviceTokens>, 'sessionId' | 'token' | 'uses24HourClock'>;
@@ -26,17 +27,17 @@ const userDevices = sql<Device[]>`(
   from device_tokens where user_id = users.id
 )`;
 
-const queryRecipient = precompileQuery((database, { userId }: Placeholders<{ userId: string }>) =>
+const findRecipientRow = batchLookups((database, ids) =>
   database
     .selectFrom('users')
-    .select(['email', 'timeZone', userDevices.as('devices')])
-    .select(jsonArrayFrom(selectOptOuts(database, userId)).as('optOuts'))
-    .where('id', '=', userId),
+    .select(['id', 'email', 'timeZone', userDevices.as('devices')])
+    .select(jsonArrayFrom(selectOptOuts(database, sql.ref('users.id'))).as('optOuts'))
+    .where(isAnyOf('id', ids)),
 );
 
 /** Returns undefined for a deleted user. */
 export async function findRecipient(database: Database, userId: string): Promise<Recipient | undefined> {
-  const [user] = await queryRecipient(database, { userId });
+  const user = await findRecipientRow(database, userId);
   if (!user?.email) return undefined;
 
   const { email, timeZone, devices, optOuts } = user;

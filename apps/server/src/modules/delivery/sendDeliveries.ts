@@ -2,6 +2,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import { deleteDeviceToken } from '../notifications/queries.ts';
 import { renderMail } from '../notifications/renderMail.ts';
 import type { Delivery } from './deliveries.ts';
+import { listDeliveredDestinationIds, recordDelivery } from './deliveryRecords.ts';
 
 async function sendDelivery(
   { database, clock, mailSender, pushSender }: Dependencies,
@@ -13,10 +14,11 @@ async function sendDelivery(
   } else if ((await pushSender.send(delivery.push)) === 'unregistered') {
     await deleteDeviceToken(database, delivery.push.token);
   }
-  await database
-    .insertInto('notificationDeliveries')
-    .values({ notificationId, destinationId: delivery.destinationId, deliveredAt: clock.now() })
-    .execute();
+  await recordDelivery(database, {
+    notificationId,
+    destinationId: delivery.destinationId,
+    deliveredAt: clock.now(),
+  });
 }
 
 /** Sends the deliveries that no earlier attempt sent. If one fails, the others are still sent before it throws. */
@@ -26,16 +28,11 @@ export async function sendDeliveries(
   deliveries: Delivery[],
 ): Promise<void> {
   if (deliveries.length === 0) return;
-  const records = await dependencies.database
-    .selectFrom('notificationDeliveries')
-    .select('destinationId')
-    .where('notificationId', '=', notificationId)
-    .execute();
-  const deliveredDestinationIds = new Set(records.map((record) => record.destinationId));
+  const deliveredDestinationIds = await listDeliveredDestinationIds(dependencies.database, notificationId);
 
   const results = await Promise.allSettled(
     deliveries
-      .filter((delivery) => !deliveredDestinationIds.has(delivery.destinationId))
+      .filter((delivery) => !deliveredDestinationIds.includes(delivery.destinationId))
       .map((delivery) => sendDelivery(dependencies, notificationId, delivery)),
   );
   const failure = results.find((result) => result.status === 'rejected');

@@ -1,6 +1,7 @@
 import { addMs, MINUTE_MS } from '@eightcount/domain/durations';
 import { randomUUID } from 'node:crypto';
 import type { Database, Transaction } from '../../db/database.ts';
+import { precompileQuery, type Placeholders } from '../../db/precompileQuery.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { AuthorizationTerms } from '../../ports/PaymentGateway.ts';
 import { callGateway, MAX_CALL_DELAY_MS, throwPaymentFailed } from './callGateway.ts';
@@ -14,16 +15,26 @@ export interface Authorization {
 /** After this time, the request that made an unattached authorization is assumed to have failed. */
 export const ATTACHMENT_TIMEOUT_MS = MINUTE_MS;
 
+const insertRecord = precompileQuery((database, row: Placeholders<Authorization & { createdAt: Date }>) =>
+  database.insertInto('unattachedAuthorizations').values(row),
+);
+
+const deleteAttachableRecord = precompileQuery(
+  (database, { paymentId }: Placeholders<{ paymentId: string }>) =>
+    database
+      .deleteFrom('unattachedAuthorizations')
+      .where('paymentId', '=', paymentId)
+      .where('isVoidStarted', '=', false)
+      .returning('paymentId'),
+);
+
 /** Records `authorization` as unattached. Unless `attachAuthorization` commits in time, reconciliation voids it. */
 export async function insertUnattachedAuthorization(
   database: Database,
-  authorization: Authorization,
+  { paymentId, bookingId }: Authorization,
   createdAt: Date,
 ): Promise<void> {
-  await database
-    .insertInto('unattachedAuthorizations')
-    .values({ ...authorization, createdAt })
-    .execute();
+  await insertRecord(database, { paymentId, bookingId, createdAt });
 }
 
 async function deleteUnattachedAuthorization(database: Database, paymentId: string): Promise<void> {
@@ -82,10 +93,6 @@ export async function attachAuthorization(
   transaction: Transaction,
   { paymentId, bookingId }: Authorization,
 ): Promise<void> {
-  const { numDeletedRows } = await transaction
-    .deleteFrom('unattachedAuthorizations')
-    .where('paymentId', '=', paymentId)
-    .where('isVoidStarted', '=', false)
-    .executeTakeFirstOrThrow();
-  if (numDeletedRows === 0n) throwPaymentFailed(bookingId);
+  const deletedRecords = await deleteAttachableRecord(transaction, { paymentId });
+  if (deletedRecords.length === 0) throwPaymentFailed(bookingId);
 }

@@ -1,0 +1,39 @@
+import DataLoader from 'dataloader';
+import type { Compilable, Expression } from 'kysely';
+import type { Database } from './database.ts';
+import { precompileQuery, type Placeholders } from './precompileQuery.ts';
+
+/**
+ * Returns a function whose calls in one turn of the event loop share a call of `runBatch`, which must return one
+ * output for each input, in order. Nothing is cached, and a batch starts after its calls, so no result is stale.
+ */
+export function batchCalls<Input, Output>(
+  runBatch: (database: Database, inputs: readonly Input[]) => Promise<readonly Output[]>,
+): (database: Database, input: Input) => Promise<Output> {
+  const loadersByDatabase = new WeakMap<Database, DataLoader<Input, Output>>();
+
+  function createLoader(database: Database): DataLoader<Input, Output> {
+    const loader = new DataLoader((inputs: readonly Input[]) => runBatch(database, inputs), {
+      cache: false,
+      batchScheduleFn: (startBatch) => setImmediate(startBatch),
+    });
+    loadersByDatabase.set(database, loader);
+    return loader;
+  }
+
+  return (database, input) => (loadersByDatabase.get(database) ?? createLoader(database)).load(input);
+}
+
+/** Returns a function that finds one row by id. Concurrent lookups share a run of the query that `selectRows` builds. */
+export function batchLookups<Row extends { id: string }>(
+  selectRows: (database: Database, ids: Expression<readonly string[]>) => Compilable<Row>,
+): (database: Database, id: string) => Promise<Row | undefined> {
+  const queryRows = precompileQuery((database, { ids }: Placeholders<{ ids: readonly string[] }>) =>
+    selectRows(database, ids),
+  );
+  return batchCalls(async (database, ids: readonly string[]) => {
+    const rows = await queryRows(database, { ids });
+    const rowsById = new Map(rows.map((row) => [row.id, row]));
+    return ids.map((id) => rowsById.get(id));
+  });
+}
