@@ -9,12 +9,14 @@ import { precompileQuery, type Placeholders } from './precompileQuery.ts';
  */
 export function batchCalls<Input, Output>(
   runBatch: (database: Database, inputs: readonly Input[]) => Promise<readonly Output[]>,
+  maxBatchSize?: number,
 ): (database: Database, input: Input) => Promise<Output> {
   const loadersByDatabase = new WeakMap<Database, DataLoader<Input, Output>>();
 
   function createLoader(database: Database): DataLoader<Input, Output> {
     const loader = new DataLoader((inputs: readonly Input[]) => runBatch(database, inputs), {
       cache: false,
+      maxBatchSize,
       batchScheduleFn: (startBatch) => setImmediate(startBatch),
     });
     loadersByDatabase.set(database, loader);

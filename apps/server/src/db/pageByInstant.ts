@@ -12,6 +12,8 @@ export interface PagePosition {
   afterId?: string;
 }
 
+export const PAGE_POSITION_SQL_TYPES = { afterInstant: 'timestamptz', afterId: 'text' } as const;
+
 type SortColumns<Schema, Table extends keyof Schema> = [
   instant: StringReference<Schema, Table>,
   id: StringReference<Schema, Table>,

@@ -19,6 +19,23 @@ class Placeholder {
   }
 }
 
+/** Returns a query that has one variant, created on first use, for each combination of defined input fields. */
+export function createQueryVariants<Input extends object, Row>(
+  createVariant: (database: Database, fieldNames: (keyof Input & string)[]) => PrecompiledQuery<Input, Row>,
+): PrecompiledQuery<Input, Row> {
+  const variantsByFieldNames = new Map<string, PrecompiledQuery<Input, Row>>();
+
+  return (database, input) => {
+    const fieldNames = (Object.keys(input) as (keyof Input & string)[]).filter(
+      (name) => input[name] !== undefined,
+    );
+    const key = fieldNames.join();
+    const runVariant = variantsByFieldNames.get(key) ?? createVariant(database, fieldNames);
+    variantsByFieldNames.set(key, runVariant);
+    return runVariant(database, input);
+  };
+}
+
 /**
  * Returns a function that runs the query of `buildQuery` without building and compiling it again, which takes
  * Kysely longer than running it. `buildQuery` is called once for each combination of defined input fields.
@@ -26,23 +43,16 @@ class Placeholder {
 export function precompileQuery<Input extends object, Row>(
   buildQuery: BuildQuery<Input, Row>,
 ): PrecompiledQuery<Input, Row> {
-  const queriesByFieldNames = new Map<string, CompiledQuery<Row>>();
-
-  function compileQuery(database: Database, fieldNames: string[]): CompiledQuery<Row> {
+  return createQueryVariants<Input, Row>((firstDatabase, fieldNames) => {
     const placeholders = Object.fromEntries(fieldNames.map((name) => [name, sql.val(new Placeholder(name))]));
-    const query = buildQuery(database, placeholders as Placeholders<Input>).compile(database);
-    queriesByFieldNames.set(fieldNames.join(), query);
-    return query;
-  }
+    const query = buildQuery(firstDatabase, placeholders as Placeholders<Input>).compile(firstDatabase);
 
-  return async (database, input) => {
-    const values = input as Record<string, unknown>;
-    const fieldNames = Object.keys(values).filter((name) => values[name] !== undefined);
-    const query = queriesByFieldNames.get(fieldNames.join()) ?? compileQuery(database, fieldNames);
-    const parameters = query.parameters.map((value) =>
-      value instanceof Placeholder ? values[value.name] : value,
-    );
-    const { rows } = await database.executeQuery<Row>({ ...query, parameters });
-    return rows;
-  };
+    return async (database, input) => {
+      const parameters = query.parameters.map((value) =>
+        value instanceof Placeholder ? input[value.name as keyof Input] : value,
+      );
+      const { rows } = await database.executeQuery<Row>({ ...query, parameters });
+      return rows;
+    };
+  });
 }

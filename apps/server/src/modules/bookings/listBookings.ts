@@ -1,10 +1,15 @@
 import type { Booking, BookingListQuery, BookingView } from '@eightcount/contracts/bookings';
 import type { Page } from '@eightcount/contracts/primitives';
 import { sql, type Expression } from 'kysely';
-import { pageByInstant, parsePagePosition, type PagePosition } from '../../db/pageByInstant.ts';
+import { batchQuery, type SqlTypes } from '../../db/batchQuery.ts';
+import {
+  PAGE_POSITION_SQL_TYPES,
+  pageByInstant,
+  parsePagePosition,
+  type PagePosition,
+} from '../../db/pageByInstant.ts';
 import { createPage } from '../../db/pagination.ts';
-import { precompileQuery, type Placeholders, type PrecompiledQuery } from '../../db/precompileQuery.ts';
-import { hideValue } from '../../db/stablePlans.ts';
+import type { Placeholders, PrecompiledQuery } from '../../db/precompileQuery.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { selectBookingDetails, toBooking, type BookingDetails } from './bookingResponses.ts';
 import { isEndAfter } from './queries.ts';
@@ -15,6 +20,14 @@ interface BookingFilter extends PagePosition {
   classId?: string;
   now: Date;
 }
+
+const FILTER_SQL_TYPES: SqlTypes<BookingFilter> = {
+  dancerId: 'text',
+  instructorId: 'text',
+  classId: 'text',
+  now: 'timestamptz',
+  ...PAGE_POSITION_SQL_TYPES,
+};
 
 const ORDER_BY_VIEW = {
   pending: { column: 'expiresAt', direction: 'asc' },
@@ -34,18 +47,13 @@ function getViewCondition(view: BookingView, now: Expression<Date>): Expression<
 
 function precompileViewQuery(view: BookingView): PrecompiledQuery<BookingFilter, BookingDetails> {
   const { column, direction } = ORDER_BY_VIEW[view];
-  return precompileQuery(
+  return batchQuery(
+    FILTER_SQL_TYPES,
     (database, { dancerId, instructorId, classId, now, ...position }: Placeholders<BookingFilter>) => {
       const query = database
         .selectFrom('bookings')
-        .where((eb) =>
-          eb.and({
-            dancerId: dancerId && hideValue(dancerId, 'text'),
-            instructorId: instructorId && hideValue(instructorId, 'text'),
-            classId,
-          }),
-        )
-        .where(getViewCondition(view, hideValue(now, 'timestamptz')));
+        .where((eb) => eb.and({ dancerId, instructorId, classId }))
+        .where(getViewCondition(view, now));
       // In a subquery, so that only the rows of the page are joined.
       const page = pageByInstant(query, [column, 'id'], direction, position).selectAll().as('bookings');
       return selectBookingDetails(database.selectFrom(page))

@@ -1,8 +1,9 @@
 import type { Conversation } from '@eightcount/contracts/messaging';
 import { sql, type Expression, type RawBuilder, type Selectable, type SelectQueryBuilder } from 'kysely';
 import { jsonBuildObject } from 'kysely/helpers/postgres';
+import { batchQuery, type SqlTypes } from '../../db/batchQuery.ts';
 import type { Database } from '../../db/database.ts';
-import { precompileQuery, type Placeholders, type PrecompiledQuery } from '../../db/precompileQuery.ts';
+import type { Placeholders, PrecompiledQuery } from '../../db/precompileQuery.ts';
 import type { BookingStatus, DB, Messages } from '../../db/schema.ts';
 import { formatInstant } from '../../formatInstant.ts';
 import { getPhotoUrl } from '../users/photos.ts';
@@ -87,9 +88,10 @@ function selectNearestBooking(now: Expression<Date>): RawBuilder<{ status: Booki
 
 /** Precompiles the query of `selectMembers` with the joins that the API's form of a conversation needs. */
 export function precompileConversationQuery<Input extends { now: Date }>(
+  sqlTypes: SqlTypes<NoInfer<Input>>,
   selectMembers: (database: Database, input: Placeholders<Input>) => MemberQuery,
 ): PrecompiledQuery<Input, Conversation> {
-  const queryRows = precompileQuery((database, input: Placeholders<Input>) =>
+  const queryRows = batchQuery(sqlTypes, (database, input: Placeholders<Input>) =>
     selectMembers(database, input)
       .innerJoin('conversations', 'conversations.id', 'conversationMembers.conversationId')
       .innerJoin('users as otherUser', 'otherUser.id', 'conversationMembers.otherUserId')

@@ -6,6 +6,7 @@ import type { ConversationInput } from './access.ts';
 import { precompileConversationQuery } from './conversationResponses.ts';
 
 const queryConversation = precompileConversationQuery(
+  { actorId: 'text', conversationId: 'text', now: 'timestamptz' },
   (database, { actorId, conversationId }: Placeholders<ConversationInput & { now: Date }>) =>
     database
       .selectFrom('conversationMembers')

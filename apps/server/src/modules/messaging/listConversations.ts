@@ -1,9 +1,14 @@
 import type { ConversationListQuery, ConversationPage } from '@eightcount/contracts/messaging';
 import { sql } from 'kysely';
-import { pageByInstant, parsePagePosition, type PagePosition } from '../../db/pageByInstant.ts';
+import { batchQuery } from '../../db/batchQuery.ts';
+import {
+  PAGE_POSITION_SQL_TYPES,
+  pageByInstant,
+  parsePagePosition,
+  type PagePosition,
+} from '../../db/pageByInstant.ts';
 import { createPage } from '../../db/pagination.ts';
-import { precompileQuery, type Placeholders } from '../../db/precompileQuery.ts';
-import { hideValue } from '../../db/stablePlans.ts';
+import type { Placeholders } from '../../db/precompileQuery.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { precompileConversationQuery } from './conversationResponses.ts';
 
@@ -13,20 +18,23 @@ interface ConversationFilter extends PagePosition {
   now: Date;
 }
 
-const queryUnreadCounts = precompileQuery((database, { actorId }: Placeholders<{ actorId: string }>) =>
-  database
-    .selectFrom('conversationMembers')
-    .select('unreadCount')
-    .where('userId', '=', actorId)
-    .where('unreadCount', '>', sql.lit(0)),
+const queryUnreadCounts = batchQuery(
+  { actorId: 'text' },
+  (database, { actorId }: Placeholders<{ actorId: string }>) =>
+    database
+      .selectFrom('conversationMembers')
+      .select('unreadCount')
+      .where('userId', '=', actorId)
+      .where('unreadCount', '>', sql.lit(0)),
 );
 
 const queryConversations = precompileConversationQuery(
+  { actorId: 'text', searchText: 'text', now: 'timestamptz', ...PAGE_POSITION_SQL_TYPES },
   (database, { actorId, searchText, ...position }: Placeholders<ConversationFilter>) => {
     let members = database
       .selectFrom('conversationMembers')
       .selectAll()
-      .where('userId', '=', hideValue(actorId, 'text'))
+      .where('userId', '=', actorId)
       .where('lastMessageAt', 'is not', null);
     if (searchText) {
       const otherUserName = sql`(select display_name from users where id = other_user_id)`;
