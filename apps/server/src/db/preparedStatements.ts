@@ -23,10 +23,12 @@ export function createStatementRunner(): StatementRunner {
 
   function findStatementName(text: string, parameterCount: number): string | undefined {
     if (parameterCount === 0 || parameterCount > MAX_PARAMETER_COUNT) return undefined;
-    if (!namesByText.has(text) && namesByText.size < MAX_STATEMENT_COUNT) {
-      namesByText.set(text, `statement_${nameCount++}`);
-    }
-    return namesByText.get(text);
+    const knownName = namesByText.get(text);
+    if (knownName || namesByText.size >= MAX_STATEMENT_COUNT) return knownName;
+
+    const name = `statement_${nameCount++}`;
+    namesByText.set(text, name);
+    return name;
   }
 
   return async (client, text, values) => {

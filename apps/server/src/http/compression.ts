@@ -1,6 +1,6 @@
-import { constants, gzip } from 'node:zlib';
 import { negotiate } from '@fastify/accept-negotiator';
 import type { FastifyInstance, FastifyReply } from 'fastify';
+import { startGzipThread } from './gzipThread.ts';
 
 const MIN_PAYLOAD_LENGTH = 1024;
 const COMPRESSIBLE_TYPE_PATTERN = /^text\/|json|xml|^font\/ttf/;
@@ -13,21 +13,19 @@ function isCompressible(reply: FastifyReply, payload: unknown): payload is strin
   );
 }
 
-/**
- * Compresses each response with one call in the thread pool.
- * `@fastify/compress` blocks or sets up a stream, either of which takes the event loop six times as long.
- */
 export function registerCompression(app: FastifyInstance): void {
+  const gzipThread = startGzipThread();
+  app.addHook('onClose', () => gzipThread.stop());
+
   app.addHook('onSend', (request, reply, payload, done) => {
     if (!isCompressible(reply, payload)) return done();
 
     reply.header('Vary', 'Accept-Encoding');
     if (!negotiate(request.headers['accept-encoding'] ?? '', ['gzip'])) return done();
 
-    gzip(payload, { level: constants.Z_BEST_SPEED }, (error, compressedPayload) => {
-      if (error) return done(error);
+    gzipThread.compress(payload).then((compressedPayload) => {
       reply.header('Content-Encoding', 'gzip');
       done(null, compressedPayload);
-    });
+    }, done);
   });
 }
