@@ -18,8 +18,8 @@ import { isBlockedBetween, throwBlocked } from '../users/blocks.ts';
 import { lockActiveUsers } from '../users/queries.ts';
 import { assertSlotOpen } from './assertSlotOpen.ts';
 import {
-  getClassSchedule,
   selectBookedRanges,
+  selectClassSchedules,
   type ClassSchedule,
   type ScheduleScope,
 } from './classSchedule.ts';
@@ -36,16 +36,17 @@ interface SlotClaim extends RequestBookingInput {
   authorization: Authorization;
 }
 
-interface DancerQuery extends RequestKey, ScheduleScope {
-  instructorId: string;
+interface ClaimQuery extends RequestKey, ScheduleScope {
+  classId: string;
   now: Date;
 }
 
-interface DancerState {
+/** The class, and what else decides whether the dancer may book it. */
+interface ClaimState extends ClassSchedule {
   existingBookingId: string | null;
   isBlocked: boolean;
-  bookedRanges: TimeRange[];
-  /** The instructor of each pending request. */
+  dancerRanges: TimeRange[];
+  /** The instructor of each of the dancer's pending requests. */
   pendingInstructorIds: string[];
 }
 
@@ -79,32 +80,34 @@ export function assertClassRequestable(
   }
 }
 
-const queryDancerState = precompileQuery((database, input: Placeholders<DancerQuery>) => {
+const queryClaimState = precompileQuery((database, input: Placeholders<ClaimQuery>) => {
   const pendingInstructorIds = sql<string[]>`array(
     select instructor_id::text from bookings
     where dancer_id = ${input.actorId} and status = 'requested' and expires_at > ${input.now}
   )`;
-  return database.selectNoFrom([
-    selectExistingBookingId(input).as('existingBookingId'),
-    isBlockedBetween(input.actorId, input.instructorId).as('isBlocked'),
-    selectBookedRanges(input.actorId, input).as('bookedRanges'),
-    pendingInstructorIds.as('pendingInstructorIds'),
-  ]);
+  return selectClassSchedules(database, input)
+    .where('classes.id', '=', input.classId)
+    .select([
+      selectExistingBookingId(input).as('existingBookingId'),
+      isBlockedBetween(input.actorId, sql.ref('classes.instructorId')).as('isBlocked'),
+      selectBookedRanges(input.actorId, input).as('dancerRanges'),
+      pendingInstructorIds.as('pendingInstructorIds'),
+    ]);
 });
 
 const insertBookingRow = precompileQuery((database, row: Placeholders<Insertable<Bookings>>) =>
   database.insertInto('bookings').values(row),
 );
 
-async function getDancerState(transaction: Transaction, claim: SlotClaim, now: Date): Promise<DancerState> {
-  const { actorId, idempotencyKey, instructorId } = claim;
+async function getClaimState(transaction: Transaction, claim: SlotClaim, now: Date): Promise<ClaimState> {
+  const { actorId, idempotencyKey, classId } = claim;
   const startUtc = new Date(claim.startUtc);
-  const input = { actorId, idempotencyKey, instructorId, from: startUtc, to: startUtc, now };
-  const [dancer] = await queryDancerState(transaction, input);
-  return dancer ?? throwNotFound('User', actorId);
+  const input = { actorId, idempotencyKey, classId, from: startUtc, to: startUtc, now };
+  const [state] = await queryClaimState(transaction, input);
+  return state ?? throwNotFound('Class', classId);
 }
 
-function assertBelowRequestLimits({ pendingInstructorIds }: DancerState, instructorId: string): void {
+function assertBelowRequestLimits({ pendingInstructorIds, instructorId }: ClaimState): void {
   const countWithInstructor = pendingInstructorIds.filter((id) => id === instructorId).length;
   if (
     pendingInstructorIds.length >= MAX_PENDING_REQUEST_COUNT ||
@@ -155,19 +158,17 @@ export async function claimSlot(
   const { actorId: dancerId, instructorId, authorization } = claim;
   await lockActiveUsers(transaction, [dancerId, instructorId]);
   const now = dependencies.clock.now();
-  const dancer = await getDancerState(transaction, claim, now);
-  if (dancer.existingBookingId) return dancer.existingBookingId;
+  const state = await getClaimState(transaction, claim, now);
+  if (state.existingBookingId) return state.existingBookingId;
 
-  const startUtc = new Date(claim.startUtc);
-  const danceClass = await getClassSchedule(transaction, claim.classId, { from: startUtc, to: startUtc });
-  assertClassRequestable(danceClass, claim);
-  if (dancer.isBlocked) throwBlocked(dancerId, instructorId);
-  assertSlotOpen(danceClass, dancer.bookedRanges, startUtc, now);
-  assertBelowRequestLimits(dancer, instructorId);
+  assertClassRequestable(state, claim);
+  if (state.isBlocked) throwBlocked(dancerId, instructorId);
+  assertSlotOpen(state, state.dancerRanges, new Date(claim.startUtc), now);
+  assertBelowRequestLimits(state);
 
   const booking = { id: authorization.bookingId, dancerId, instructorId };
   await attachAuthorization(transaction, authorization);
-  await insertBooking(transaction, claim, danceClass, now);
+  await insertBooking(transaction, claim, state, now);
   await recordBookingEvent(dependencies, transaction, booking, { type: 'request', actorRole: 'dancer' });
   return booking.id;
 }

@@ -1,9 +1,10 @@
 import type { DanceClass } from '@eightcount/contracts/classes';
 import type { Blackout, Schedule, TimeRange } from '@eightcount/domain/slots';
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { throwNotFound } from '../../ApiError.ts';
 import type { Database } from '../../db/database.ts';
 import { precompileQuery, type Placeholders } from '../../db/precompileQuery.ts';
+import type { DB } from '../../db/schema.ts';
 import { isAnyOf } from '../../db/stablePlans.ts';
 import { classRules } from '../availability/queries.ts';
 import { isClassListed } from '../classes/queries.ts';
@@ -48,8 +49,12 @@ export function selectBookedRanges(
   )`;
 }
 
-const queryClassSchedules = precompileQuery((database, input: Placeholders<ScheduleQuery>) => {
-  const [start, end] = getScopeBounds(input);
+/** Selects the classes' terms, and what determines their open slots within `scope`. */
+export function selectClassSchedules(
+  database: Database,
+  scope: Placeholders<ScheduleScope>,
+): SelectQueryBuilder<DB, 'classes' | 'instructors', ClassSchedule> {
+  const [start, end] = getScopeBounds(scope);
   const blackouts = sql<Blackout[]>`(
     select coalesce(json_agg(json_build_object('date', date, 'startLocal', start_local, 'endLocal', end_local)), '[]')
     from blackouts
@@ -72,12 +77,14 @@ const queryClassSchedules = precompileQuery((database, input: Placeholders<Sched
       isClassListed.as('isListed'),
       classRules.as('rules'),
       blackouts.as('blackouts'),
-      selectBookedRanges(sql.ref('classes.instructorId'), input).as('bookedRanges'),
-    ])
-    .where(isAnyOf('classes.id', input.classIds));
-});
+      selectBookedRanges(sql.ref('classes.instructorId'), scope).as('bookedRanges'),
+    ]);
+}
 
-/** Loads, in one query, the classes' terms and what determines their open slots within `scope`. */
+const queryClassSchedules = precompileQuery((database, input: Placeholders<ScheduleQuery>) =>
+  selectClassSchedules(database, input).where(isAnyOf('classes.id', input.classIds)),
+);
+
 export function listClassSchedules(
   database: Database,
   classIds: string[],

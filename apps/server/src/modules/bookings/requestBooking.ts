@@ -3,8 +3,9 @@ import type { DanceClass } from '@eightcount/contracts/classes';
 import { getFeeMinor } from '@eightcount/domain/money';
 import { randomUUID } from 'node:crypto';
 import { throwNotFound } from '../../ApiError.ts';
+import { batchQuery } from '../../db/batchQuery.ts';
 import type { Database } from '../../db/database.ts';
-import { precompileQuery, type Placeholders } from '../../db/precompileQuery.ts';
+import type { Placeholders } from '../../db/precompileQuery.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { isClassListed } from '../classes/queries.ts';
 import { authorizePayment, voidUnattachedAuthorization } from '../payments/authorizations.ts';
@@ -25,7 +26,8 @@ interface RequestedClass extends Pick<
   existingBookingId: string | null;
 }
 
-const queryRequestedClass = precompileQuery(
+const queryRequestedClass = batchQuery(
+  { actorId: 'text', idempotencyKey: 'text', classId: 'text' },
   (database, input: Placeholders<RequestKey & { classId: string }>) =>
     database
       .selectFrom('classes')

@@ -1,8 +1,7 @@
-import { sql, type Selectable } from 'kysely';
-import { batchCalls, batchLookups } from '../../db/batchCalls.ts';
+import { sql } from 'kysely';
+import { batchLookups } from '../../db/batchCalls.ts';
+import { batchInserts } from '../../db/batchInserts.ts';
 import type { Database } from '../../db/database.ts';
-import { precompileQuery, type Placeholders } from '../../db/precompileQuery.ts';
-import type { NotificationDeliveries } from '../../db/schema.ts';
 import { isAnyOf } from '../../db/stablePlans.ts';
 
 const findDestinations = batchLookups((database, notificationIds) =>
@@ -20,18 +19,4 @@ export async function listDeliveredDestinationIds(
   return (await findDestinations(database, notificationId))?.destinationIds ?? [];
 }
 
-// A conflict with a concurrent attempt of one job must not fail the other jobs' records.
-const insertRecords = precompileQuery(
-  (_database, { records }: Placeholders<{ records: string }>) => sql`
-    insert into notification_deliveries (notification_id, destination_id, delivered_at)
-    select * from json_to_recordset(${records}) as records ("notificationId" text, "destinationId" text, "deliveredAt" timestamptz)
-    on conflict do nothing
-  `,
-);
-
-export const recordDelivery = batchCalls(
-  async (database, records: readonly Selectable<NotificationDeliveries>[]) => {
-    await insertRecords(database, { records: JSON.stringify(records) });
-    return records;
-  },
-);
+export const recordDelivery = batchInserts('notificationDeliveries');

@@ -1,5 +1,6 @@
 import { addMs, MINUTE_MS } from '@eightcount/domain/durations';
 import { randomUUID } from 'node:crypto';
+import { batchInserts } from '../../db/batchInserts.ts';
 import type { Database, Transaction } from '../../db/database.ts';
 import { precompileQuery, type Placeholders } from '../../db/precompileQuery.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -15,9 +16,7 @@ export interface Authorization {
 /** After this time, the request that made an unattached authorization is assumed to have failed. */
 export const ATTACHMENT_TIMEOUT_MS = MINUTE_MS;
 
-const insertRecord = precompileQuery((database, row: Placeholders<Authorization & { createdAt: Date }>) =>
-  database.insertInto('unattachedAuthorizations').values(row),
-);
+const insertRecord = batchInserts('unattachedAuthorizations');
 
 const deleteAttachableRecord = precompileQuery(
   (database, { paymentId }: Placeholders<{ paymentId: string }>) =>
