@@ -126,9 +126,11 @@ export type PendingCounts = z.infer<typeof pendingCountsSchema>;
 const lessonSummarySchema = z.object({ lessonCount: z.int(), styleCount: z.int() });
 export type LessonSummary = z.infer<typeof lessonSummarySchema>;
 
+export const BOOKING_VIEWS = ['upcoming', 'pending', 'past'] as const;
+
 const bookingListQuerySchema = pageQuerySchema.extend({
   role: roleSchema,
-  view: z.enum(['upcoming', 'pending', 'past']),
+  view: z.enum(BOOKING_VIEWS),
   classId: idSchema.optional(),
 });
 export type BookingListQuery = z.infer<typeof bookingListQuerySchema>;
