@@ -38,11 +38,13 @@ async function listBySortFirst(database: Database, query: EntryQuery): Promise<R
 }
 
 /** Returns the entries that `createPage` needs. Starts with the query that is most likely the fastest for `filter`. */
-export function listRankedEntries(
+export async function listRankedEntries(
   database: Database,
   filter: EntryFilter,
   page: EntryPage,
 ): Promise<RankedEntry[]> {
+  if (filter.textQuery === '') return [];
+
   const { styleId, ...otherConditions } = filter;
   if (Object.values(otherConditions).every((condition) => condition === null)) {
     return queryTopEntries(database, { ...page, styleId: styleId ?? undefined });
