@@ -1,7 +1,8 @@
 import DataLoader from 'dataloader';
-import type { Compilable, Expression } from 'kysely';
+import type { Compilable, Expression, Insertable } from 'kysely';
 import type { Database } from './database.ts';
 import { precompileQuery, type Placeholders } from './precompileQuery.ts';
+import type { DB } from './schema.ts';
 
 /**
  * Returns a function whose calls in one turn of the event loop share a call of `runBatch`, which must return one
@@ -37,5 +38,22 @@ export function batchLookups<Row extends { id: string }>(
     const rows = await queryRows(database, { ids });
     const rowsById = new Map(rows.map((row) => [row.id, row]));
     return ids.map((id) => rowsById.get(id));
+  });
+}
+
+/**
+ * Returns a function that inserts one row into `table`, in a statement that concurrent calls share.
+ * It skips a row whose key exists, which would otherwise fail the other calls too.
+ */
+export function batchInserts<Table extends keyof DB>(
+  table: Table,
+): (database: Database, row: Insertable<DB[Table]>) => Promise<unknown> {
+  return batchCalls(async (database, rows: readonly Insertable<DB[Table]>[]) => {
+    await database
+      .insertInto(table)
+      .values(rows)
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+    return rows;
   });
 }

@@ -93,3 +93,24 @@ test('refuses a malformed cursor', async () => {
 
   expect(response.body.error.code).toBe('validation_failed');
 });
+
+test('answers each of several concurrent requests for its own user, role and view', async () => {
+  const requested = await createRequestedBooking(server);
+  const confirmed = await createConfirmedBooking(server);
+
+  const pages = await Promise.all(
+    [
+      requested.dancer.get('/v1/bookings?role=dancer&view=pending'),
+      requested.dancer.get('/v1/bookings?role=instructor&view=pending'),
+      confirmed.dancer.get('/v1/bookings?role=dancer&view=pending'),
+      confirmed.instructor.get('/v1/bookings?role=instructor&view=upcoming'),
+    ].map(getSuccessBody),
+  );
+
+  expect(pages.map((page) => page.items)).toMatchObject([
+    [{ status: 'requested' }],
+    [],
+    [],
+    [{ status: 'confirmed' }],
+  ]);
+});

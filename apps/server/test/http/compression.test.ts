@@ -37,3 +37,15 @@ test('tells caches that an uncompressed response depends on Accept-Encoding', as
 
   expect(response.headers.vary).toBe('Accept-Encoding');
 });
+
+test('sends each of several concurrent responses its own body', async () => {
+  const responses = await Promise.all(
+    ['/static/site.css', '/openapi.json', '/account/delete'].map((url) => getEncodedResponse(url)),
+  );
+
+  expect(responses.map((response) => gunzipSync(response.rawPayload).toString())).toEqual([
+    expect.stringContaining('@font-face'),
+    expect.stringContaining('"openapi"'),
+    expect.stringContaining('</html>'),
+  ]);
+});

@@ -1,6 +1,5 @@
 import { sql } from 'kysely';
-import { batchLookups } from '../../db/batchCalls.ts';
-import { batchInserts } from '../../db/batchInserts.ts';
+import { batchInserts, batchLookups } from '../../db/batchCalls.ts';
 import type { Database } from '../../db/database.ts';
 import { isAnyOf } from '../../db/stablePlans.ts';
 

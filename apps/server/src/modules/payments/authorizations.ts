@@ -1,6 +1,6 @@
 import { addMs, MINUTE_MS } from '@eightcount/domain/durations';
 import { randomUUID } from 'node:crypto';
-import { batchInserts } from '../../db/batchInserts.ts';
+import { batchInserts } from '../../db/batchCalls.ts';
 import type { Database, Transaction } from '../../db/database.ts';
 import { precompileQuery, type Placeholders } from '../../db/precompileQuery.ts';
 import type { Dependencies } from '../../dependencies.ts';
