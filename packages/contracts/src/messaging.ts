@@ -92,6 +92,14 @@ const messageListQuerySchema = pageQuerySchema.extend({
 });
 export type MessageListQuery = z.infer<typeof messageListQuerySchema>;
 
+const messagePageSchema = z.object({
+  items: z.array(messageSchema),
+  nextCursor: z.string().nullable(),
+  /** The bookings that are attached to `items`, each once. */
+  bookings: z.array(bookingSchema),
+});
+export type MessagePage = z.infer<typeof messagePageSchema>;
+
 const blockParamsSchema = z.object({ userId: idSchema });
 
 export const messagingRoutes = {
@@ -122,7 +130,7 @@ export const messagingRoutes = {
     summary: 'List a conversation’s messages, newest first',
     params: idParamsSchema,
     query: messageListQuerySchema,
-    response: createPageSchema(messageSchema),
+    response: messagePageSchema,
   },
   sendMessage: {
     method: 'POST',

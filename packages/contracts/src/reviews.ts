@@ -38,9 +38,6 @@ export const replyInputSchema = z.object({
   text: createTextSchema(MAX_REVIEW_LENGTH).min(1, 'Write your reply'),
 });
 
-const reviewListQuerySchema = pageQuerySchema.extend({ classId: idSchema.optional() });
-export type ReviewListQuery = z.infer<typeof reviewListQuerySchema>;
-
 export const reviewRoutes = {
   createReview: {
     method: 'POST',
@@ -57,12 +54,20 @@ export const reviewRoutes = {
     params: idParamsSchema,
     response: z.object({ review: reviewSchema.nullable() }),
   },
-  listReviews: {
+  listInstructorReviews: {
     method: 'GET',
     path: '/v1/instructors/:id/reviews',
-    summary: 'List the reviews of an instructor, or of one of their classes, newest first',
+    summary: 'List the reviews of an instructor, newest first',
     params: idParamsSchema,
-    query: reviewListQuerySchema,
+    query: pageQuerySchema,
+    response: createPageSchema(reviewSchema),
+  },
+  listClassReviews: {
+    method: 'GET',
+    path: '/v1/classes/:id/reviews',
+    summary: 'List the reviews of a class, newest first',
+    params: idParamsSchema,
+    query: pageQuerySchema,
     response: createPageSchema(reviewSchema),
   },
   replyToReview: {

@@ -20,7 +20,7 @@ const PREVIEW_COUNT = 3;
 /** The newest reviews of an instructor or of one class, with a link to all of them. */
 export function ReviewsSection({ instructorId, classId, reviewCount }: ReviewsSectionProps): ReactNode {
   const navigation = useStackNavigation();
-  const query = useReviews(instructorId, classId);
+  const query = useReviews(classId ? 'class' : 'instructor', classId ?? instructorId);
   const hasReviews = query.data !== undefined && query.data.length > 0;
   return (
     <Column gap={12}>

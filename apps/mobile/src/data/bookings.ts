@@ -88,6 +88,12 @@ function storeBooking(queryClient: QueryClient, booking: Booking): void {
   );
 }
 
+/** Lets `useBooking` show a booking that came with another response, while it refetches it. */
+export function seedBooking(queryClient: QueryClient, booking: Booking): void {
+  const queryKey = bookingKeys.detail(booking.id);
+  if (!queryClient.getQueryData(queryKey)) queryClient.setQueryData(queryKey, booking, { updatedAt: 0 });
+}
+
 export function updateCachedBooking(
   queryClient: QueryClient,
   bookingId: string,

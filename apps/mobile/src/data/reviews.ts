@@ -15,15 +15,15 @@ import { invalidateQueries } from './queryClient';
 
 const reviewKeys = {
   all: [...bookingKeys.all, 'reviews'],
-  list: (instructorId: string, classId?: string) => [...reviewKeys.all, 'list', { instructorId, classId }],
+  list: (subjectId: string) => [...reviewKeys.all, 'list', subjectId],
   booking: (bookingId: string) => [...reviewKeys.all, 'booking', bookingId],
 };
 
-/** Returns the reviews of an instructor, or with `classId` those of one class. */
-export function useReviews(instructorId: string, classId?: string): PagedQuery<Review> {
+export function useReviews(subjectType: 'instructor' | 'class', id: string): PagedQuery<Review> {
   const api = useApi();
-  return usePagedQuery(reviewKeys.list(instructorId, classId), (cursor) =>
-    api.request(routes.listReviews, { params: { id: instructorId }, query: { classId, cursor } }),
+  const route = subjectType === 'class' ? routes.listClassReviews : routes.listInstructorReviews;
+  return usePagedQuery(reviewKeys.list(id), (cursor) =>
+    api.request(route, { params: { id }, query: { cursor } }),
   );
 }
 

@@ -1,4 +1,4 @@
-import type { Conversation, Message } from '@eightcount/contracts/messaging';
+import type { Conversation, Message, MessageListQuery } from '@eightcount/contracts/messaging';
 import { routes } from '@eightcount/contracts/routes';
 import {
   noop,
@@ -14,6 +14,7 @@ import { useEffect } from 'react';
 import { shallow } from 'zustand/shallow';
 import type { ApiClient } from '../api/apiClient';
 import { useApi } from './api';
+import { seedBooking } from './bookings';
 import { conversationKeys } from './conversations';
 import { refreshQueries } from './queryClient';
 import { dropMessagesBeforeGap, getOldestSequence, hasGap, mergeMessages } from './threadMessages';
@@ -27,6 +28,21 @@ function getCachedThread(queryClient: QueryClient, conversationId: string): Mess
   return queryClient.getQueryData(threadKeys.detail(conversationId)) ?? [];
 }
 
+/** Returns a page of messages, newest first, and caches the bookings that they attach. */
+async function fetchMessages(
+  api: ApiClient,
+  queryClient: QueryClient,
+  conversationId: string,
+  query: MessageListQuery,
+): Promise<Message[]> {
+  const { items, bookings } = await api.request(routes.listMessages, {
+    params: { id: conversationId },
+    query,
+  });
+  for (const booking of bookings) seedBooking(queryClient, booking);
+  return items;
+}
+
 /** A refetch loads the latest page only, however many pages the thread holds. */
 export function createThreadQueryOptions(
   api: ApiClient,
@@ -35,7 +51,7 @@ export function createThreadQueryOptions(
   return {
     queryKey: threadKeys.detail(conversationId),
     async queryFn({ client }) {
-      const { items } = await api.request(routes.listMessages, { params: { id: conversationId }, query: {} });
+      const items = await fetchMessages(api, client, conversationId, {});
       const thread = mergeMessages(getCachedThread(client, conversationId), items);
       return dropMessagesBeforeGap(thread, items.at(-1)?.sequence ?? 1);
     },
@@ -78,9 +94,8 @@ export async function loadOlderMessages(
   queryClient: QueryClient,
   conversationId: string,
 ): Promise<void> {
-  const { items } = await api.request(routes.listMessages, {
-    params: { id: conversationId },
-    query: { beforeSequence: getOldestSequence(getCachedThread(queryClient, conversationId)) },
+  const items = await fetchMessages(api, queryClient, conversationId, {
+    beforeSequence: getOldestSequence(getCachedThread(queryClient, conversationId)),
   });
   const thread = getCachedThread(queryClient, conversationId);
   queryClient.setQueryData(

@@ -101,7 +101,8 @@ export const ROUTE_ACCESS = {
 
   createReview: { access: 'private', path: 'booking', body: () => ({ stars: 1 }) },
   getBookingReview: { access: 'private', path: 'booking' },
-  listReviews: { access: 'listed', path: 'instructor' },
+  listInstructorReviews: { access: 'listed', path: 'instructor' },
+  listClassReviews: { access: 'listed', path: 'danceClass' },
   replyToReview: { access: 'private', path: 'review', body: () => ({ text: 'Reply' }) },
 
   listConversations: { access: 'own' },

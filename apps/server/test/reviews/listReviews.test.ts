@@ -23,7 +23,7 @@ test('lists the reviews of one class', async () => {
   await getSuccessBody(reviewBooking(dancer, booking, { stars: 5 }));
   await getSuccessBody(reviewBooking(dancer, otherBooking, { stars: 3 }));
 
-  const response = await dancer.get(`/v1/instructors/${instructor.id}/reviews?classId=${danceClass.id}`);
+  const response = await dancer.get(`/v1/classes/${danceClass.id}/reviews`);
 
   expect(response.body.items).toMatchObject([{ stars: 5 }]);
 });
@@ -54,18 +54,23 @@ test('pages through 21 reviews of the same instant, each once', async () => {
 });
 
 test.each([
-  ['dancer', 0],
-  ['instructor', 1],
-])('shows the %s %i reviews of an unpublished instructor', async (role, expectedCount) => {
-  const fixture = await createReviewedBooking(server);
-  const instructorId = fixture.instructor.id;
-  await server.database
-    .updateTable('instructors')
-    .set({ published: false })
-    .where('userId', '=', instructorId)
-    .execute();
+  ['dancer', 0, 'instructors', 'instructor'],
+  ['dancer', 0, 'classes', 'danceClass'],
+  ['instructor', 1, 'instructors', 'instructor'],
+  ['instructor', 1, 'classes', 'danceClass'],
+])(
+  'shows the %s %i reviews of an unpublished instructor under /%s',
+  async (role, expectedCount, resource, fixtureKey) => {
+    const fixture = await createReviewedBooking(server);
+    const instructorId = fixture.instructor.id;
+    await server.database
+      .updateTable('instructors')
+      .set({ published: false })
+      .where('userId', '=', instructorId)
+      .execute();
 
-  const response = await fixture[role].get(`/v1/instructors/${instructorId}/reviews`);
+    const response = await fixture[role].get(`/v1/${resource}/${fixture[fixtureKey].id}/reviews`);
 
-  expect(response.body.items).toHaveLength(expectedCount);
-});
+    expect(response.body.items).toHaveLength(expectedCount);
+  },
+);

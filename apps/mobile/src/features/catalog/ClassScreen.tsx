@@ -8,6 +8,7 @@ import { QueryView } from '../../components/QueryView';
 import { useRefreshControl } from '../../components/useRefreshControl';
 import { useBookings } from '../../data/bookings';
 import { useClassListing } from '../../data/catalog';
+import { useReviews } from '../../data/reviews';
 import { useUser } from '../../data/session';
 import type { ScreenProps } from '../../navigation/params';
 import { useStackNavigation } from '../../navigation/useStackNavigation';
@@ -63,7 +64,10 @@ export function ClassScreen({ route }: ScreenProps<'Class'>): ReactNode {
   const query = useClassListing(classId);
   const isOwner = useUser().id === query.data?.instructorId;
   const bookings = useBookings({ role: isOwner ? 'instructor' : 'dancer', view: 'upcoming', classId });
-  const refreshControl = useRefreshControl(() => Promise.all([query.refetch(), bookings.refetch()]));
+  const reviews = useReviews('class', classId);
+  const refreshControl = useRefreshControl(() =>
+    Promise.all([query.refetch(), bookings.refetch(), reviews.refetch()]),
+  );
   // The cover carries the back button.
   const hasCover = query.data !== undefined && !hasErrorCode(query.error, 'not_found');
   return (

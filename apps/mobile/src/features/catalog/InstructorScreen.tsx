@@ -71,7 +71,7 @@ function InstructorBottomBar({ instructor }: { instructor: PublicUser }): ReactN
 export function InstructorScreen({ route }: ScreenProps<'Instructor'>): ReactNode {
   const { instructorId } = route.params;
   const query = useInstructorPage(instructorId);
-  const reviews = useReviews(instructorId);
+  const reviews = useReviews('instructor', instructorId);
   const refreshControl = useRefreshControl(() => Promise.all([query.refetch(), reviews.refetch()]));
   const isOwner = useUser().id === instructorId;
   const actions = query.data && (

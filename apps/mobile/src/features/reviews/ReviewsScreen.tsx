@@ -33,7 +33,7 @@ const ReviewRow = memo(function ReviewRow({ review }: { review: Review }): React
 
 export function ReviewsScreen({ route }: ScreenProps<'Reviews'>): ReactNode {
   const { instructorId, classId } = route.params;
-  const query = useReviews(instructorId, classId);
+  const query = useReviews(classId ? 'class' : 'instructor', classId ?? instructorId);
   const instructor = useInstructorPage(instructorId).data;
   const header = instructor && (
     <Row gap={16} style={styles.header}>

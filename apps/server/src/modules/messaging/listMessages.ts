@@ -1,9 +1,10 @@
-import { sequenceSchema, type Message, type MessageListQuery } from '@eightcount/contracts/messaging';
-import type { Page } from '@eightcount/contracts/primitives';
+import { sequenceSchema, type MessageListQuery, type MessagePage } from '@eightcount/contracts/messaging';
+import { removeDuplicates } from '@eightcount/contracts/primitives';
 import { z } from 'zod';
 import { createPage, PAGE_LIMIT, parseCursor } from '../../db/pagination.ts';
 import { precompileQuery, type Placeholders } from '../../db/precompileQuery.ts';
 import type { Dependencies } from '../../dependencies.ts';
+import { getBooking } from '../bookings/getBooking.ts';
 import { getMembership, selectMembership, type ConversationInput } from './access.ts';
 import { toMessage } from './messageResponses.ts';
 
@@ -23,12 +24,19 @@ const queryMessages = precompileQuery(
 );
 
 export async function listMessages(
-  { database }: Dependencies,
+  dependencies: Dependencies,
   { cursor, ...input }: ConversationInput & MessageListQuery,
-): Promise<Page<Message>> {
+): Promise<MessagePage> {
+  const { database } = dependencies;
   const beforeSequence = cursor ? parseCursor(cursor, sortKeySchema)[0] : input.beforeSequence;
   const rows = await queryMessages(database, { ...input, beforeSequence });
   // Tells an empty page from another user's conversation.
   if (rows.length === 0) await getMembership(database, input);
-  return createPage(rows.map(toMessage), (message) => [message.sequence]);
+
+  const page = createPage(rows.map(toMessage), (message) => [message.sequence]);
+  const bookingIds = removeDuplicates(page.items.flatMap((message) => message.bookingId ?? []));
+  const bookings = await Promise.all(
+    bookingIds.map((bookingId) => getBooking(dependencies, { actorId: input.actorId, bookingId })),
+  );
+  return { ...page, bookings };
 }

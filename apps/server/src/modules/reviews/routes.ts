@@ -13,8 +13,11 @@ export function registerReviewRoutes(router: Router, dependencies: Dependencies)
   router.add(routes.getBookingReview, ({ actorId, params }) =>
     getBookingReview(dependencies, { actorId, bookingId: params.id }),
   );
-  router.add(routes.listReviews, ({ actorId, params, query }) =>
+  router.add(routes.listInstructorReviews, ({ actorId, params, query }) =>
     listReviews(dependencies, { ...query, actorId, instructorId: params.id }),
+  );
+  router.add(routes.listClassReviews, ({ actorId, params, query }) =>
+    listReviews(dependencies, { ...query, actorId, classId: params.id }),
   );
   router.add(routes.replyToReview, ({ actorId, params, body }) =>
     replyToReview(dependencies, { ...body, actorId, reviewId: params.id }),
