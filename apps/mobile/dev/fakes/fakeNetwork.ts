@@ -15,6 +15,15 @@ export interface FakeNetwork extends Network, Connectivity {
   /** Removes every fault, and resumes the stalled requests. */
   clearFaults: () => void;
   closeSockets: () => void;
+  /** Resolves once each socket that was created so far has received its first frame, or has closed. */
+  waitForHandshakes: () => Promise<unknown>;
+}
+
+function waitForHandshake(socket: WebSocket): Promise<unknown> {
+  return new Promise((resolve) => {
+    socket.addEventListener('message', resolve);
+    socket.addEventListener('close', resolve);
+  });
 }
 
 export function createFakeNetwork(serverUrl: string): FakeNetwork {
@@ -22,6 +31,7 @@ export function createFakeNetwork(serverUrl: string): FakeNetwork {
   const faults: { pattern: RegExp; mode: FaultMode }[] = [];
   const resumeCallbacks: (() => void)[] = [];
   const sockets: WebSocket[] = [];
+  const handshakes: Promise<unknown>[] = [];
   const requestLines: string[] = [];
   let isOnline = true;
 
@@ -33,6 +43,7 @@ export function createFakeNetwork(serverUrl: string): FakeNetwork {
     serverUrl,
     requestLines,
     closeSockets,
+    waitForHandshakes: () => Promise.all(handshakes),
     isOnline: () => isOnline,
     subscribe: connectivityListeners.subscribe,
     refresh: () => Promise.resolve(),
@@ -63,6 +74,7 @@ export function createFakeNetwork(serverUrl: string): FakeNetwork {
     createWebSocket(url) {
       const socket = new WebSocket(url);
       sockets.push(socket);
+      handshakes.push(waitForHandshake(socket));
       if (!isOnline) closeSockets();
       return socket;
     },

@@ -5,8 +5,10 @@ import { App } from '../../src/app/App';
 import { createDevice } from './device';
 import { openProfileRow, openTab, openThread } from './navigation';
 
-export function launchApp(device) {
-  return render(<App ports={device} />);
+export async function launchApp(device) {
+  await render(<App ports={device} />);
+  // The app refetches its data when the socket connects, which must not happen at an arbitrary step of the test.
+  await device.network.waitForHandshakes();
 }
 
 /** Terminates the app and starts it again on the same device. */
