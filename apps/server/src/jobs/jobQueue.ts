@@ -38,8 +38,13 @@ const QUEUE_OPTIONS = {
   // Each monitoring pass counts the finished jobs too.
   deleteAfterSeconds: 3600,
 };
+/** The jobs of a batch run concurrently, and share their queries. Each e-mail opens an SMTP connection. */
+const BATCH_SIZE_BY_JOB_NAME: Record<JobName, number> = {
+  deliverPushes: 100,
+  deliverMails: 20,
+  refreshCatalog: 20,
+};
 const WORKER_OPTIONS = {
-  batchSize: 20,
   burstWhenBatchFull: true,
   pollingIntervalSeconds: 0.5,
   perJobResults: true,
@@ -69,7 +74,8 @@ export async function startJobQueue(databaseUrl: string, logger: Logger): Promis
       await boss.send(name, payload, { db: fromKysely(transaction) });
     },
     async startWorker(name, handleJob) {
-      await boss.work(name, WORKER_OPTIONS, (jobs: Job<JobPayloads[typeof name]>[]) =>
+      const options = { ...WORKER_OPTIONS, batchSize: BATCH_SIZE_BY_JOB_NAME[name] };
+      await boss.work(name, options, (jobs: Job<JobPayloads[typeof name]>[]) =>
         Promise.all(jobs.map((job) => runJob(job, handleJob))),
       );
     },

@@ -33,16 +33,16 @@ export async function processDueRows(
     }
   }
 
-  const batchQuery = database
+  const dueRowQuery = database
     .selectFrom(query.as('due'))
     .selectAll()
     .orderBy('dueAt')
     .orderBy('id')
     .limit(BATCH_SIZE);
-  let batch = await batchQuery.execute();
+  let batch = await dueRowQuery.execute();
   for (let lastRow = batch.at(-1); lastRow; lastRow = batch.at(-1)) {
     const rowIterator = batch.values();
     await Promise.all(Array.from({ length: WORKER_COUNT }, () => runWorker(rowIterator)));
-    batch = await batchQuery.where(sql<boolean>`(due_at, id) > (${lastRow.dueAt}, ${lastRow.id})`).execute();
+    batch = await dueRowQuery.where(sql<boolean>`(due_at, id) > (${lastRow.dueAt}, ${lastRow.id})`).execute();
   }
 }
