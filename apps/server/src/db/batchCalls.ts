@@ -1,8 +1,15 @@
 import DataLoader from 'dataloader';
 import type { Compilable, Expression, Insertable } from 'kysely';
+import pg from 'pg';
 import type { Database } from './database.ts';
 import { precompileQuery, type Placeholders } from './precompileQuery.ts';
 import type { DB } from './schema.ts';
+
+const DATA_EXCEPTION_CLASS = '22';
+
+function isInvalidValueError(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && Boolean(error.code?.startsWith(DATA_EXCEPTION_CLASS));
+}
 
 /**
  * Returns a function whose calls in one turn of the event loop share a call of `runBatch`, which must return one
@@ -14,8 +21,24 @@ export function batchCalls<Input, Output>(
 ): (database: Database, input: Input) => Promise<Output> {
   const loadersByDatabase = new WeakMap<Database, DataLoader<Input, Output>>();
 
+  /** If PostgreSQL refuses a value, repeats each call alone, so that one user's input cannot fail another's request. */
+  async function runIsolatedBatch(
+    database: Database,
+    inputs: readonly Input[],
+  ): Promise<readonly (Output | Error)[]> {
+    try {
+      return await runBatch(database, inputs);
+    } catch (error) {
+      if (inputs.length === 1 || !isInvalidValueError(error)) throw error;
+      const results = await Promise.allSettled(inputs.map((input) => runBatch(database, [input])));
+      return results.flatMap<Output | Error>((result) =>
+        result.status === 'fulfilled' ? result.value : (result.reason as Error),
+      );
+    }
+  }
+
   function createLoader(database: Database): DataLoader<Input, Output> {
-    const loader = new DataLoader((inputs: readonly Input[]) => runBatch(database, inputs), {
+    const loader = new DataLoader((inputs: readonly Input[]) => runIsolatedBatch(database, inputs), {
       cache: false,
       maxBatchSize,
       batchScheduleFn: (startBatch) => setImmediate(startBatch),

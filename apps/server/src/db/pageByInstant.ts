@@ -1,10 +1,11 @@
-import { idSchema, instantSchema } from '@eightcount/contracts/primitives';
+import { idSchema } from '@eightcount/contracts/primitives';
 import { sql, type OrderByDirection, type SelectQueryBuilder, type StringReference } from 'kysely';
 import { z } from 'zod';
 import { PAGE_LIMIT, parseCursor } from './pagination.ts';
 import type { Placeholders } from './precompileQuery.ts';
 
-const sortKeySchema = z.tuple([instantSchema, idSchema]);
+/** PostgreSQL has no year 0, and an offset could move an instant past year 9999. */
+const sortKeySchema = z.tuple([z.iso.datetime().refine((instant) => !instant.startsWith('0000')), idSchema]);
 
 /** The sort key of the previous page's last row. The first page has none. */
 export interface PagePosition {

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { encodeCursor } from '../../src/db/pagination.ts';
 import {
   createClass,
   createConfirmedBooking,
@@ -86,10 +87,14 @@ test.each([
   expect(response.body).toMatchObject({ items: [{ startUtc: expectedStartUtc }], nextCursor: null });
 });
 
-test('refuses a malformed cursor', async () => {
+test.each([
+  ['is not JSON', 'abc'],
+  ['lies in year 0', encodeCursor(['0000-01-01T00:00:00Z', 'id'])],
+  ['lies after year 9999', encodeCursor(['9999-12-31T23:00:00-12:00', 'id'])],
+])('refuses a cursor that %s', async (_description, cursor) => {
   const dancer = await createDancer(server);
 
-  const response = await dancer.get('/v1/bookings?role=dancer&view=past&cursor=abc');
+  const response = await dancer.get(`/v1/bookings?role=dancer&view=past&cursor=${cursor}`);
 
   expect(response.body.error.code).toBe('validation_failed');
 });

@@ -37,3 +37,9 @@ test('answers more concurrent calls than a batch holds', async () => {
 test('keeps an input with quotes and backslashes as text', async () => {
   expect(await listWords(`"},'\\u0041`)).toEqual([`"},'\\u0041`]);
 });
+
+test('fails only the call whose input PostgreSQL refuses', async () => {
+  const results = await Promise.allSettled(['a', '\0', 'b'].map(listWords));
+
+  expect(results).toMatchObject([{ value: ['a'] }, { status: 'rejected' }, { value: ['b'] }]);
+});
