@@ -25,6 +25,7 @@ const INPUT = {
   bio: 'qwbio',
   studioName: 'qwstudio',
   styleName: 'qwstyle',
+  unusedStyleName: 'qwunused',
   holderName: 'qwholder',
   accountReference: 'qwaccount',
   title: 'qwtitle',
@@ -101,6 +102,7 @@ async function createOtherRecords(otherUser, otherClass) {
   };
   await getSuccessBody(sendMessage(user, conversation, { text: INPUT.message }));
   await getSuccessBody(user.post('/v1/reports', report));
+  await getSuccessBody(user.post('/v1/styles', { name: INPUT.unusedStyleName }));
   await registerDevice(server, user, { token: INPUT.deviceToken });
   await disableNotifications(user, 'reviews', 'push');
   await getSuccessBody(user.put(`/v1/me/saved-classes/${otherClass.id}`));

@@ -6,7 +6,10 @@ create table styles (
   -- The name without letter case, accents, spaces and hyphens.
   normalized_name text not null unique,
   -- Null for a custom style.
-  sort_index integer
+  sort_index integer,
+  -- The user who added a custom style, until their account is deleted.
+  -- No foreign key: truncating users, as tests do, would cascade to the seeded styles.
+  author_id entity_id
 );
 
 insert into styles (id, name, sort_index, normalized_name)

@@ -14,7 +14,7 @@ export function registerClassRoutes(router: Router, dependencies: Dependencies):
   );
   router.add(routes.listStyles, () => listStyles(dependencies));
   router.add(routes.listMyStyles, ({ actorId }) => listMyStyles(dependencies, { actorId }));
-  router.add(routes.createStyle, ({ body }) => createStyle(dependencies, body));
+  router.add(routes.createStyle, ({ actorId, body }) => createStyle(dependencies, { ...body, actorId }));
   router.add(routes.createClass, ({ actorId, body }) => createClass(dependencies, { ...body, actorId }));
   router.add(routes.updateClass, ({ actorId, params, body }) =>
     updateClass(dependencies, { ...body, actorId, classId: params.id }),

@@ -5,7 +5,10 @@ import { deletePayoutAccountIfPaid } from './queries.ts';
 
 const ERASED_STYLE_NAME = 'Dance';
 
-/** Renames the custom styles that no other user teaches. The rows stay, because deleted classes reference them. */
+/**
+ * Renames the custom styles that the user added or teaches, unless another user teaches them.
+ * The rows stay, because deleted classes reference them.
+ */
 async function eraseCustomStyles(transaction: Transaction, userId: string): Promise<void> {
   await sql`
     with style_uses (user_id, style_id) as not materialized (
@@ -14,12 +17,13 @@ async function eraseCustomStyles(transaction: Transaction, userId: string): Prom
     )
     update styles set name = ${ERASED_STYLE_NAME}, normalized_name = id
     where sort_index is null
-      and id in (select style_id from style_uses where user_id = ${userId})
+      and (author_id = ${userId} or id in (select style_id from style_uses where user_id = ${userId}))
       and not exists (
         select from style_uses join users on users.id = user_id
         where style_id = styles.id and user_id <> ${userId} and users.deleted_at is null
       )
   `.execute(transaction);
+  await transaction.updateTable('styles').set({ authorId: null }).where('authorId', '=', userId).execute();
 }
 
 /** Removes the profile, classes and calendar. The profile's row keeps the currency of the ledger balance. */
