@@ -1,23 +1,28 @@
 import type { InstructorPage } from '@eightcount/contracts/catalog';
 import { throwNotFound } from '../../ApiError.ts';
+import { batchLookups } from '../../db/batchCalls.ts';
+import { isAnyOf } from '../../db/stablePlans.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { listStylesById } from '../classes/styleQueries.ts';
 import { listClassListings } from './classListings.ts';
 import { toInstructorSummary } from './instructorSummary.ts';
+
+const findPublishedInstructor = batchLookups((database, ids) =>
+  database
+    .selectFrom('instructors')
+    .innerJoin('users', 'users.id', 'instructors.userId')
+    .selectAll('instructors')
+    .select(['users.id', 'users.displayName', 'users.photoId'])
+    .where(isAnyOf('instructors.userId', ids))
+    .where('instructors.published', '=', true),
+);
 
 export async function findInstructor(
   dependencies: Dependencies,
   instructorId: string,
 ): Promise<InstructorPage | undefined> {
   const { database } = dependencies;
-  const row = await database
-    .selectFrom('instructors')
-    .innerJoin('users', 'users.id', 'instructors.userId')
-    .selectAll('instructors')
-    .select(['users.displayName', 'users.photoId'])
-    .where('instructors.userId', '=', instructorId)
-    .where('instructors.published', '=', true)
-    .executeTakeFirst();
+  const row = await findPublishedInstructor(database, instructorId);
   if (!row) return undefined;
 
   const [styles, classes] = await Promise.all([

@@ -17,6 +17,18 @@ async function listUsedCurrencies(database: Database): Promise<CurrencyCode[]> {
   return rows.map((row) => row.code);
 }
 
+async function listNewestPrices(database: Database, currency: CurrencyCode): Promise<number[]> {
+  // One JSON value is much faster to decode than a row for each price.
+  const { rows } = await sql<{ pricesMinor: number[] }>`
+    select to_json(array(
+      select price_minor from catalog_entries
+      where is_listed and replaced_version is null and currency = ${currency}
+      order by class_number desc limit ${sql.lit(SAMPLE_SIZE)}
+    )) as prices_minor
+  `.execute(database);
+  return rows[0]?.pricesMinor ?? [];
+}
+
 export async function getPriceHistogram(
   { database }: Dependencies,
   { currency: preferredCurrency }: { currency: CurrencyCode },
@@ -25,11 +37,6 @@ export async function getPriceHistogram(
   const currency = currencies.includes(preferredCurrency)
     ? preferredCurrency
     : (currencies[0] ?? preferredCurrency);
-  const { rows } = await sql<{ priceMinor: number }>`
-    select price_minor from catalog_entries
-    where is_listed and replaced_version is null and currency = ${currency}
-    order by class_number desc limit ${SAMPLE_SIZE}
-  `.execute(database);
-  const pricesMinor = rows.map((row) => row.priceMinor);
+  const pricesMinor = await listNewestPrices(database, currency);
   return { currency, currencies, ...groupPrices(pricesMinor, CURRENCIES[currency].exponent) };
 }
