@@ -8,6 +8,8 @@ const TILE_OPTIONS = { width: 750, height: 438, fit: 'contain', background: '#8F
 
 async function buildContactSheet(directory) {
   const fileNames = await readdir(directory);
+  // A run of chosen scenarios may leave one screenshot, which sharp cannot join.
+  if (fileNames.length < 2) return;
   const tiles = await Promise.all(
     fileNames.map((fileName) => sharp(join(directory, fileName)).resize(TILE_OPTIONS).toBuffer()),
   );
