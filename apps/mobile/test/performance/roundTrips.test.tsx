@@ -188,6 +188,16 @@ describe('after one round trip', () => {
     expect(await screen.findByText('Completed')).toBeOnTheScreen();
   });
 
+  test.each(['dancer', 'instructor'])('a linked class has loaded the %s’s next lesson', async (role) => {
+    const fixture = await createConfirmedBooking(server);
+    const device = await renderApp(server, fixture[role], stallRequests);
+    await openLink(device, `/classes/${fixture.danceClass.id}`);
+
+    await completeOneRoundTrip(device);
+
+    expect(await screen.findByRole('button', { name: /Join/ })).toBeOnTheScreen();
+  });
+
   test.each([
     ['instructors', 'instructor'],
     ['classes', 'danceClass'],

@@ -64,6 +64,8 @@ export function ClassScreen({ route }: ScreenProps<'Class'>): ReactNode {
   const query = useClassListing(classId);
   const isOwner = useUser().id === query.data?.instructorId;
   const bookings = useBookings({ role: isOwner ? 'instructor' : 'dancer', view: 'upcoming', classId });
+  // Until a linked class has loaded, the user may be its owner. Afterwards this is the same query as above.
+  useBookings({ role: isOwner || !query.data ? 'instructor' : 'dancer', view: 'upcoming', classId });
   const reviews = useReviews('class', classId);
   const refreshControl = useRefreshControl(() =>
     Promise.all([query.refetch(), bookings.refetch(), reviews.refetch()]),
