@@ -8,6 +8,7 @@ class ColumnCasePlugin extends CamelCasePlugin {
     return result;
   }
 
+  /** Makes the protected method public. */
   override camelCase(name: string): string {
     return super.camelCase(name);
   }
