@@ -1,6 +1,6 @@
 import { isTransientError } from '@eightcount/contracts/requestError';
 import { SECOND_MS } from '@eightcount/domain/durations';
-import { QueryClient, type QueryKey } from '@tanstack/react-query';
+import { QueryClient, type Query, type QueryKey } from '@tanstack/react-query';
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({
@@ -22,9 +22,8 @@ export function createQueryClient(): QueryClient {
   });
 }
 
-/** Resolves once the queries under `queryKeys` that are in use have been refetched. */
-export async function invalidateQueries(queryClient: QueryClient, ...queryKeys: QueryKey[]): Promise<void> {
-  await Promise.all(queryKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+function listQueries(queryClient: QueryClient, queryKeys: QueryKey[]): Query[] {
+  return queryKeys.flatMap((queryKey) => queryClient.getQueryCache().findAll({ queryKey }));
 }
 
 async function refreshQuery(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
@@ -38,6 +37,15 @@ async function refreshQuery(queryClient: QueryClient, queryKey: QueryKey): Promi
  * for a request in flight, whose response may predate the change. A burst of calls thus shares one further request.
  */
 export function refreshQueries(queryClient: QueryClient, ...queryKeys: QueryKey[]): void {
-  const queries = queryKeys.flatMap((queryKey) => queryClient.getQueryCache().findAll({ queryKey }));
-  for (const { queryKey } of queries) void refreshQuery(queryClient, queryKey);
+  for (const { queryKey } of listQueries(queryClient, queryKeys)) void refreshQuery(queryClient, queryKey);
+}
+
+/** Resolves once the queries under `queryKeys` that are in use have been refetched. */
+export async function invalidateQueries(queryClient: QueryClient, ...queryKeys: QueryKey[]): Promise<void> {
+  // React Query restarts a refetch in flight, but not a first load, whose response may predate the change.
+  const loadingQueries = listQueries(queryClient, queryKeys).filter(
+    ({ state }) => state.data === undefined && state.fetchStatus === 'fetching',
+  );
+  for (const { queryKey } of loadingQueries) void refreshQuery(queryClient, queryKey);
+  await Promise.all(queryKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
 }

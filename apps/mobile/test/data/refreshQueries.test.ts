@@ -1,6 +1,6 @@
 import { QueryObserver } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
-import { createQueryClient, refreshQueries } from '../../src/data/queryClient';
+import { createQueryClient, invalidateQueries, refreshQueries } from '../../src/data/queryClient';
 
 test('follows a request in flight with one more for a burst of changes', async () => {
   const queryClient = createQueryClient();
@@ -14,6 +14,21 @@ test('follows a request in flight with one more for a burst of changes', async (
   refreshQueries(queryClient, ['bookings']);
   refreshQueries(queryClient, ['bookings']);
   refreshQueries(queryClient, ['bookings']);
+
+  await waitFor(() => expect(observer.getCurrentResult()).toMatchObject({ data: 2, isFetching: false }));
+  unsubscribe();
+});
+
+test('repeats a first load that is in flight during an invalidation', async () => {
+  const queryClient = createQueryClient();
+  let requestCount = 0;
+  const observer = new QueryObserver(queryClient, {
+    queryKey: ['bookings'],
+    queryFn: async () => ++requestCount,
+  });
+  const unsubscribe = observer.subscribe(() => {});
+
+  await invalidateQueries(queryClient, ['bookings']);
 
   await waitFor(() => expect(observer.getCurrentResult()).toMatchObject({ data: 2, isFetching: false }));
   unsubscribe();
