@@ -1,6 +1,7 @@
 import { createContext, use } from 'react';
 import { createApiClient, type ApiClient } from '../api/apiClient';
 import type { Services } from './services';
+import { updateSession } from './sessionStore';
 
 /** Creates a client that can only act as `userId`, so that no request continues under the next account. */
 export function createAccountApi(
@@ -12,7 +13,7 @@ export function createAccountApi(
       const { session } = sessionStore.getState();
       return session?.user.id === userId ? session : null;
     },
-    onRefreshed: (session) => sessionStore.setState({ session }),
+    onRefreshed: (session) => updateSession(sessionStore, session),
     onRefreshRejected: () => sessionStore.setState({ session: null, selectedRole: null }),
   });
 }

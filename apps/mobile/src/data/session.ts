@@ -8,6 +8,7 @@ import { bookingKeys } from './bookings';
 import { catalogKeys } from './catalog';
 import { refreshQueries } from './queryClient';
 import { useServices, type Services } from './services';
+import { updateSession } from './sessionStore';
 
 export function useOptionalUser(): User | undefined {
   return useStore(useServices().sessionStore, (state) => state.session?.user);
@@ -40,7 +41,7 @@ export function useUpdateUser(): UseMutationResult<User, Error, UserUpdate> {
     onSuccess(user) {
       const { session } = sessionStore.getState();
       if (session?.user.id !== user.id) return;
-      sessionStore.setState({ session: { ...session, user } });
+      updateSession(sessionStore, { ...session, user });
       if (user.displayName !== session.user.displayName || user.photoUrl !== session.user.photoUrl)
         refreshQueries(queryClient, bookingKeys.all, catalogKeys.all);
     },

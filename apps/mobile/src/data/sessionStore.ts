@@ -1,5 +1,6 @@
 import type { Session } from '@eightcount/contracts/auth';
 import type { Role } from '@eightcount/domain/roles';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import type { SecureStorage } from '../ports/SecureStorage';
@@ -13,6 +14,11 @@ interface SessionState {
 }
 
 export type SessionStore = StoreApi<SessionState>;
+
+/** Keeps the `user` object if it is unchanged, so that the rows that read it do not render again. */
+export function updateSession(store: SessionStore, session: Session): void {
+  store.setState((state) => ({ session: replaceEqualDeep(state.session, session) }));
+}
 
 /** Resolves once the stored session is loaded. If it cannot be read, the store starts signed out. */
 export async function loadSessionStore(

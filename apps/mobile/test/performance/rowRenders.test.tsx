@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import {
   createBookableClass,
   createConfirmedBooking,
@@ -110,4 +110,18 @@ describe('a new message', () => {
     await screen.findByRole('tab', { name: 'Messages, 2 unread' });
     expect(await findTextStyle('Salsa On2 from step one')).toBe(style);
   });
+});
+
+test('a late response with the unchanged user does not render a booking’s row again', async () => {
+  const { dancer } = await createConfirmedBooking(server);
+  const device = await renderTab(server, dancer, 'Bookings', ({ network }) =>
+    network.injectFault(/\/me$/, 'stall'),
+  );
+  const style = await findTextStyle('Salsa On2 from step one');
+  const storeSession = jest.spyOn(device.secureStorage, 'setItem');
+
+  device.network.clearFaults();
+
+  await waitFor(() => expect(storeSession).toHaveBeenCalled());
+  expect(await findTextStyle('Salsa On2 from step one')).toBe(style);
 });
