@@ -1,6 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 import { createFakePorts } from '../../dev/fakes/fakePorts';
 import { loadSessionStore } from '../../src/data/sessionStore';
+import { hideOverlappingServerTimes } from './clocks';
 
 const devices = [];
 
@@ -16,6 +17,7 @@ afterEach(() => {
 export async function createDevice(server, user) {
   const device = createFakePorts(server.url);
   devices.push(device);
+  hideOverlappingServerTimes(device.network);
   if (user) {
     const { session } = await server.signIn(user.email);
     const sessionStore = await loadSessionStore(device.secureStorage);
